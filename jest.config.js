@@ -1,0 +1,17 @@
+const {esmOnlyPackages} = require('./__tests__/support/esmOnlyPackages');
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/{unit,server}/**/*.test.{js,ts}'],
+      transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+      transformIgnorePatterns: [
+        `node_modules/(?!(${esmOnlyPackages.join('|')})/)`,
+      ],
+    },
+    '<rootDir>/__tests__/phone/jest.config.js',
+  ],
+};

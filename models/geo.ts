@@ -1,0 +1,19 @@
+export type LonLat = [lon: number, lat: number];
+
+/** WGS84 degrees. `east` passes 180 where the extent crosses the date line. */
+export type Extent = [west: number, south: number, east: number, north: number];
+
+/** XYZ: row 0 is in the north. */
+export interface TileAddress {
+  z: number;
+  x: number;
+  y: number;
+}
+
+/** Layout units from the top left corner of the map. */
+export type ScreenPoint = [x: number, y: number];
+
+export interface Size {
+  width: number;
+  height: number;
+}
