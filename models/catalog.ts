@@ -1,0 +1,54 @@
+import type {ServiceSettings, ServiceType} from './service';
+
+export interface Portal {
+  type: 'ckan' | 'csw' | 'socrata';
+  url: string;
+  /** Search parameters to which the catalog narrows a CKAN portal. */
+  filters?: [name: string, value: string][];
+}
+
+/** The ending of a `fileName` tells the file's format. */
+export type Resource =
+  | ({type: 'service'; service: ServiceType; url: string} & ServiceSettings)
+  | {type: 'download'; url: string; fileName: string}
+  | {type: 'inline'; text: string; fileName: string}
+  | {type: 'socrataRows'; url: string; datasetId: string};
+
+export type CatalogEntry = {
+  /** Unique in its catalog. */
+  id: string;
+  name: string;
+  description?: string;
+  /** Why it cannot be opened. */
+  unavailable?: string;
+} & (
+  | {type: 'group'; children: CatalogEntry[]}
+  | {type: 'portal'; portal: Portal}
+  /** The resource is null where the entry is unavailable. */
+  | {type: 'item'; resource: Resource | null}
+);
+
+export interface Catalog {
+  id: string;
+  name: string;
+  entries: CatalogEntry[];
+  portals: Portal[];
+}
+
+export interface PortalResult {
+  id: string;
+  title: string;
+  /** Empty where the portal names none. */
+  publisher: string;
+  format: string;
+  resource: Resource | null;
+  /** Why the resource is null. */
+  unavailable?: string;
+}
+
+export interface PortalPage {
+  results: PortalResult[];
+  total: number;
+  /** The `start` of the next page, or null at the end. */
+  next: number | null;
+}
