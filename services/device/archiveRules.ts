@@ -1,0 +1,15 @@
+/** Some Windows tools write backslashes. */
+export const entryPath = (nameInArchive: string): string =>
+  nameInArchive.replaceAll('\\', '/');
+
+export const archiveErrors = {
+  damaged: (name: string) =>
+    new Error(`"${name}" is not a zip archive, or is damaged.`),
+  locked: (name: string) =>
+    new Error(`"${name}" needs a password. Zip it again without one.`),
+  absent: (path: string) => new Error(`The archive holds no "${path}".`),
+  wrongSize: (path: string) =>
+    new Error(
+      `"${path}" does not unpack to the size that the archive claims for it.`,
+    ),
+};

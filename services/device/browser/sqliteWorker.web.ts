@@ -1,0 +1,114 @@
+import initSqlite, {type Database} from '@sqlite.org/sqlite-wasm';
+import {expose} from 'comlink';
+import type {SqlStatement, SqlValue} from '../../../models/sql';
+import {claimStorage} from './tabLock.web';
+
+// The other storage back ends would each start a worker of their own.
+Object.assign(globalThis, {
+  sqlite3ApiConfig: {
+    disable: {
+      vfs: {kvvfs: true, opfs: true, 'opfs-vfs': true, 'opfs-wl': true},
+    },
+  },
+});
+
+const engine = initSqlite();
+const databases = new Map<number, Database>();
+let lastId = 0;
+
+const register = (db: Database, pragmas: string[]): number => {
+  pragmas.forEach(pragma => db.exec(`PRAGMA ${pragma}`));
+  databases.set(++lastId, db);
+  return lastId;
+};
+
+const databaseOf = (id: number): Database => {
+  const db = databases.get(id);
+  if (!db) {
+    throw new Error('The database is closed.');
+  }
+  return db;
+};
+
+/** Very large integers become doubles, as they do on phones. */
+const withoutBigInts = (row: Record<string, unknown>) => {
+  for (const column in row) {
+    if (typeof row[column] === 'bigint') {
+      row[column] = Number(row[column]);
+    }
+  }
+  return row;
+};
+
+const api = {
+  openInMemory: async () =>
+    register(new (await engine).oo1.DB(), ['foreign_keys = ON']),
+
+  openPersistent: async () => {
+    await claimStorage();
+    const options = {
+      directory: 'database',
+      initialCapacity: 3,
+      forceReinitIfPreviouslyFailed: true,
+    };
+    const pool = await (await engine).installOpfsSAHPoolVfs(options);
+    return register(new pool.OpfsSAHPoolDb('/fieldglobe.sqlite'), [
+      // With no shared memory, WAL needs the exclusive lock.
+      'locking_mode = EXCLUSIVE',
+      'journal_mode = WAL',
+      'synchronous = NORMAL',
+      'temp_store = MEMORY',
+      'foreign_keys = ON',
+    ]);
+  },
+
+  openBlob: async (blob: Blob) => {
+    const [{oo1, capi, wasm}, buffer] = await Promise.all([
+      engine,
+      blob.arrayBuffer(),
+    ]);
+    const bytes = new Uint8Array(buffer);
+    // A copy in memory cannot be in WAL mode, which these header bytes select.
+    bytes.fill(1, 18, 20);
+    const db = new oo1.DB();
+    db.checkRc(
+      capi.sqlite3_deserialize(
+        db,
+        'main',
+        wasm.allocFromTypedArray(bytes),
+        bytes.length,
+        bytes.length,
+        capi.SQLITE_DESERIALIZE_FREEONCLOSE + capi.SQLITE_DESERIALIZE_READONLY,
+      ),
+    );
+    return register(db, ['trusted_schema = OFF']);
+  },
+
+  all: (id: number, sql: string, params: SqlValue[]) =>
+    databaseOf(id)
+      .selectObjects(sql, params.length > 0 ? params : undefined)
+      .map(withoutBigInts),
+
+  write: (id: number, statements: SqlStatement[]) =>
+    databaseOf(id).transaction(db => {
+      for (const {sql, rows = [[]]} of statements) {
+        const statement = db.prepare(sql);
+        try {
+          for (const row of rows) {
+            (row.length > 0 ? statement.bind(row) : statement).stepReset();
+          }
+        } finally {
+          statement.finalize();
+        }
+      }
+    }),
+
+  close: (id: number) => {
+    databases.get(id)?.close();
+    databases.delete(id);
+  },
+};
+
+export type SqliteWorker = typeof api;
+
+expose(api);
