@@ -1,7 +1,7 @@
 import {Inflate} from 'fflate';
 import type {ByteSource} from '../../models/bytes';
 import {createPacer} from '../../utils/pacer';
-import {archiveErrors} from './archiveRules';
+import {archiveErrors, assertUnpackable} from './archiveRules';
 import {
   dataOffset,
   readZipDirectory,
@@ -50,9 +50,7 @@ export const openArchive = async (file: ByteSource): Promise<OpenArchive> => {
   const rejectAsDamaged = () =>
     Promise.reject(archiveErrors.damaged(file.name));
   const entries = await readZipDirectory(file).catch(rejectAsDamaged);
-  if (entries.some(entry => entry.encrypted)) {
-    throw archiveErrors.locked(file.name);
-  }
+  assertUnpackable(file.name, entries);
   const byPath = new Map(entries.map(entry => [entry.path, entry]));
   return {
     entries: entries.map(({path, size}) => ({path, size})),

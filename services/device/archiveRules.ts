@@ -1,3 +1,5 @@
+import {assertFileSize} from '../formats/limits';
+
 /** Some Windows tools write backslashes. */
 export const entryPath = (nameInArchive: string): string =>
   nameInArchive.replaceAll('\\', '/');
@@ -5,11 +7,28 @@ export const entryPath = (nameInArchive: string): string =>
 export const archiveErrors = {
   damaged: (name: string) =>
     new Error(`"${name}" is not a zip archive, or is damaged.`),
-  locked: (name: string) =>
-    new Error(`"${name}" needs a password. Zip it again without one.`),
   absent: (path: string) => new Error(`The archive holds no "${path}".`),
   wrongSize: (path: string) =>
     new Error(
       `"${path}" does not unpack to the size that the archive claims for it.`,
     ),
+};
+
+export const assertUnpackable = (
+  name: string,
+  entries: {path: string; size: number; encrypted: boolean}[],
+): void => {
+  if (entries.some(entry => entry.encrypted)) {
+    throw new Error(`"${name}" needs a password. Zip it again without one.`);
+  }
+  const stray = entries.find(({path}) => path.split('/').includes('..'));
+  if (stray) {
+    throw new Error(
+      `"${name}" holds "${stray.path}", a path that leads outside the archive.`,
+    );
+  }
+  assertFileSize(
+    `Unpacked, ${name}`,
+    entries.reduce((total, {size}) => total + size, 0),
+  );
 };

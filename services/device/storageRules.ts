@@ -3,9 +3,10 @@ import type {Append} from './types';
 
 const COPY_CHUNK_BYTES = 512 * 1024;
 
-// As SQLite, Android, iOS and browsers word it.
+// As SQLite, Android, iOS and browsers word it. In a browser, SQLite reports a
+// spent quota as an I/O error.
 const DISK_FULL =
-  /disk is full|ENOSPC|no space left|enough space|out of space|quota/i;
+  /disk is full|ENOSPC|no space left|enough space|out of space|quota|SQLITE_IOERR/i;
 
 export const staysInside = (path: string): boolean =>
   !path.includes('\0') &&
@@ -26,9 +27,12 @@ export const missingFileError = (path: string): Error =>
     `The app's copy of "${baseName(path)}" is missing. Remove the layer and add the file again.`,
   );
 
+export const isFullDisk = (error: unknown): boolean =>
+  DISK_FULL.test(String(error));
+
 /** Throws the error again, reworded if a full disk caused it. */
 export const explainFullDisk = (error: unknown): never => {
-  throw DISK_FULL.test(String(error))
+  throw isFullDisk(error)
     ? new Error('The storage is full. Free some space and try again.')
     : error;
 };

@@ -1,6 +1,10 @@
-import initSqlite, {type Database} from '@sqlite.org/sqlite-wasm';
+import initSqlite, {
+  type Database,
+  type SAHPoolUtil,
+} from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
 import type {SqlStatement, SqlValue} from '../../../models/sql';
+import {messageOf} from '../../../utils/errors';
 import {claimStorage} from './tabLock.web';
 
 // The other storage back ends would each start a worker of their own.
@@ -40,18 +44,37 @@ const withoutBigInts = (row: Record<string, unknown>) => {
   return row;
 };
 
+const POOL_OPTIONS = {
+  directory: 'database',
+  initialCapacity: 3,
+  forceReinitIfPreviouslyFailed: true,
+  // Otherwise a failed start deletes the database.
+  preserveOnInitFailure: true,
+};
+
+/** The page before a reload may give up its lock a moment before its files. */
+const installPool = async (triesLeft = 20): Promise<SAHPoolUtil> => {
+  const sqlite = await engine;
+  try {
+    return await sqlite.installOpfsSAHPoolVfs(POOL_OPTIONS);
+  } catch (error) {
+    if (triesLeft === 0) {
+      throw new Error(
+        `The browser did not open FieldGlobe's storage, as happens in a private window: ${messageOf(error)}`,
+      );
+    }
+    await new Promise(resolve => setTimeout(resolve, 150));
+    return installPool(triesLeft - 1);
+  }
+};
+
 const api = {
   openInMemory: async () =>
     register(new (await engine).oo1.DB(), ['foreign_keys = ON']),
 
   openPersistent: async () => {
     await claimStorage();
-    const options = {
-      directory: 'database',
-      initialCapacity: 3,
-      forceReinitIfPreviouslyFailed: true,
-    };
-    const pool = await (await engine).installOpfsSAHPoolVfs(options);
+    const pool = await installPool();
     return register(new pool.OpfsSAHPoolDb('/fieldglobe.sqlite'), [
       // With no shared memory, WAL needs the exclusive lock.
       'locking_mode = EXCLUSIVE',

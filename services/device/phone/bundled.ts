@@ -2,6 +2,7 @@ import {Platform} from 'react-native';
 import RNFS from 'react-native-fs';
 import {checkedPath, explainFullDisk} from '../storageRules';
 import {absolutePath, makeWayFor} from './disk';
+import {createQueue} from './queue';
 
 const inIosBundle = (assetPath: string): string =>
   `${RNFS.MainBundlePath}/bundled/${checkedPath(assetPath)}`;
@@ -29,18 +30,14 @@ const copyOut = async (assetPath: string, target: string): Promise<void> => {
   await RNFS.moveFile(partial, target);
 };
 
-let lastInstall: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 /** Gives the path of a copy in the private folder, made on first use. */
-export const installBundled = (assetPath: string): Promise<string> => {
-  const install = async () => {
+export const installBundled = (assetPath: string): Promise<string> =>
+  inTurn(async () => {
     const path = `bundled/${assetPath}`;
     if (!(await RNFS.exists(absolutePath(path)))) {
       await copyOut(assetPath, absolutePath(path)).catch(explainFullDisk);
     }
     return path;
-  };
-  const installed = lastInstall.then(install, install);
-  lastInstall = installed;
-  return installed;
-};
+  });

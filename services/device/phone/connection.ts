@@ -1,4 +1,4 @@
-import {open, type SQLiteValue} from 'react-native-nitro-sqlite';
+import {NitroSQLite, open, type SQLiteValue} from 'react-native-nitro-sqlite';
 import type {SqlDatabase, SqlValue} from '../../../models/sql';
 import {explainFullDisk} from '../storageRules';
 import {escapePath} from './disk';
@@ -18,6 +18,14 @@ const fromNative = (row: Record<string, SQLiteValue | Uint8Array>) => {
   return row;
 };
 
+const openNative = (name: string) => {
+  try {
+    // Native connections outlive a reload of the JavaScript.
+    NitroSQLite.native.close(name);
+  } catch {}
+  return open({name});
+};
+
 interface Shared {
   native: ReturnType<typeof open>;
   users: number;
@@ -28,7 +36,7 @@ const connections = new Map<string, Shared>();
 
 const joinConnection = (path: string): SqlDatabase => {
   const shared = connections.get(path) ?? {
-    native: open({name: escapePath(path)}),
+    native: openNative(escapePath(path)),
     users: 0,
   };
   connections.set(path, shared);

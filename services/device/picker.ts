@@ -1,0 +1,63 @@
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import RNFS from 'react-native-fs';
+import {assertFileSize} from '../formats/limits';
+import {nullIfCancelled} from './phone/dialogs';
+import {
+  absolutePath,
+  diskSource,
+  makeWayFor,
+  newScratchPath,
+  parentOf,
+  removeIfPresent,
+  urlOf,
+} from './phone/disk';
+import {explainFullDisk} from './storageRules';
+import type {PickedFile} from './types';
+
+export type {PickedFile};
+
+const copyPick = async (uri: string, target: string): Promise<void> => {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: 'picked'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`The file could not be read: ${copy.copyError}`);
+  }
+  const copied = decodeURIComponent(copy.localUri);
+  try {
+    await makeWayFor(target);
+    await RNFS.moveFile(copied, target);
+  } finally {
+    await removeIfPresent(parentOf(copied));
+  }
+};
+
+/** Offers every file, since phones know few of the types that maps use. */
+export const pickFile = async (): Promise<PickedFile | null> => {
+  const picked = (await pick().catch(nullIfCancelled))?.[0];
+  if (!picked) {
+    return null;
+  }
+  const name = picked.name ?? 'Untitled';
+  assertFileSize(name, picked.size ?? 0);
+
+  const path = newScratchPath();
+  const absolute = absolutePath(path);
+  const release = () => removeIfPresent(absolute);
+  try {
+    await copyPick(picked.uri, absolute);
+    const source = await diskSource(path, name);
+    // Some providers give no size beforehand.
+    assertFileSize(name, source.size);
+    const formPart = {
+      uri: urlOf(absolute),
+      name,
+      type: 'application/octet-stream',
+    };
+    return {...source, formPart, release};
+  } catch (error) {
+    await release();
+    return explainFullDisk(error);
+  }
+};

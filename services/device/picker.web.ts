@@ -1,0 +1,29 @@
+import {assertFileSize} from '../formats/limits';
+import {blobSource} from './browser/blobs.web';
+import type {PickedFile} from './types';
+
+export type {PickedFile};
+
+export const pickFile = async (): Promise<PickedFile | null> => {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.hidden = true;
+  // Safari sends no events to an input outside the page.
+  document.body.append(input);
+  await new Promise(resolve => {
+    input.onchange = input.oncancel = resolve;
+    input.click();
+  });
+  input.remove();
+
+  const file = input.files?.[0];
+  if (!file) {
+    return null;
+  }
+  assertFileSize(file.name, file.size);
+  return {
+    ...blobSource(file, file.name),
+    formPart: file,
+    release: async () => {},
+  };
+};
