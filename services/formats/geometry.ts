@@ -131,16 +131,21 @@ const clean = (
 };
 
 /**
- * Drawable WGS84 GeoJSON, or null if it is empty or has a bad coordinate. Rings
- * are closed, and a part too short for its type becomes a line or a point.
+ * Drawable WGS84 GeoJSON, or null if it is empty. Rings are closed, and a part
+ * too short for its type becomes a line or a point.
  */
-export const cleanGeometry = (
+export const checkGeometry = (
   value: unknown,
   toLonLat?: Convert,
-): Geometry | null => {
+): Geometry | null | 'bad' => {
   try {
     return value ? clean(value, 0, toLonLat) : null;
   } catch {
-    return null;
+    return 'bad';
   }
+};
+
+export const cleanGeometry = (value: unknown): Geometry | null => {
+  const geometry = checkGeometry(value);
+  return geometry === 'bad' ? null : geometry;
 };

@@ -6,8 +6,11 @@ export const MAX_FILE_BYTES = 200 * MB;
 /** The text of one feature, placemark, packet or row, which is parsed whole. */
 export const MAX_FEATURE_BYTES = 32 * MB;
 
-/** One GPX track or route: over eleven days at a point a second. */
-export const MAX_TRACK_POINTS = 1_000_000;
+/** One track or route: over five days at a point a second. */
+export const MAX_TRACK_POINTS = 500_000;
+
+/** Catalogs and tileset.json files, which are parsed whole. */
+export const MAX_DOCUMENT_BYTES = 32 * MB;
 
 /** JSON values, XML elements and geometry collections inside one another. */
 export const MAX_NESTING = 100;
@@ -15,10 +18,22 @@ export const MAX_NESTING = 100;
 /** Columns of a table, and attribute names of a layer. */
 export const MAX_FIELDS = 2000;
 
-export const assertFileSize = (name: string, size: number): void => {
-  if (size > MAX_FILE_BYTES) {
+export const assertFileSize = (
+  name: string,
+  size: number,
+  limit = MAX_FILE_BYTES,
+): void => {
+  if (size > limit) {
     throw new Error(
-      `${name} is ${Math.ceil(size / MB)} MB, and the limit is ${MAX_FILE_BYTES / MB} MB.`,
+      `${name} is ${Math.ceil(size / MB)} MB, and the limit is ${limit / MB} MB.`,
+    );
+  }
+};
+
+export const assertTrackLength = (points: number): void => {
+  if (points > MAX_TRACK_POINTS) {
+    throw new Error(
+      `One track has more than ${MAX_TRACK_POINTS} points, the limit for a single feature.`,
     );
   }
 };

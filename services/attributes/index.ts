@@ -1,0 +1,2 @@
+export {createFeatureSummary} from './featureSummary';
+export {timeSpanOf} from './timeSpanOf';

@@ -1,0 +1,129 @@
+import type {DateOrder, TimeSpan} from '../../models/time';
+
+/** The limits of Date, which stand for open ends. */
+export const ALL_TIME: TimeSpan = [-8.64e15, 8.64e15];
+
+export type TimeUnit = 'year' | 'yyyymmdd' | 'spreadsheetDay' | 'second' | 'ms';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+const DAYS_IN_400_YEARS = 146_097;
+const SPREADSHEET_DAY_OF_1970 = 25_569;
+const LONGEST_SPELLING = 64;
+const MONTHS =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+
+const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(.*)$/;
+const ISO_BASIC = /^(\d{4})(\d\d)(\d\d)(T.*)$/;
+const YEAR_OR_MONTH = /^(\d{4})(?:-(\d\d))?$/;
+const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)(.*)$/;
+const VERSION_NUMBER = /^(\d\.\d\d?|\d\d\.\d)\.\d\d$/;
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
+const DAY_THEN_NAME =
+  /^(\d\d?)(?:st|nd|rd|th|\.)?[-/ ]?([a-z]{3,9})[-/ .,]*(\d{4}|\d\d)(.*)$/i;
+const NAME_THEN_DAY =
+  /^([a-z]{3,9})[-/ .]+(\d\d?)(?:st|nd|rd|th)?[-/ ,]+(\d{4})(.*)$/i;
+const CLOCK =
+  /^(?:(?:T|,? +)(\d\d?)(?::?(\d\d)(?::?(\d\d)(?:[.,](\d+))?)?)?\s?([AP]M)?)? ?(?:Z|UTC|GMT)?(?:([+-])(\d\d):?(\d\d)?)?$/i;
+
+const dayMs = (year: number, month: number, day: number): number => {
+  // Date.UTC takes years below 100 for the 1900s, so count from 400 years on.
+  const time = Date.UTC(year + 400, month - 1, day);
+  const exists =
+    month >= 1 &&
+    month <= 12 &&
+    day >= 1 &&
+    (day <= 28 || time < Date.UTC(year + 400, month, 1));
+  return exists ? time - DAYS_IN_400_YEARS * DAY_MS : NaN;
+};
+
+const clockMs = (text: string): number => {
+  const parts = CLOCK.exec(text);
+  if (!parts) {
+    return NaN;
+  }
+  const at = (index: number) => Number(parts[index] ?? 0);
+  const half = parts[5]?.toUpperCase();
+  const hours = half ? (at(1) % 12) + (half === 'PM' ? 12 : 0) : at(1);
+  const zone = (at(7) * 60 + at(8)) * (parts[6] === '-' ? -1 : 1);
+  const ms = parts[4] ? Number(parts[4].slice(0, 3).padEnd(3, '0')) : 0;
+  return hours <= 24 && at(2) < 60 && at(3) <= 60
+    ? (hours * 60 + at(2) - zone) * MINUTE_MS + at(3) * 1000 + ms
+    : NaN;
+};
+
+const compose = (
+  year: string,
+  month: string | number,
+  day: string | number,
+  clock?: string,
+): number => {
+  // Two-digit years run from 1969 to 2068, as in POSIX.
+  const century = Number(year) < 69 ? 2000 : 1900;
+  const fullYear = Number(year) + (year.length === 2 ? century : 0);
+  return (
+    dayMs(fullYear, Number(month), Number(day)) + (clock ? clockMs(clock) : 0)
+  );
+};
+
+const monthNamed = (name: string): number =>
+  MONTHS.findIndex(month => month.startsWith(name.toLowerCase())) + 1;
+
+/** True for a date such as 03/04/2020. */
+export const needsOrder = (text: string): boolean =>
+  YEAR_LAST.test(text) && !VERSION_NUMBER.test(text);
+
+/** True for 2012 and 2012-05, which may as well be codes. */
+export const isYearOrMonth = (text: string): boolean =>
+  YEAR_OR_MONTH.test(text);
+
+/**
+ * Milliseconds, or NaN. A time with no zone is UTC, and a year, month or day is
+ * its first instant. Date.parse would differ between engines and time zones.
+ */
+export const parseTime = (text: string, order?: DateOrder): number => {
+  if (text.length > LONGEST_SPELLING) {
+    return NaN;
+  }
+  const iso =
+    YEAR_FIRST.exec(text) ?? YEAR_OR_MONTH.exec(text) ?? ISO_BASIC.exec(text);
+  if (iso) {
+    return compose(iso[1], iso[2] ?? 1, iso[3] ?? 1, iso[4]);
+  }
+  const local = order && YEAR_LAST.exec(text);
+  if (local) {
+    return order === 'dayFirst'
+      ? compose(local[3], local[2], local[1], local[4])
+      : compose(local[3], local[1], local[2], local[4]);
+  }
+  const date = text.replace(WEEKDAY, '');
+  const british = DAY_THEN_NAME.exec(date);
+  if (british) {
+    return compose(british[3], monthNamed(british[2]), british[1], british[4]);
+  }
+  const american = NAME_THEN_DAY.exec(date);
+  return american
+    ? compose(american[3], monthNamed(american[1]), american[2], american[4])
+    : NaN;
+};
+
+export const numberToTime = (value: number, unit: TimeUnit): number => {
+  switch (unit) {
+    case 'year':
+      return dayMs(value, 1, 1);
+    case 'yyyymmdd':
+      return dayMs(
+        Math.floor(value / 1e4),
+        Math.floor(value / 100) % 100,
+        value % 100,
+      );
+    case 'spreadsheetDay':
+      return Math.round((value - SPREADSHEET_DAY_OF_1970) * 86_400) * 1000;
+    case 'second':
+      return Math.round(value * 1000);
+    case 'ms':
+      return value;
+  }
+};

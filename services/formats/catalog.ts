@@ -1,0 +1,7 @@
+import type {FormatReader} from './types';
+import {readWholeText} from './wholeText';
+
+export const readCatalog: FormatReader = async file => ({
+  type: 'catalog',
+  text: await readWholeText(file),
+});
