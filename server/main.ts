@@ -1,12 +1,10 @@
-import fastify from 'fastify';
 import {messageOf} from '../utils/errors';
+import {createApp} from './app';
 import {readConfig} from './config';
-import {webAppRoutes} from './routes/webApp';
 
 const start = async () => {
   const config = readConfig(process.env);
-  const app = fastify({forceCloseConnections: true});
-  await app.register(webAppRoutes, config);
+  const app = await createApp(config);
   const url = await app.listen({host: config.host, port: config.port});
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => app.close());

@@ -1,1 +1,1 @@
-module.exports = {...require('./startBackend')};
+module.exports = {...require('./startBackend'), ...require('./startStandIn')};

@@ -1,0 +1,49 @@
+import type {Extent} from './geo';
+import type {Snapshot} from './snapshot';
+
+export const MAX_ZIP_BATCH = 50;
+
+export interface Place {
+  name: string;
+  lat: number;
+  lon: number;
+  bbox: Extent;
+}
+
+export type ConversionStatus =
+  'uploading' | 'queued' | 'converting' | 'done' | 'failed';
+
+export interface ConversionJob {
+  id: string;
+  fileName: string;
+  status: ConversionStatus;
+  resultLayerId: string | null;
+}
+
+export interface ConversionProgress {
+  /** Null until the upload has ended. */
+  id: string | null;
+  status: ConversionStatus;
+  /** From 0 to 1. */
+  uploaded: number;
+}
+
+/** The reply to `GET /convert/:id`. */
+export interface ConversionReport {
+  status: ConversionStatus;
+  /** Where the GeoJSON is, once the job is done. */
+  url: string | null;
+  error: string | null;
+  /** Whatever was skipped or assumed. */
+  notes: string[];
+}
+
+export interface ShareLink {
+  id: string;
+  url: string;
+}
+
+export interface ShareRecord extends ShareLink {
+  createdAt: string;
+  snapshot: Snapshot;
+}

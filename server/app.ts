@@ -1,0 +1,41 @@
+import rateLimit from '@fastify/rate-limit';
+import fastify, {type FastifyInstance} from 'fastify';
+import type {Config} from './config';
+import {openDatabase} from './database';
+import {Refusal, sendError} from './refusal';
+import {convertRoutes} from './routes/convert';
+import {geocodeRoutes} from './routes/geocode';
+import {shareRoutes} from './routes/share';
+import {webAppRoutes} from './routes/webApp';
+
+const MINUTE_MS = 60_000;
+
+export const createApp = async (config: Config): Promise<FastifyInstance> => {
+  const database = openDatabase(config.dataDir);
+  const app = fastify({
+    forceCloseConnections: true,
+    trustProxy: config.trustProxy,
+    // A stalled upload would otherwise keep its place in the queue for ever.
+    connectionTimeout: MINUTE_MS,
+    requestTimeout: 30 * MINUTE_MS,
+  });
+  app.addHook('onClose', async () => database.close());
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal(404, 'There is nothing at this address.');
+  });
+
+  await app.register(webAppRoutes, config);
+  await app.register(async api => {
+    await api.register(rateLimit, {
+      max: config.readsPerMinute,
+      timeWindow: MINUTE_MS,
+      errorResponseBuilder: (_request, {after}) =>
+        new Refusal(429, `Too many requests. Try again in ${after}.`),
+    });
+    await api.register(geocodeRoutes);
+    await api.register(convertRoutes, {config, database});
+    await api.register(shareRoutes, {config, database});
+  });
+  return app;
+};
