@@ -7,6 +7,8 @@ export const entryPath = (nameInArchive: string): string =>
 export const archiveErrors = {
   damaged: (name: string) =>
     new Error(`"${name}" is not a zip archive, or is damaged.`),
+  locked: (name: string) =>
+    new Error(`"${name}" needs a password. Zip it again without one.`),
   absent: (path: string) => new Error(`The archive holds no "${path}".`),
   wrongSize: (path: string) =>
     new Error(
@@ -19,7 +21,7 @@ export const assertUnpackable = (
   entries: {path: string; size: number; encrypted: boolean}[],
 ): void => {
   if (entries.some(entry => entry.encrypted)) {
-    throw new Error(`"${name}" needs a password. Zip it again without one.`);
+    throw archiveErrors.locked(name);
   }
   const stray = entries.find(({path}) => path.split('/').includes('..'));
   if (stray) {

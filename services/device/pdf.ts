@@ -18,7 +18,7 @@ const roughWidthEm = (text: string): number =>
 const pageHtml = (page: PdfPage): string => `<!doctype html>
 <meta charset="utf-8">
 <style>
-  @font-face {font-family: Title; src: url(Rubik-Bold.ttf); font-weight: bold; font-display: swap}
+  @font-face {font-family: Title; src: url(fonts/Rubik-Bold.ttf), url(bundled/fonts/Rubik-Bold.ttf); font-weight: bold; font-display: swap}
   @page {margin: 0}
   body {margin: 0}
   div {position: relative; overflow: hidden; padding-top: ${(100 * (page.heightPt - 1)) / page.widthPt}%}
@@ -44,8 +44,8 @@ const print = async (page: PdfPage): Promise<Uint8Array> => {
     padding: 0,
     bgColor: '#FFFFFF',
     base64: true,
-    // iOS ignores this and looks in the app bundle, where its fonts are.
-    baseURL: 'file:///android_asset/fonts/',
+    // iOS ignores this and starts from the app bundle.
+    baseURL: 'file:///android_asset/',
   });
   await removeIfPresent(filePath);
   if (!base64) {
