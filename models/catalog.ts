@@ -3,8 +3,8 @@ import type {ServiceSettings, ServiceType} from './service';
 export interface Portal {
   type: 'ckan' | 'csw' | 'socrata';
   url: string;
-  /** Search parameters to which the catalog narrows a CKAN portal. */
-  filters?: [name: string, value: string][];
+  /** The Solr filter to which the catalog narrows a CKAN portal. */
+  filter?: string;
 }
 
 /** The ending of a `fileName` tells the file's format. */
@@ -48,6 +48,7 @@ export interface PortalResult {
 
 export interface PortalPage {
   results: PortalResult[];
+  /** Counts datasets. A CKAN dataset gives a result for each file that opens. */
   total: number;
   /** The `start` of the next page, or null at the end. */
   next: number | null;

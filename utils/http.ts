@@ -1,5 +1,6 @@
 import axios, {AxiosError, type AxiosAdapter, type AxiosResponse} from 'axios';
 import {Buffer} from 'buffer';
+import {DomUtils, parseDocument} from 'htmlparser2';
 import {CancelledError, ConnectionError} from './errors';
 import {hostOf} from './url';
 
@@ -36,8 +37,7 @@ const jsonRefusal = (text: string): unknown[] => {
   }
 };
 
-const ogcRefusal = async (text: string): Promise<string[]> => {
-  const {DomUtils, parseDocument} = await import('htmlparser2');
+const ogcRefusal = (text: string): string[] => {
   const exceptions = DomUtils.findAll(
     ({name}) => /(^|:)(Service)?Exception$/.test(name),
     parseDocument(text, {xmlMode: true}),
@@ -57,11 +57,19 @@ const sentenceOf = (parts: unknown[]): string | null =>
     .slice(0, MAX_MESSAGE_LENGTH) || null;
 
 /** The message of an OGC exception or a JSON error; null for any other reply. */
-export const refusalIn = async (text: string): Promise<string | null> => {
+const refusalIn = (text: string): string | null => {
   const head = text.slice(0, MAX_MESSAGE_REPLY_LENGTH).trimStart();
   const isReport =
     head.startsWith('<') && /<(\w+:)?(Service)?ExceptionReport\b/.test(head);
-  return sentenceOf(isReport ? await ogcRefusal(head) : jsonRefusal(head));
+  return sentenceOf(isReport ? ogcRefusal(head) : jsonRefusal(head));
+};
+
+/** Many servers report an error inside a 200 reply. */
+export const throwIfRefusal = (text: string): void => {
+  const refusal = refusalIn(text);
+  if (refusal) {
+    throw new ServerError(refusal, 200);
+  }
 };
 
 const plainMessage = (text: string): string | null => {
@@ -82,12 +90,12 @@ const bodyText = (data: unknown): string => {
   return typeof data === 'string' ? data : JSON.stringify(data ?? {});
 };
 
-const toServerError = async (response: AxiosResponse): Promise<ServerError> => {
+const toServerError = (response: AxiosResponse): ServerError => {
   const {status, statusText, headers} = response;
   const text = bodyText(response.data);
   const retryAfterS = parseInt(String(headers['retry-after']), 10);
   return new ServerError(
-    (await refusalIn(text)) ??
+    refusalIn(text) ??
       plainMessage(text) ??
       `The server answered ${[status, statusText].filter(Boolean).join(' ')}.`,
     status,
@@ -164,7 +172,7 @@ export const http = axios.create({
   maxContentLength: 32 * MEGABYTE,
 });
 
-http.interceptors.response.use(undefined, async (error: unknown) => {
+http.interceptors.response.use(undefined, (error: unknown) => {
   if (axios.isCancel(error)) {
     throw new CancelledError();
   }
@@ -173,6 +181,6 @@ http.interceptors.response.use(undefined, async (error: unknown) => {
   }
   // A reply that began well and then broke off is a lost connection.
   throw error.response && error.response.status >= 300
-    ? await toServerError(error.response)
+    ? toServerError(error.response)
     : toConnectionError(error);
 });

@@ -10,6 +10,8 @@ const parse = (url: string) => new Url(url, {});
 /** With its port, if any; empty where `url` is not absolute. */
 export const hostOf = (url: string): string => parse(url).host;
 
+export const hostNameOf = (url: string): string => parse(url).hostname;
+
 export const resolveUrl = (url: string, base: string): string =>
   new Url(url, base).toString();
 
@@ -41,6 +43,18 @@ export const queryValue = (url: string, name: string): string | undefined => {
   return pair && valueOf(pair);
 };
 
+export const queryOf = (url: string): Query =>
+  Object.fromEntries(
+    pairsOf(url).map(pair => [
+      decodeUrlPart(pair.split('=')[0]),
+      valueOf(pair),
+    ]),
+  );
+
+/** Adds to the path, and keeps the query. */
+export const withPath = (url: string, path: string): string =>
+  `${withoutQuery(url).replace(/\/$/, '')}/${path}${parse(url).query}`;
+
 // Some map servers split lists and CRS codes before they unescape them.
 const encodeValue = (value: string): string =>
   encodeURIComponent(value).replace(/%(2C|3A|2F|24)/g, decodeURIComponent);
@@ -56,6 +70,9 @@ export const withQuery = (url: string, query: Query): string => {
   ];
   return withoutQuery(url) + (pairs.length > 0 ? `?${pairs.join('&')}` : '');
 };
+
+export const withoutParameters = (url: string, names: string[]): string =>
+  withQuery(url, Object.fromEntries(names.map(name => [name, undefined])));
 
 const SECRET_NAME =
   /(key|keyid|keypairid|token|secret|password|passwd|signature|credentials?|accessid|sessionid|connectid)$|^(auth|authorization|appid|appcode|api|jwt|hmac|pass|pwd|pw|policy|sig|ticket|tk|user|username)$/;

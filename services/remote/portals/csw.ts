@@ -1,0 +1,94 @@
+import type {PortalResult} from '../../../models/catalog';
+import {
+  childElements,
+  childNamed,
+  childrenNamed,
+  textOf,
+  type Element,
+} from '../../text/xml';
+import {attributeOf, childText, wordsIn} from '../ogc/elements';
+import {serviceAddress} from '../ogc/links';
+import {parseXmlReply} from '../ogc/openService';
+import {fetchText, unexpectedReply} from '../request';
+import {linkResource, nothingToAdd, UNTITLED, type Link} from './results';
+import type {PortalQuery, Search} from './searchPortal';
+
+const EXPECTED = 'a CSW search result';
+
+const containing = (word: string): string => {
+  const literal = word
+    .replace(/[%_\\]/g, '\\$&')
+    .replace(/[<>&]/g, mark => `&#${mark.charCodeAt(0)};`);
+  return `<ogc:PropertyIsLike wildCard="%" singleChar="_" escapeChar="\\">
+    <ogc:PropertyName>csw:AnyText</ogc:PropertyName>
+    <ogc:Literal>%${literal}%</ogc:Literal>
+  </ogc:PropertyIsLike>`;
+};
+
+const constraintOf = (text: string): string => {
+  const tests = wordsIn(text).map(containing);
+  const filter =
+    tests.length > 1 ? `<ogc:And>${tests.join('')}</ogc:And>` : tests[0];
+  return filter
+    ? `<csw:Constraint version="1.1.0"><ogc:Filter>${filter}</ogc:Filter></csw:Constraint>`
+    : '';
+};
+
+const getRecords = ({text, start, count}: PortalQuery): string =>
+  `<?xml version="1.0" encoding="UTF-8"?>
+  <csw:GetRecords xmlns:csw="http://www.opengis.net/cat/csw/2.0.2"
+    xmlns:ogc="http://www.opengis.net/ogc" service="CSW" version="2.0.2"
+    resultType="results" startPosition="${start ?? 1}" maxRecords="${count}"
+    outputSchema="http://www.opengis.net/cat/csw/2.0.2">
+    <csw:Query typeNames="csw:Record">
+      <csw:ElementSetName>full</csw:ElementSetName>${constraintOf(text)}
+    </csw:Query>
+  </csw:GetRecords>`;
+
+const linkOf = (element: Element): Link => {
+  const format =
+    attributeOf(element, 'protocol') || attributeOf(element, 'scheme');
+  // On a link to capabilities, the name is a label and not a layer.
+  const namesLayer = /^OGC:/i.test(format) && !/capabilities/i.test(format);
+  return {
+    url: textOf(element),
+    format,
+    layer: namesLayer ? attributeOf(element, 'name') : undefined,
+  };
+};
+
+const resultOf = (record: Element, position: number): PortalResult => {
+  const title = childText(record, 'title') || UNTITLED;
+  const usable = ['URI', 'references']
+    .flatMap(name => childrenNamed(record, name))
+    .flatMap(link => linkResource(linkOf(link), title) ?? []);
+  // A record's links are one dataset in several forms, and a service is surest.
+  const best =
+    usable.find(({resource}) => resource.type === 'service') ?? usable.at(0);
+  return {
+    id: childText(record, 'identifier') || String(position),
+    title,
+    publisher: childText(record, 'publisher', 'creator'),
+    ...(best ?? nothingToAdd(childrenNamed(record, 'format').map(textOf))),
+  };
+};
+
+export const searchCsw: Search = async (portal, query, context) => {
+  const text = await fetchText(serviceAddress(portal.url), context, {
+    method: 'post',
+    data: getRecords(query),
+    headers: {'Content-Type': 'application/xml'},
+  });
+  const page = childNamed(parseXmlReply(text, EXPECTED), 'SearchResults');
+  if (!page) {
+    throw unexpectedReply(EXPECTED);
+  }
+  const start = query.start ?? 1;
+  const results = childElements(page).map((record, index) =>
+    resultOf(record, start + index),
+  );
+  const total = Number(attributeOf(page, 'numberOfRecordsMatched')) || 0;
+  const next = Number(attributeOf(page, 'nextRecord'));
+  const hasMore = results.length > 0 && next > start && next <= total;
+  return {results, total, next: hasMore ? next : null};
+};

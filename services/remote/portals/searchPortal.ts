@@ -1,0 +1,34 @@
+import type {Portal, PortalPage} from '../../../models/catalog';
+import type {RequestContext} from '../../../models/service';
+
+export interface PortalQuery {
+  text: string;
+  /** In the portal's own counting; null for the first page. */
+  start: number | null;
+  count: number;
+}
+
+export type Search = (
+  portal: Portal,
+  query: PortalQuery,
+  context: RequestContext,
+) => Promise<PortalPage>;
+
+const PAGE_SIZE = 20;
+
+const SEARCHES: Record<Portal['type'], () => Promise<Search>> = {
+  ckan: async () => (await import('./ckan')).searchCkan,
+  csw: async () => (await import('./csw')).searchCsw,
+  socrata: async () => (await import('./socrata')).searchSocrata,
+};
+
+/** `start` is null, or the `next` of the page before. An empty query lists all. */
+export const searchPortal = async (
+  portal: Portal,
+  query: string,
+  start: number | null,
+  context: RequestContext,
+): Promise<PortalPage> => {
+  const search = await SEARCHES[portal.type]();
+  return search(portal, {text: query.trim(), start, count: PAGE_SIZE}, context);
+};
