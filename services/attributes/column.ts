@@ -1,11 +1,8 @@
 import {assertNesting} from '../formats/limits';
 import {isYearOrMonth, needsOrder, parseTime} from './parseTime';
+import {emptyRange, widen} from './range';
+import type {Range} from './range';
 import {wordsOf} from './words';
-
-export interface Range {
-  min: number;
-  max: number;
-}
 
 /** What one pass learns about an attribute. */
 export interface Column {
@@ -29,18 +26,6 @@ export interface Column {
 const TIME_NAME =
   /date|time|year|\b(yr|month|day|period|epoch|when|begin|start|end|from|to|until|created|updated|modified|ts|dt|datum|fecha|jahr)\b/;
 const MISSES_ALLOWED = 50;
-
-export const emptyRange = (): Range => ({min: Infinity, max: -Infinity});
-
-/** NaN leaves the range as it is. */
-export const widen = (range: Range, value: number): void => {
-  if (value < range.min) {
-    range.min = value;
-  }
-  if (value > range.max) {
-    range.max = value;
-  }
-};
 
 export const createColumn = (name: string): Column => ({
   name,

@@ -4,15 +4,17 @@ import {createFeatureFlow} from './featureFlow';
 import type {FeatureFlow} from './featureFlow';
 import type {FileContents, Signal} from './types';
 
+type NamedFile = Pick<ByteSource, 'name' | 'size'>;
+
 export const CONVERT_HINT =
   'For other formats, such as shapefiles, use the Convert tab.';
 
-export const layerNameOf = (file: ByteSource): string =>
+export const layerNameOf = (file: NamedFile): string =>
   file.name.replace(/(.)\.\w+$/, '$1');
 
 /** A draft of WGS84 features, unless `details` say otherwise. */
 export const fileDraft = (
-  file: ByteSource,
+  file: NamedFile,
   format: string,
   details: Partial<LayerDraft>,
 ): LayerDraft => ({
@@ -30,13 +32,13 @@ export const oneLayer = (draft: LayerDraft): FileContents => ({
   drafts: [draft],
 });
 
-/** One layer, whose features `read` gives when the draft is stored. */
-export const featureLayer = (
-  file: ByteSource,
+/** A draft whose features `read` gives when it is stored. */
+export const featureDraft = (
+  file: NamedFile,
   format: string,
   signal: Signal,
   read: (flow: FeatureFlow, draft: LayerDraft) => Promise<void>,
-): FileContents => {
+): LayerDraft => {
   const draft = fileDraft(file, format, {
     readFeatures: async sink => {
       const flow = createFeatureFlow(sink, signal, file.size);
@@ -44,5 +46,9 @@ export const featureLayer = (
       draft.notes.push(...(await flow.finish()));
     },
   });
-  return oneLayer(draft);
+  return draft;
 };
+
+export const featureLayer = (
+  ...draft: Parameters<typeof featureDraft>
+): FileContents => oneLayer(featureDraft(...draft));

@@ -37,6 +37,8 @@ export const readHead = async (file: ByteSource): Promise<FileHead> => {
     text,
     xmlRoot: text.startsWith('<') ? xmlRootOf(text) : '',
     // A GeoJSON sequence opens with a control character, JSON5 with a comment.
-    jsonKeys: /^([^ -~]?[{[]|\/[/*])/.test(text) ? jsonKeysOf(text) : [],
+    jsonKeys: /^([^ -~]?\{|\[\s*[{[]|\/[/*])/.test(text)
+      ? jsonKeysOf(text)
+      : [],
   };
 };

@@ -14,6 +14,28 @@ interface Format {
 
 const FORMATS: Format[] = [
   {
+    matches: ({magic, text}) => magic.startsWith('PK') && !text,
+    load: async () => (await import('./zip')).readZip,
+  },
+  {
+    matches: ({magic}) => magic.startsWith('SQLite format 3'),
+    load: async () => (await import('./sqlite')).readSqlite,
+  },
+  {
+    matches: ({xmlRoot}) => /^(kml|Document|Folder|Placemark)$/.test(xmlRoot),
+    load: async () => (await import('./kml/kml')).readKml,
+  },
+  {
+    matches: ({xmlRoot}) => xmlRoot === 'gpx',
+    load: async () => (await import('./gpx')).readGpx,
+  },
+  {
+    matches: ({text, extension}) =>
+      text.startsWith('[') &&
+      (/"id"\s*:\s*"document"/.test(text) || extension === 'czml'),
+    load: async () => (await import('./czml/czml')).readCzml,
+  },
+  {
     jsonKeys: ['features', 'geometry', 'geometries', 'coordinates'],
     load: async () => (await import('./geojson')).readGeoJson,
   },
@@ -21,7 +43,31 @@ const FORMATS: Format[] = [
     jsonKeys: ['catalog'],
     load: async () => (await import('./catalog')).readCatalog,
   },
-  //MORE
+  {
+    matches: ({magic}) => magic.startsWith('glTF'),
+    jsonKeys: [
+      'accessors',
+      'buffers',
+      'bufferViews',
+      'meshes',
+      'scenes',
+      'scene',
+    ],
+    load: async () => (await import('./model')).readModel,
+  },
+  {
+    jsonKeys: ['geometricError', 'boundingVolume'],
+    load: async () => (await import('./tileset')).readTileset,
+  },
+  {
+    // A table has no mark of its own, so it is the plain text that is left.
+    matches: ({text, extension, xmlRoot, jsonKeys}) =>
+      text !== '' &&
+      !xmlRoot &&
+      jsonKeys.length === 0 &&
+      (/^(csv|tsv|txt|)$/.test(extension) || /^.*[,;\t|]/.test(text)),
+    load: async () => (await import('./csv/csv')).readCsv,
+  },
 ];
 
 const formatOf = (head: FileHead): Format | undefined => {
