@@ -1,6 +1,6 @@
 // The app imports only the type from here, which keeps zod out of its bundle.
 import {z} from 'zod';
-import type {Layer, LayerContent} from './layer';
+import type {Layer, LayerContent, LayerReload} from './layer';
 import type {MapState} from './mapState';
 import type {TileRecipe} from './tileRecipe';
 
@@ -148,7 +148,9 @@ const layer = z.object({
     step: z.enum(['hour', 'day', 'month', 'year']),
   }),
   revision: z.int(),
-  reload: opaque<object>({}).optional(),
+  reload: opaque<LayerReload>({
+    resource: z.object({url: webAddress}),
+  }).optional(),
 });
 
 export const snapshotSchema: z.ZodType<Snapshot> = z.object({

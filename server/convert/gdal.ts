@@ -12,6 +12,8 @@ const UNSUPPORTED_SHAPE = /unsupported as a GeoJSON geometry/;
 /** The part of `ogrinfo -json` that is used here. */
 interface LayerInfo {
   name: string;
+  /** Negative for a format that is read as one stream, such as OSM. */
+  featureCount: number;
   geometryFields: {extent?: number[]; coordinateSystem: object | null}[];
 }
 
@@ -39,10 +41,8 @@ export const startGdal = async (layerFile: string) => {
     },
   });
 
-  const unfit = (name: string) =>
-    new UnfitFile(
-      `"${name}" could not be converted. ${fault ?? 'It is not vector data in a known format.'}`,
-    );
+  const failure = (name: string) =>
+    `"${name}" could not be converted. ${fault ?? 'It is not vector data in a known format.'}`;
 
   const readLayer = async (
     dataset: Dataset,
@@ -58,29 +58,46 @@ export const startGdal = async (layerFile: string) => {
       });
     // The triangles of a multipatch show only now, and GeoJSON has none.
     if (UNSUPPORTED_SHAPE.test(fault ?? '') && !options.includes('-nlt')) {
-      return readLayer(dataset, name, [...options, '-nlt', 'MULTIPOLYGONZ']);
+      return readLayer(dataset, name, [...options, '-nlt', 'MULTIPOLYGON']);
     }
     if (fault) {
-      throw unfit(name);
+      throw new UnfitFile(failure(name));
     }
     // A shapefile that names no encoding comes out in the one it went in.
     return decodeText(readFileSync(layerFile));
   };
 
-  const layersOf = async (file: string) => {
-    const {datasets} = await gdal.open(file.replaceAll(path.sep, '/'));
-    const {layers = []}: {layers?: LayerInfo[]} = await gdal.ogrinfo(
-      datasets[0],
-    );
+  const open = async (file: string): Promise<Dataset> =>
+    (await gdal.open(file.replaceAll(path.sep, '/'))).datasets[0];
+
+  const layersOf = async (file: string): Promise<SourceLayer[]> => {
+    let dataset = await open(file);
+    const {layers = []}: {layers?: LayerInfo[]} = await gdal.ogrinfo(dataset);
     return layers.map(layer => ({
       ...layer,
-      read: (options: string[]) => readLayer(datasets[0], layer.name, options),
+      read: async options => {
+        // The layer before has used the stream up.
+        if (layer.featureCount < 0) {
+          await gdal.close(dataset);
+          dataset = await open(file);
+        }
+        return readLayer(dataset, layer.name, options);
+      },
     }));
   };
 
-  return async (file: string): Promise<SourceLayer[] | UnfitFile> => {
+  return async (
+    file: string,
+  ): Promise<{layers: SourceLayer[]; complaint?: string}> => {
     fault = undefined;
     const layers = await layersOf(file).catch(() => []);
-    return layers.length > 0 ? layers : unfit(path.basename(file));
+    const name = path.basename(file);
+    return {
+      layers,
+      complaint:
+        layers.length === 0
+          ? failure(name)
+          : fault && `"${name}" was not read in full. ${fault}`,
+    };
   };
 };

@@ -33,7 +33,7 @@ export const createQueue = (database: Database, config: Config) => {
   const stopping = new AbortController();
   const running = new Set<Promise<void>>();
   let uploading = 0;
-  let sweeper: NodeJS.Timeout | undefined;
+  let sweeper: ReturnType<typeof setInterval> | undefined;
 
   const convert = async (id: string, fileName: string) => {
     const folder = folderOf(id);

@@ -10,7 +10,7 @@ import {
   type Task,
 } from './task';
 
-const FLUSH_LENGTH = 1 << 20;
+const FLUSH_LENGTH = 1_000_000;
 
 const fitsDegrees = (extent: number[]): boolean =>
   extent.every(
@@ -78,7 +78,7 @@ export const toGeoJson = async (task: Task): Promise<Outcome> => {
     );
   }
   const files = await findDatasets(task);
-  const layersOf = await startGdal(jobPaths(task.folder).layerFile);
+  const openDataset = await startGdal(jobPaths(task.folder).layerFile);
   const result = createResult(task);
   const notes: string[] = [];
   const skipped: string[] = [];
@@ -87,13 +87,13 @@ export const toGeoJson = async (task: Task): Promise<Outcome> => {
 
   result.write('{"type":"FeatureCollection","features":[');
   for (const file of files) {
-    const layers = await layersOf(file);
-    if (layers instanceof UnfitFile) {
-      skipped.push(layers.message);
-      continue;
+    const {layers, complaint} = await openDataset(file);
+    if (complaint) {
+      skipped.push(complaint);
     }
     for (const layer of layers) {
       const lines = await layer.read(projectionOptions(layer, notes));
+      let count = 0;
       for (const [line] of lines.matchAll(/[^\n]+/g)) {
         const feature: Feature<Geometry | null> = JSON.parse(line);
         if (files.length > 1 || layers.length > 1) {
@@ -102,6 +102,12 @@ export const toGeoJson = async (task: Task): Promise<Outcome> => {
         result.write(separator + JSON.stringify(feature));
         separator = ',\n';
         hasShapes ||= feature.geometry !== null;
+        count++;
+      }
+      if (count < layer.featureCount) {
+        notes.push(
+          `"${layer.name}" claims ${layer.featureCount} features, and ${count} were found.`,
+        );
       }
     }
   }

@@ -19,9 +19,11 @@ const FIRST_WORDS = 1.5;
 const FIRST_LETTERS = 0.5;
 const WHOLE_QUALIFIER = 3;
 /** So that "New York" gives the city, and then the state. */
-const STATE_HANDICAP = 1.6;
+const STATE_HANDICAP = 0.6;
 /** So that "rep" does not give every country that is officially a republic. */
 const ALIAS_HANDICAP = 2;
+/** So that "Jersey" gives the island before Jersey City. */
+const LEAST_COUNTRY_WEIGHT = 5.5;
 
 interface Name {
   key: string;
@@ -29,27 +31,29 @@ interface Name {
   weight: number;
 }
 
-const nameOf = (key: string, entry: Entry, handicap = 0): Name => ({
-  key,
-  entry,
-  weight: Math.log10(entry.population + 100) - handicap,
-});
+const weightOf = ({population}: Entry): number => Math.log10(population + 100);
 
-const regionNames = (region: Region): Name[] =>
-  region.keys.map((key, index) =>
-    nameOf(
-      key,
-      region,
-      (region.parent ? STATE_HANDICAP : 0) + (index > 0 ? ALIAS_HANDICAP : 0),
-    ),
-  );
+const regionNames = (region: Region): Name[] => {
+  const weight = region.parent
+    ? weightOf(region) - STATE_HANDICAP
+    : Math.max(weightOf(region), LEAST_COUNTRY_WEIGHT);
+  return region.keys.map((key, index) => ({
+    key,
+    entry: region,
+    weight: index === 0 ? weight : weight - ALIAS_HANDICAP,
+  }));
+};
 
 const regions = [...countries.values(), ...states.values()].filter(
   region => region.outlines.length + region.towns.length > 0,
 );
 const names = [
   ...regions.flatMap(regionNames),
-  ...towns.map(town => nameOf(searchKey(town.name), town)),
+  ...towns.map(town => ({
+    key: searchKey(town.name),
+    entry: town,
+    weight: weightOf(town),
+  })),
 ];
 
 /** An index that fills as it is used, so that no search waits for all of it. */
@@ -75,10 +79,11 @@ const nameScore = (key: string, text: string): number => {
   if (!key.startsWith(text, 1)) {
     return 0;
   }
-  if (key.length === text.length + 2) {
+  const rest = key.slice(text.length + 1);
+  if (rest === ' ' || rest === ' city ') {
     return WHOLE_NAME;
   }
-  return key[text.length + 1] === ' ' ? FIRST_WORDS : FIRST_LETTERS;
+  return rest.startsWith(' ') ? FIRST_WORDS : FIRST_LETTERS;
 };
 
 const qualifierKeys = regions.map(region => ({

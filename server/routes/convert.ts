@@ -1,6 +1,6 @@
 import {createReadStream, statSync} from 'node:fs';
 import {pipeline} from 'node:stream/promises';
-import multipart from '@fastify/multipart';
+import multipart, {type MultipartFile} from '@fastify/multipart';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {ConversionReport} from '../../models/backend';
 import {createQueue} from '../convert/queue';
@@ -42,7 +42,10 @@ export const convertRoutes = async (
     ) {
       throw tooLarge();
     }
-    const part = await request.file().catch(refuseBrokenForm);
+    const parts = request.files();
+    const nextPart = async (): Promise<MultipartFile | undefined> =>
+      (await parts.next().catch(refuseBrokenForm)).value;
+    const part = await nextPart();
     if (part?.fieldname !== 'file') {
       throw new Refusal(400, 'Send the file in a form field named "file".');
     }
@@ -55,6 +58,9 @@ export const convertRoutes = async (
             throw tooLarge();
           }
         });
+      if (await nextPart()) {
+        throw new Refusal(400, 'Send one file, or a zip of several.');
+      }
     });
   };
 

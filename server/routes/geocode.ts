@@ -6,14 +6,14 @@ import {MAX_QUERY_LENGTH} from '../limits';
 import {parseInput} from '../refusal';
 
 const text = z
-  .string('Give the text to search for')
+  .string()
   .max(MAX_QUERY_LENGTH, `A search has at most ${MAX_QUERY_LENGTH} characters`);
 
 const searchQuery = z.object({
   q: z.preprocess(
-    value => [value].flat(),
+    value => (typeof value === 'string' ? [value] : value),
     z
-      .array(text)
+      .array(text, 'Give the text to search for')
       .max(MAX_ZIP_BATCH, `A batch has at most ${MAX_ZIP_BATCH} zip codes`),
   ),
 });

@@ -4,7 +4,7 @@ import {isWebAddress} from '../layers/isRemote';
 const URL_IN_TEXT = /\b(?:https?|ftp):\/\/[^\s"<>]+/gi;
 /** A name that was cut from an address: "wms?key=abc". */
 const QUERY_IN_TEXT = /[?&][^\s"<>]+/g;
-const VALUE_OR_PASSWORD = /=([^&#;\s]+)|:\/\/[^/:@\s]*:([^/\s]+)@/g;
+const VALUE_OR_PASSWORD = /:\/\/[^/:@\s]*:([^/\s]+)@|=([^&#;\s]+)/g;
 
 const mapStrings = <Json>(json: Json, change: (text: string) => string): Json =>
   JSON.parse(JSON.stringify(json), (_key, value) =>
