@@ -78,24 +78,22 @@ const SECRET_NAME =
   /(key|keyid|keypairid|token|secret|password|passwd|signature|credentials?|accessid|sessionid|connectid)$|^(auth|authorization|appid|appcode|api|jwt|hmac|pass|pwd|pw|policy|sig|ticket|tk|user|username)$/;
 
 const isSecret = (pair: string): boolean =>
-  SECRET_NAME.test(nameOf(pair).replace(/[^a-z]/g, ''));
+  pair.includes('=') && SECRET_NAME.test(nameOf(pair).replace(/[^a-z]/g, ''));
 
-/** A proxy's parameter may hold a whole URL, with secrets of its own. */
-const withoutNestedSecrets = (pair: string): string =>
-  pair.replace(/https?(:|%3A).*/i, (nested, colon) => {
-    const url = colon === ':' ? nested : decodeUrlPart(nested);
+const withoutEscapedSecrets = (pair: string): string =>
+  pair.replace(/https?%3A.*/i, escaped => {
+    const url = decodeUrlPart(escaped);
     const clean = withoutSecrets(url);
-    if (clean === url) {
-      return nested;
-    }
-    return colon === ':' ? clean : encodeURIComponent(clean);
+    return clean === url ? escaped : encodeURIComponent(clean);
   });
 
+/** A proxy's query may hold a whole URL, escaped or not, with its own secrets. */
 const withoutSecretPairs = (_part: string, mark: string, pairs: string) => {
   const kept = pairs
+    .replace(/https?:\/\/.*/i, url => withoutSecrets(url))
     .split('&')
-    .map(withoutNestedSecrets)
-    .filter(pair => !(pair.includes('=') && isSecret(pair)));
+    .map(withoutEscapedSecrets)
+    .filter(pair => !isSecret(pair));
   return kept.length > 0 ? mark + kept.join('&') : '';
 };
 
@@ -103,7 +101,7 @@ const withoutSecretPairs = (_part: string, mark: string, pairs: string) => {
 export const withoutSecrets = (url: string): string =>
   url
     .replace(/^([a-z][a-z\d+.-]*:\/\/)[^/?#]*@/i, '$1')
-    .replace(/;([^;/?#&=]+=[^;/?#&]*)/g, (part, pair) =>
+    .replace(/;([\w-]+=[^;/?#&]*)/g, (part, pair) =>
       isSecret(pair) ? '' : part,
     )
     .replace(/([?#])([^#]*)/g, withoutSecretPairs);

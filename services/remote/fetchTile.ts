@@ -2,10 +2,10 @@ import type {TileAddress} from '../../models/geo';
 import type {TileOrigin} from '../../models/layer';
 import type {GridRecipe} from '../../models/tileRecipe';
 import {tileBox} from './tiles/grid';
-import {tileBytes} from './tiles/tileBytes';
+import {imageBytes, tileBytes} from './tiles/tileBytes';
 
 export type TemplateTiles = Extract<TileOrigin, {via: 'template'}>;
-export type RemoteTiles = Extract<TileOrigin, {via: 'template' | 'service'}>;
+type RemoteTiles = Extract<TileOrigin, {via: 'template' | 'service'}>;
 
 const fill = (template: string, values: Record<string, string | number>) =>
   template.replace(/\{([zxy]|bbox-epsg-3857)\}/g, (_placeholder, name) =>
@@ -44,7 +44,11 @@ export const fetchTile = async (
   signal?: AbortSignal,
 ): Promise<Uint8Array | null> => {
   if (origin.via === 'template') {
-    return tileBytes(templateUrl(origin, address), signal);
+    // A server that draws any box has no missing tiles, so its 404 is a fault.
+    const bytesAt = origin.templates[0].includes('{bbox')
+      ? imageBytes
+      : tileBytes;
+    return bytesAt(templateUrl(origin, address), signal);
   }
   const {recipe} = origin;
   switch (recipe.kind) {

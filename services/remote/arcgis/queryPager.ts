@@ -39,7 +39,7 @@ export const queryPager = async (
     const idField = layer.fields.find(
       ({type}) => type === 'esriFieldTypeOID',
     )?.name;
-    const seen = new Set<unknown>();
+    const seen = new Set<string>();
     let resultOffset = 0;
     return async count => {
       const resultRecordCount = Math.min(count, layer.maxRecordCount);
@@ -49,12 +49,14 @@ export const queryPager = async (
         orderByFields: idField,
       });
       // A short page was either cut off or filtered. Stepping by what came
-      // misses nothing in either case, and the ids tell what comes again.
+      // misses nothing in either case, but its features may come again.
       resultOffset += page.features.length || resultRecordCount;
-      const features = page.features.filter(({properties}) => {
-        const id = idField && properties[idField];
-        return id === undefined || (!seen.has(id) && seen.add(id));
-      });
+      const features = page.features.filter(
+        feature => seen.size === 0 || !seen.has(JSON.stringify(feature)),
+      );
+      if (page.features.length < resultRecordCount && !page.isLast) {
+        features.forEach(feature => seen.add(JSON.stringify(feature)));
+      }
       return {...page, features, total};
     };
   };

@@ -26,8 +26,13 @@ export const serviceAddress = (url: string): string =>
 export const isDocument = (url: string): boolean =>
   /\.xml$/i.test(withoutQuery(url));
 
-const isInternal = (name: string): boolean =>
-  /^(127|10|0|192\.168|172\.(1[6-9]|2\d|3[01]))\.[\d.]+$|^[^.]*$/.test(name);
+const isLoopback = (url: string): boolean =>
+  /^(localhost|(127|0)\.[\d.]+)$/.test(hostNameOf(url));
+
+const isPrivate = (url: string): boolean =>
+  /^(10|192\.168|172\.(1[6-9]|2\d|3[01]))\.[\d.]+$|^[^.]*$/.test(
+    hostNameOf(url),
+  );
 
 /**
  * A link in a reply that came from `from`. A server behind a proxy advertises
@@ -40,7 +45,7 @@ export const reachableLink = (link: string, from: string): string => {
   const isDowngrade = url.startsWith('http:') && from.startsWith('https:');
   const isOwn = isSameName
     ? hostOf(url) === hostOf(from) || isDowngrade
-    : isInternal(hostNameOf(url));
+    : isLoopback(url) || (isPrivate(url) && !isPrivate(from));
   return isOwn
     ? withQuery(
         url.replace(ORIGIN, () => ORIGIN.exec(from)?.[0] ?? ''),

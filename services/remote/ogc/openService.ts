@@ -62,7 +62,7 @@ export const openService = async (
   query: Query,
   context: RequestContext,
 ): Promise<OgcService> => {
-  const address = serviceAddress(url);
+  const address = serviceAddress(await approved(url, context));
   const expected = `a ${kind} capabilities document`;
   const request = isDocument(url)
     ? url

@@ -62,9 +62,8 @@ const resultOf = (record: Element, position: number): PortalResult => {
   const usable = ['URI', 'references']
     .flatMap(name => childrenNamed(record, name))
     .flatMap(link => linkResource(linkOf(link), title) ?? []);
-  // A record's links are one dataset in several forms, and a service is surest.
-  const best =
-    usable.find(({resource}) => resource.type === 'service') ?? usable.at(0);
+  // A record's links are one dataset in several forms, of which WMS is surest.
+  const best = usable.find(({format}) => format === 'WMS') ?? usable.at(0);
   return {
     id: childText(record, 'identifier') || String(position),
     title,
@@ -87,7 +86,7 @@ export const searchCsw: Search = async (portal, query, context) => {
   const results = childElements(page).map((record, index) =>
     resultOf(record, start + index),
   );
-  const total = Number(attributeOf(page, 'numberOfRecordsMatched')) || 0;
+  const total = parseInt(attributeOf(page, 'numberOfRecordsMatched'), 10) || 0;
   const next = Number(attributeOf(page, 'nextRecord'));
   const hasMore = results.length > 0 && next > start && next <= total;
   return {results, total, next: hasMore ? next : null};

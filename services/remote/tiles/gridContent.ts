@@ -59,13 +59,17 @@ export const gridContent = (
   templates: string[],
   matrices: Matrix[],
 ): RasterContent | null => {
-  const levels = matrices.flatMap(levelOf).sort((a, b) => a.z - b.z);
+  const tileSize = matrices.find(matrix => matrix.tileSize > 0)?.tileSize ?? 0;
+  const levels = matrices
+    .filter(matrix => matrix.tileSize === tileSize)
+    .flatMap(levelOf)
+    .sort((a, b) => a.z - b.z);
   return levels.length === 0
     ? null
     : {
         type: 'raster',
         tiles: originOf(templates, levels),
-        tileSize: matrices[0].tileSize,
+        tileSize,
         minZoom: levels[0].z,
         maxZoom: levels[levels.length - 1].z,
       };

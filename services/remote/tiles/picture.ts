@@ -1,3 +1,4 @@
+import UPNG from '@pdf-lib/upng';
 import {zlibSync} from 'fflate';
 import encodeChunks from 'png-chunks-encode';
 import type {Size, TileAddress} from '../../../models/geo';
@@ -25,10 +26,7 @@ export const isPng = (bytes: Uint8Array): boolean =>
   bytes.length > PNG_HEADER_BYTES &&
   String.fromCharCode(...bytes.subarray(1, 4)) === 'PNG';
 
-export const decodePng = async (
-  bytes: Uint8Array,
-  box: Box,
-): Promise<Picture> => {
+export const decodePng = (bytes: Uint8Array, box: Box): Picture => {
   if (!isPng(bytes)) {
     throw unexpectedReply('a PNG image');
   }
@@ -36,7 +34,6 @@ export const decodePng = async (
   const header = new DataView(buffer);
   const size = {width: header.getUint32(16), height: header.getUint32(20)};
   assertPictureSize(size);
-  const {default: UPNG} = await import('@pdf-lib/upng');
   const [frame] = UPNG.toRGBA8(UPNG.decode(buffer));
   return {...size, box, rgba: new Uint8Array(frame)};
 };

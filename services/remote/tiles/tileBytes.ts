@@ -2,7 +2,7 @@ import {ServerError} from '../../../utils/http';
 import {replyText, requestBytes, unexpectedReply} from '../request';
 
 const OUTSIDE_THE_DATA =
-  /TileOutOfRange|out of range|outside|not intersect|empty intersection/i;
+  /TileOutOfRange|out of range|outside .{0,20}(bounding box|coverage)|not intersect|empty intersection/i;
 
 const isText = (bytes: Uint8Array): boolean =>
   /^(\xef\xbb\xbf)?\s*(<[?!a-z][\t\n\r -~]{4}|\{\s*")/i.test(
@@ -33,9 +33,7 @@ export const tileBytes = async (
   } catch (error) {
     const isEmpty =
       error instanceof ServerError &&
-      (error.status === 404 ||
-        (![401, 403].includes(error.status) &&
-          OUTSIDE_THE_DATA.test(error.message)));
+      (error.status === 404 || OUTSIDE_THE_DATA.test(error.message));
     if (isEmpty) {
       return null;
     }

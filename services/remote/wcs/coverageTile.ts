@@ -49,7 +49,7 @@ export const coverageTile = async (
     return null;
   }
   const picture = isPng(bytes)
-    ? await decodePng(bytes, box)
+    ? decodePng(bytes, box)
     : paint(await readGeoTiff(bytes, recipe, box), recipe.stretch);
   return cutTile(picture, recipe.plane, address);
 };

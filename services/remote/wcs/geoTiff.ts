@@ -8,9 +8,9 @@ import {assertPictureSize, type Picture} from '../tiles/picture';
 
 export interface Cells extends Size {
   box: Box;
+  /** One, or red, green and blue. */
   bands: ArrayLike<number>[];
-  /** Whether the first three bands are red, green and blue bytes. */
-  isRgb: boolean;
+  isTrueColor: boolean;
   /** Every red, then every green, then every blue, in 16 bits. */
   palette?: ArrayLike<number>;
   /** 0 for a cell without data. */
@@ -56,14 +56,14 @@ export const readGeoTiff = async (
   assertPictureSize(size);
   const {fileDirectory} = image;
   const count = image.getSamplesPerPixel();
-  const isRgb = count >= 3 && count <= 4 && image.getBitsPerSample() === 8;
+  const isRgb = count === 3 || count === 4;
   const hasAlpha = fileDirectory.getValue('ExtraSamples')?.at(-1);
-  const colours = isRgb ? [0, 1, 2] : [0];
-  const samples = hasAlpha ? [...colours, count - 1] : colours;
+  const colors = isRgb ? [0, 1, 2] : [0];
+  const samples = hasAlpha ? [...colors, count - 1] : colors;
   const rasters = await image.readRasters({samples}).catch(damaged);
 
-  const bands = rasters.slice(0, colours.length);
-  const alpha = rasters.at(colours.length);
+  const bands = rasters.slice(0, colors.length);
+  const alpha = rasters.at(colors.length);
   const blanks = new Set(
     [...noData, image.getGDALNoData() ?? NaN].flatMap(value => [
       value,
@@ -77,7 +77,7 @@ export const readGeoTiff = async (
     ...size,
     box: boxOf(image, plane, asked),
     bands,
-    isRgb,
+    isTrueColor: isRgb && image.getBitsPerSample() === 8,
     palette: await fileDirectory.loadValue('ColorMap'),
     opacityAt: at =>
       isData(red[at]) || isData(green[at]) || isData(blue[at])
@@ -88,15 +88,16 @@ export const readGeoTiff = async (
 
 /** The range of the values; undefined where the cells are colours. */
 export const stretchOf = (cells: Cells): Stretch => {
-  if (cells.isRgb || cells.palette) {
+  if (cells.isTrueColor || cells.palette) {
     return undefined;
   }
-  const [values] = cells.bands;
   let [low, high] = [Infinity, -Infinity];
-  for (let at = 0; at < values.length; at++) {
-    if (cells.opacityAt(at) > 0) {
-      low = Math.min(low, values[at]);
-      high = Math.max(high, values[at]);
+  for (const values of cells.bands) {
+    for (let at = 0; at < values.length; at++) {
+      if (cells.opacityAt(at) > 0 && !Number.isNaN(values[at])) {
+        low = Math.min(low, values[at]);
+        high = Math.max(high, values[at]);
+      }
     }
   }
   if (low > high) {

@@ -3,7 +3,7 @@ import type {GeographicWmsRecipe} from '../../../models/tileRecipe';
 import {withQuery} from '../../../utils/url';
 import {tileBox} from '../tiles/grid';
 import {cutTile, decodePng} from '../tiles/picture';
-import {tileBytes} from '../tiles/tileBytes';
+import {imageBytes} from '../tiles/tileBytes';
 
 // From here on, rows even in degrees lie within 0.4 pixels of Mercator's rows.
 const FIRST_EVEN_ZOOM = 9;
@@ -12,12 +12,12 @@ export const geographicTile = async (
   {url, latitudeFirst}: GeographicWmsRecipe,
   address: TileAddress,
   signal?: AbortSignal,
-): Promise<Uint8Array | null> => {
+): Promise<Uint8Array> => {
   const box = tileBox(address, 'geographic');
   const [west, south, east, north] = box;
   const BBOX = (latitudeFirst ? [south, west, north, east] : box).join();
-  const bytes = await tileBytes(withQuery(url, {BBOX}), signal);
-  return bytes && address.z < FIRST_EVEN_ZOOM
-    ? cutTile(await decodePng(bytes, box), 'geographic', address)
+  const bytes = await imageBytes(withQuery(url, {BBOX}), signal);
+  return address.z < FIRST_EVEN_ZOOM
+    ? cutTile(decodePng(bytes, box), 'geographic', address)
     : bytes;
 };

@@ -67,7 +67,7 @@ const templatesOf = (service: Wmts, layer: WmtsLayer, choice: Choice) => {
     service
       .link(url)
       .replace(
-        /\{(\w+)\}/g,
+        /(?:\{|%7B)(\w+)(?:\}|%7D)/gi,
         (all, name) => parts.get(name.toLowerCase()) ?? all,
       ),
   );
