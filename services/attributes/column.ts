@@ -24,7 +24,7 @@ export interface Column {
 }
 
 const TIME_NAME =
-  /date|time|year|\b(yr|month|day|period|epoch|when|begin|start|end|from|to|until|created|updated|modified|ts|dt|datum|fecha|jahr)\b/;
+  /\bdate|date\b|time|year|\b(yr|month|day|period|epoch|when|begin|start|end|from|to|until|created|updated|modified|ts|dt|datum|fecha|jahr)\b/;
 const MISSES_ALLOWED = 50;
 
 export const createColumn = (name: string): Column => ({

@@ -15,6 +15,9 @@ const MONTHS =
     ' ',
   );
 
+// The commonest spelling, which all engines parse alike while the day exists.
+const STANDARD_UTC =
+  /^\d{4}-\d\d-(?:[01]\d|2[0-8])T\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(.*)$/;
 const ISO_BASIC = /^(\d{4})(\d\d)(\d\d)(T.*)$/;
 const YEAR_OR_MONTH = /^(\d{4})(?:-(\d\d))?$/;
@@ -44,13 +47,16 @@ const clockMs = (text: string): number => {
   if (!parts) {
     return NaN;
   }
-  const at = (index: number) => Number(parts[index] ?? 0);
-  const half = parts[5]?.toUpperCase();
-  const hours = half ? (at(1) % 12) + (half === 'PM' ? 12 : 0) : at(1);
-  const zone = (at(7) * 60 + at(8)) * (parts[6] === '-' ? -1 : 1);
+  const hour = Number(parts[1] ?? 0);
+  const minutes = Number(parts[2] ?? 0);
+  const seconds = Number(parts[3] ?? 0);
   const ms = parts[4] ? Number(parts[4].slice(0, 3).padEnd(3, '0')) : 0;
-  return hours <= 24 && at(2) < 60 && at(3) <= 60
-    ? (hours * 60 + at(2) - zone) * MINUTE_MS + at(3) * 1000 + ms
+  const half = parts[5]?.toUpperCase();
+  const hours = half ? (hour % 12) + (half === 'PM' ? 12 : 0) : hour;
+  const offset = Number(parts[7] ?? 0) * 60 + Number(parts[8] ?? 0);
+  const zone = parts[6] === '-' ? -offset : offset;
+  return hours <= 24 && minutes < 60 && seconds <= 60
+    ? (hours * 60 + minutes - zone) * MINUTE_MS + seconds * 1000 + ms
     : NaN;
 };
 
@@ -81,9 +87,12 @@ export const isYearOrMonth = (text: string): boolean =>
 
 /**
  * Milliseconds, or NaN. A time with no zone is UTC, and a year, month or day is
- * its first instant. Date.parse would differ between engines and time zones.
+ * its first instant. Date.parse alone would differ by engine and time zone.
  */
 export const parseTime = (text: string, order?: DateOrder): number => {
+  if (STANDARD_UTC.test(text)) {
+    return Date.parse(text);
+  }
   if (text.length > LONGEST_SPELLING) {
     return NaN;
   }

@@ -11,6 +11,10 @@ interface TimeField {
   range: TimeSpan | null;
 }
 
+/** Stricter than for text, since ids such as `from_node` are large numbers too. */
+const MOMENT_NAME =
+  /^(?!.*\b(id|no|count)$).*(\bdate|date$|time|\b(epoch|when|created|updated|modified|ts|dt)\b)|^(start|begin|end)$/;
+
 /** A unit fits when the name does, and the values lie where its dates would. */
 const UNITS: [TimeUnit, RegExp, (min: number, max: number) => boolean][] = [
   [
@@ -18,12 +22,16 @@ const UNITS: [TimeUnit, RegExp, (min: number, max: number) => boolean][] = [
     /year(?!s|ly)|\b(yr|jahr|date)\b/,
     (min, max) => min > 0 && max >= 1000 && max <= 2500,
   ],
-  ['yyyymmdd', /./, (min, max) => min >= 1500_01_01 && max <= 2500_12_31],
+  [
+    'yyyymmdd',
+    MOMENT_NAME,
+    (min, max) => min >= 1500_01_01 && max <= 2500_12_31,
+  ],
   ['spreadsheetDay', /\bdate/, (min, max) => min >= 10_000 && max <= 80_000],
-  ['second', /./, (min, max) => min > -5e9 && max >= 1e8 && max < 5e9],
+  ['second', MOMENT_NAME, (min, max) => min > -5e9 && max >= 1e8 && max < 5e9],
   [
     'ms',
-    /./,
+    MOMENT_NAME,
     (min, max) => Math.max(-min, max) >= 5e9 && Math.max(-min, max) < 3e14,
   ],
 ];

@@ -13,6 +13,8 @@ import type {Omissions} from './omissions';
 import type {Signal} from './types';
 
 const BATCH_BYTES = 256 * 1024;
+/** A few bytes of CZML can make an entity follow a long track. */
+const BATCH_APPEARANCES = 10_000;
 const BAD_COORDINATES =
   'Features are listed but not drawn where their coordinates are no valid longitude and latitude';
 
@@ -50,21 +52,26 @@ export const createFeatureFlow = (
   const checkpoint = createCheckpoint(signal);
   const omissions = createOmissions();
   let batch: IncomingFeature[] = [];
+  let appearances = 0;
   let sentCount = 0;
   let sentProgress = 0;
 
   const send = async (progress: number) => {
     const full = batch;
     batch = [];
+    appearances = 0;
     sentCount += full.length;
-    sentProgress = progress;
+    sentProgress = Math.max(sentProgress, progress);
     if (full.length > 0) {
-      await sink(full, progress);
+      await sink(full, sentProgress);
     }
   };
 
   return {
-    push: feature => batch.push(feature),
+    push: feature => {
+      batch.push(feature);
+      appearances += feature.appearances?.length ?? 0;
+    },
     add: (value, properties, toLonLat) => {
       const geometry = checkGeometry(value, toLonLat);
       batch.push({geometry: geometry === 'bad' ? null : geometry, properties});
@@ -77,7 +84,10 @@ export const createFeatureFlow = (
     },
     omit: omissions.add,
     advance: async progress => {
-      if ((progress - sentProgress) * totalBytes >= BATCH_BYTES) {
+      if (
+        (progress - sentProgress) * totalBytes >= BATCH_BYTES ||
+        appearances >= BATCH_APPEARANCES
+      ) {
         await send(progress);
       }
       await checkpoint();

@@ -10,12 +10,14 @@ export interface FileHead {
   text: string;
   /** The local name of the root element, for XML. */
   xmlRoot: string;
-  /** The keys in order of appearance, for JSON and JSON5. */
+  /** For JSON and JSON5: the keys and any type "Feature", in order. */
   jsonKeys: string[];
 }
 
+/** Text may hold a stray control character or two. */
 const isBinary = (text: string): boolean =>
-  Array.from(text.slice(0, 512)).some(character => character < '\t');
+  Array.from(text.slice(0, 512)).filter(character => character < '\t').length >
+  2;
 
 const xmlRootOf = (text: string): string => {
   const markup = text.replace(/<!--[^]*?(-->|$)/g, '');
@@ -23,7 +25,7 @@ const xmlRootOf = (text: string): string => {
 };
 
 const jsonKeysOf = (text: string): string[] =>
-  text.match(/\b[a-z]\w*(?=["']?\s*:)/gi) ?? [];
+  text.match(/\b[a-z]\w*(?=["']?\s*:)|\bFeature(?=")/gi) ?? [];
 
 export const readHead = async (file: ByteSource): Promise<FileHead> => {
   const magic = String.fromCharCode(...(await file.read(0, 16)));

@@ -6,7 +6,7 @@ import {decodeText} from '../text/decodeText';
 import {CONVERT_HINT, featureLayer} from './drafts';
 import {openJson} from './json/jsonCursor';
 import type {JsonCursor} from './json/jsonCursor';
-import {isRecord, recordOf} from './json/values';
+import {isRecord, recordOf, stringOf} from './json/values';
 import type {JsonObject} from './json/values';
 import type {FormatReader} from './types';
 
@@ -15,11 +15,11 @@ const DEFAULT_CRS = `EPSG:${WGS84}`;
 
 const crsName = (member: unknown): string => {
   const {name, code, urn, href} = recordOf(recordOf(member).properties);
-  const given = String(
+  const stated =
     typeof member === 'string'
       ? member
-      : (name ?? code ?? urn ?? href ?? WGS84),
-  );
+      : (name ?? code ?? urn ?? href ?? WGS84);
+  const given = stringOf(stated) ?? JSON.stringify(stated);
   const known = /ESRI/i.test(given) ? null : crsCode(given);
   return known ? `EPSG:${known}` : given;
 };

@@ -36,7 +36,7 @@ const FORMATS: Format[] = [
     load: async () => (await import('./czml/czml')).readCzml,
   },
   {
-    jsonKeys: ['features', 'geometry', 'geometries', 'coordinates'],
+    jsonKeys: ['Feature', 'features', 'geometry', 'geometries', 'coordinates'],
     load: async () => (await import('./geojson')).readGeoJson,
   },
   {

@@ -63,7 +63,10 @@ export const tilesetExtent = (json: unknown): Extent | null => {
   const region = numbersOf(volume.region);
   if (region.length >= 4) {
     const [west, south, east, north] = region.map(r => r * DEGREES_PER_RADIAN);
-    return Math.max(-south, north) < 90.001
+    const isOnEarth = [west / 2, south, east / 2, north].every(
+      degrees => Math.abs(degrees) < 90.001,
+    );
+    return isOnEarth
       ? [west, south, east < west ? east + 360 : east, north]
       : null;
   }

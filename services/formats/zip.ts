@@ -1,7 +1,6 @@
 import type {ByteSource} from '../../models/bytes';
 import {CONVERT_HINT} from './drafts';
 import {createCheckpoint} from './featureFlow';
-import {assertFileSize} from './limits';
 import {plainPath} from './paths';
 import {tilesetLayer} from './tileset';
 import type {FormatReader} from './types';
@@ -14,8 +13,6 @@ const isLitter = (path: string): boolean =>
 export const readZip: FormatReader = async (file, {openArchive, signal}) => {
   const archive = await openArchive(file);
   const entries = archive.entries.filter(({path}) => !isLitter(path));
-  const size = entries.reduce((sum, entry) => sum + entry.size, 0);
-  assertFileSize(`Unpacked, ${file.name}`, size);
 
   const documents = entries.filter(({path}) => /\.kml$/i.test(path));
   const [root] = entries

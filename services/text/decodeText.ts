@@ -29,11 +29,8 @@ const sampleOf = (bytes: Uint8Array): Uint8Array => {
     blocks.push(bytes.subarray(start, start + BLOCK_BYTES));
     at = firstTellingByte(bytes, start + BLOCK_BYTES);
   }
-  const sample = Buffer.concat(blocks);
-  const endsMidCharacter = sample[sample.length - 1] > 127;
-  return sample.length === 0 || endsMidCharacter
-    ? sample
-    : Buffer.alloc(SAMPLE_BLOCKS * BLOCK_BYTES, sample);
+  const repeats = Math.floor(SAMPLE_BLOCKS / Math.max(1, blocks.length));
+  return Buffer.concat(Array(repeats).fill(blocks).flat());
 };
 
 const encodingOf = (sample: Uint8Array): string => {
@@ -45,11 +42,21 @@ const encodingOf = (sample: Uint8Array): string => {
   return match.name.replace(/^ISO-8859-1$/, 'windows-1252');
 };
 
-const asBuffer = (bytes: Uint8Array): Buffer =>
-  Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-
 export const decodeText = (bytes: Uint8Array): string =>
-  iconv.decode(asBuffer(bytes), encodingOf(sampleOf(bytes)));
+  iconv.decode(bytes, encodingOf(sampleOf(bytes)));
+
+/** Looks a chunk further, and stops before a character that may be cut in two. */
+const encodingAt = async (
+  file: ByteSource,
+  offset: number,
+): Promise<string> => {
+  const bytes = await file.read(offset, 2 * CHUNK_BYTES);
+  let end = bytes.length;
+  while (end > CHUNK_BYTES + BLOCK_BYTES && bytes[end - 1] > 127) {
+    end--;
+  }
+  return encodingOf(sampleOf(bytes.subarray(0, end)));
+};
 
 export interface TextReader {
   /** The next part of the text, or null after the last. */
@@ -72,12 +79,12 @@ export const openText = (file: ByteSource): TextReader => {
       const bytes = await file.read(offset, CHUNK_BYTES);
       offset += CHUNK_BYTES;
       if (!settled && firstTellingByte(bytes, 0) >= 0) {
-        // The telling character may run on into the next chunk.
-        const ahead = await file.read(offset - CHUNK_BYTES, 2 * CHUNK_BYTES);
-        decoder = iconv.getDecoder(encodingOf(sampleOf(ahead)));
+        decoder = iconv.getDecoder(
+          await encodingAt(file, offset - CHUNK_BYTES),
+        );
         settled = true;
       }
-      const text = decoder.write(asBuffer(bytes));
+      const text = decoder.write(bytes);
       return offset >= file.size ? text + (decoder.end() ?? '') : text;
     },
   };

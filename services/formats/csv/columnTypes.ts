@@ -4,7 +4,8 @@ import type {Layout} from './layout';
 
 type CellReader = (cell: string) => string | number | null;
 
-const NO_VALUE = /^(n\/?a|#n\/a|nan|null|none|--?|\.\.?|\?|–|—)$/i;
+const NO_VALUE =
+  /^(n\/?a|#n\/a|#[a-z/0]+[!?]|nan|null|none|--?|\.\.?|\?|–|—)$/i;
 const GROUPED_WITH_POINT =
   /^[+-]?[1-9]\d{0,2}((,\d\d)*(,\d{3})+|([\s'’]\d{3})+)(\.\d+)?$/;
 const GROUPED_WITH_COMMA = /^[+-]?[1-9]\d{0,2}([.\s]\d{3})+(,\d+)?$/;
@@ -54,6 +55,7 @@ export const createColumnTypes = (
   const states = columns.map(name => ({
     name,
     isCoordinate: coordinateNames.includes(name),
+    hasValues: false,
     fitsPoint: true,
     fitsComma: true,
     /** A value such as 1,234, which the two marks read differently. */
@@ -75,6 +77,7 @@ export const createColumnTypes = (
             state.fitsPoint && !isCode(cell) ? withDecimalPoint(cell) : NaN;
           const comma =
             state.fitsComma && !isCode(cell) ? withDecimalComma(cell) : NaN;
+          state.hasValues = true;
           state.fitsPoint = Number.isFinite(point);
           state.fitsComma = Number.isFinite(comma);
           state.doubtful ||= point === comma ? '' : cell;
@@ -87,7 +90,7 @@ export const createColumnTypes = (
       const isSettled = marks.has('.') !== marks.has(',');
       const prefersComma = isSettled ? marks.has(',') : delimiter === ';';
       return states.map(
-        ({name, isCoordinate, fitsPoint, fitsComma, doubtful}) => {
+        ({name, isCoordinate, hasValues, fitsPoint, fitsComma, doubtful}) => {
           if (isCoordinate) {
             return asNumber(coordinateOf);
           }
@@ -101,7 +104,9 @@ export const createColumnTypes = (
               `${name}, where ${doubtful} is read as ${parse(doubtful)}`,
             );
           }
-          return fitsPoint || fitsComma ? asNumber(parse) : asText;
+          return hasValues && (fitsPoint || fitsComma)
+            ? asNumber(parse)
+            : asText;
         },
       );
     },

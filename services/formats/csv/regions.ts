@@ -8,15 +8,19 @@ import {boundariesIn} from './boundaries';
 export type RegionFinder = (value: string) => Geometry | undefined;
 
 /** "Korea, South" and "south korea" give one key, and so do 004 and 4. */
-const keyOf = (name: string): string =>
-  deburr(name)
+const keyOf = (name: string): string => {
+  const words = deburr(name)
     .toLowerCase()
     .replace(/\bst\b\.?/g, 'saint ')
-    .replace(/['’.]|^0+/g, '')
-    .split(/[^a-z\d]+/)
-    .filter(word => !/^(|the|of|and)$/.test(word))
+    .replace(/['’]|\.(?!\d)|^0+/g, '')
+    .split(/[\s,()&_/–-]+/)
+    .filter(Boolean);
+  // On its own, AND is Andorra.
+  return words
+    .filter(word => words.length === 1 || !/^(the|of|and)$/.test(word))
     .sort()
     .join(' ');
+};
 
 const createIndex = () => {
   const shapes = new Map<string, Geometry>();

@@ -7,6 +7,8 @@ import {arcsToLine} from './arc';
 const MAGIC = 0x4750;
 const HEADER_BYTES = 8;
 const ENVELOPE_BYTES = [0, 32, 48, 48, 64];
+const CURVES = [2, 8, 9];
+const SURFACES = [3, 10, 17];
 
 const pointsIn = (parts: Geometry[]): Position[] =>
   parts.flatMap(part =>
@@ -28,7 +30,7 @@ export const decodeGeometry = (blob: Uint8Array): Geometry => {
   }
   const skip = (bytes: number) => (at += bytes) - bytes;
 
-  const geometry = (depth: number): Geometry => {
+  const geometry = (depth: number, allowed?: number[]): Geometry => {
     assertNesting(depth);
     const littleEndian = view.getUint8(skip(1)) === 1;
     const integer = () => view.getUint32(skip(4), littleEndian);
@@ -36,6 +38,10 @@ export const decodeGeometry = (blob: Uint8Array): Geometry => {
     const code = integer();
     // The thousands say whether there is a height (1), a measure (2) or both.
     const extras = Math.floor(code / 1000);
+    const type = extras <= 3 ? code % 1000 : code;
+    if (allowed && !allowed.includes(type)) {
+      throw new Error(`Geometry type ${code} is out of place`);
+    }
 
     const position = (): Position => {
       const values = extras & 1 ? [real(), real(), real()] : [real(), real()];
@@ -49,9 +55,9 @@ export const decodeGeometry = (blob: Uint8Array): Geometry => {
       }
       return items;
     };
-    const parts = () => many(() => geometry(depth + 1));
+    const parts = (types?: number[]) => many(() => geometry(depth + 1, types));
 
-    switch (extras <= 3 ? code % 1000 : code) {
+    switch (type) {
       case 1: {
         const coordinates = position();
         return {
@@ -65,15 +71,18 @@ export const decodeGeometry = (blob: Uint8Array): Geometry => {
       case 17: // Triangle
         return {type: 'Polygon', coordinates: many(() => many(position))};
       case 4:
-        return {type: 'MultiPoint', coordinates: pointsIn(parts())};
+        return {type: 'MultiPoint', coordinates: pointsIn(parts([1]))};
       case 5:
       case 11: // MultiCurve
-        return {type: 'MultiLineString', coordinates: linesIn(parts())};
+        return {
+          type: 'MultiLineString',
+          coordinates: linesIn(parts(type === 5 ? [2] : CURVES)),
+        };
       case 6:
       case 12: // MultiSurface
       case 15: // PolyhedralSurface
       case 16: // TIN
-        return {type: 'MultiPolygon', coordinates: polygonsIn(parts())};
+        return {type: 'MultiPolygon', coordinates: polygonsIn(parts(SURFACES))};
       case 7:
         return {type: 'GeometryCollection', geometries: parts()};
       case 8: // CircularString
@@ -81,12 +90,12 @@ export const decodeGeometry = (blob: Uint8Array): Geometry => {
       case 9: // CompoundCurve
         return {
           type: 'LineString',
-          coordinates: linesIn(parts()).flatMap((line, i) =>
+          coordinates: linesIn(parts(CURVES)).flatMap((line, i) =>
             line.slice(i > 0 ? 1 : 0),
           ),
         };
       case 10: // CurvePolygon
-        return {type: 'Polygon', coordinates: linesIn(parts())};
+        return {type: 'Polygon', coordinates: linesIn(parts(CURVES))};
       default:
         throw new Error(`Unknown geometry type ${code}`);
     }

@@ -71,7 +71,7 @@ export const openJson = (
       const near = text.slice(at, at + 30).split('\n')[0];
       throw new Error(
         found
-          ? `The JSON is damaged: "${expected}" is missing before ${near}`
+          ? `The JSON is damaged: "${expected}" is missing before “${near}”.`
           : CUT_SHORT,
       );
     }
@@ -118,7 +118,10 @@ export const openJson = (
     value,
     members: onMember =>
       walk('{}', async () => {
-        const key = String(await value());
+        const key = await value();
+        if (typeof key !== 'string') {
+          throw new Error('The JSON is damaged: a member has no name.');
+        }
         await take(':');
         await onMember(key);
       }),

@@ -26,6 +26,7 @@ export const streamXml = async (
   let current = xmlNode('', []);
   let released = 0;
   let fed = 0;
+  let isComplete = false;
 
   const parser: Parser = new Parser(
     {
@@ -36,6 +37,7 @@ export const streamXml = async (
           tagEnd: parser.endIndex,
         });
         assertNesting(open.length);
+        isComplete = false;
         released -= ELEMENT_BYTES;
         current = xmlNode(tag.slice(tag.indexOf(':') + 1), [], attributes);
       },
@@ -58,6 +60,7 @@ export const streamXml = async (
           parent.children.push(current);
         }
         current = parent;
+        isComplete = open.length === 0;
       },
     },
     {xmlMode: true},
@@ -72,9 +75,10 @@ export const streamXml = async (
     fed += text.length;
     assertFeatureSize(fed - released);
   }
-  if (open.length > 0) {
-    throw new Error(
-      `The XML ends inside <${current.name.slice(0, 40)}>: the file is incomplete.`,
-    );
+  if (!isComplete) {
+    const place = current.name
+      ? `inside <${current.name.slice(0, 40)}>`
+      : 'too soon';
+    throw new Error(`The XML ends ${place}: the file is incomplete.`);
   }
 };
