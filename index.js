@@ -1,3 +1,4 @@
+import './services/device/phone/hermesGlobals';
 import {AppRegistry} from 'react-native';
 import App from './App';
 import {name} from './app.json';
