@@ -9,7 +9,7 @@ import {createExtentTracker} from './extent';
 import {createLegendTracker} from './legend';
 import {findTimeFields} from './timeFields';
 
-export interface FeatureSummary {
+interface FeatureSummary {
   featureCount: number;
   extent: Extent | null;
   fields: Field[];

@@ -7,7 +7,7 @@ export const MAX_FILE_BYTES = 200 * MB;
 export const MAX_FEATURE_BYTES = 32 * MB;
 
 /** One track or route: over five days at a point a second. */
-export const MAX_TRACK_POINTS = 500_000;
+const MAX_TRACK_POINTS = 500_000;
 
 /** Catalogs and tileset.json files, which are parsed whole. */
 export const MAX_DOCUMENT_BYTES = 32 * MB;
@@ -16,7 +16,7 @@ export const MAX_DOCUMENT_BYTES = 32 * MB;
 export const MAX_NESTING = 100;
 
 /** Columns of a table, and attribute names of a layer. */
-export const MAX_FIELDS = 2000;
+const MAX_FIELDS = 2000;
 
 export const assertFileSize = (
   name: string,

@@ -4,7 +4,7 @@ import type {Omissions} from './omissions';
 
 const MOST_SERIES = 32;
 
-export interface VertexValues {
+interface VertexValues {
   /** The series named `times` also gives the track's start and end. */
   set(name: string, vertex: number, value: string | number): void;
   toAttributes(

@@ -58,7 +58,7 @@ const encodingAt = async (
   return encodingOf(sampleOf(bytes.subarray(0, end)));
 };
 
-export interface TextReader {
+interface TextReader {
   /** The next part of the text, or null after the last. */
   next(): Promise<string | null>;
   /** The share of the file that has been read, from 0 to 1. */

@@ -6,7 +6,7 @@ import {zipOf} from './zips';
 import type {ZipBook} from './zips';
 
 /** Gives a row's geometry, or the reason why it has none. */
-export type Placer = (cells: string[]) => Geometry | string;
+type Placer = (cells: string[]) => Geometry | string;
 
 const shown = (cell: string): string => `"${cell.slice(0, 60)}"`;
 

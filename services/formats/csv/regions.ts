@@ -5,7 +5,7 @@ import deburr from 'lodash.deburr';
 import regions from '../../../fixtures/regions.json';
 import {boundariesIn} from './boundaries';
 
-export type RegionFinder = (value: string) => Geometry | undefined;
+type RegionFinder = (value: string) => Geometry | undefined;
 
 /** "Korea, South" and "south korea" give one key, and so do 004 and 4. */
 const keyOf = (name: string): string => {

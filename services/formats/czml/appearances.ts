@@ -4,7 +4,7 @@ import {exists, firstIndex, overlap, partsWithin} from './intervals';
 import type {Timed} from './positions';
 import type {Shape} from './shapes';
 
-export interface Appearance {
+interface Appearance {
   geometry: Geometry;
   span: TimeSpan;
 }

@@ -13,7 +13,7 @@ import {decodeGeometry} from './wkb';
 const PAGE_ROWS = 500;
 const PAGE_BYTES = 256 * 1024;
 
-export interface FeatureTable {
+interface FeatureTable {
   table: string;
   geometryColumn: string;
   toLonLat: (xy: Position) => Position;
