@@ -1,10 +1,13 @@
 import initSqlite, {
   type Database,
   type SAHPoolUtil,
+  type Sqlite3Static,
 } from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
 import type {SqlStatement, SqlValue} from '../../../models/sql';
 import {messageOf} from '../../../utils/errors';
+import {installBlobVfs} from './blobVfs.web';
+import {runRows} from './runRows.web';
 import {claimStorage} from './tabLock.web';
 
 // The other storage back ends would each start a worker of their own.
@@ -16,7 +19,9 @@ Object.assign(globalThis, {
   },
 });
 
-const engine = initSqlite();
+let sqlite: Sqlite3Static;
+const engine = initSqlite().then(loaded => (sqlite = loaded));
+const blobOpener = engine.then(installBlobVfs);
 const databases = new Map<number, Database>();
 let lastId = 0;
 
@@ -54,7 +59,7 @@ const POOL_OPTIONS = {
 
 /** The page before a reload may give up its lock a moment before its files. */
 const installPool = async (triesLeft = 20): Promise<SAHPoolUtil> => {
-  const sqlite = await engine;
+  await engine;
   try {
     return await sqlite.installOpfsSAHPoolVfs(POOL_OPTIONS);
   } catch (error) {
@@ -76,6 +81,8 @@ const api = {
     await claimStorage();
     const pool = await installPool();
     return register(new pool.OpfsSAHPoolDb('/fieldglobe.sqlite'), [
+      // Each write to OPFS is slow, whatever its size.
+      'page_size = 32768',
       // With no shared memory, WAL needs the exclusive lock.
       'locking_mode = EXCLUSIVE',
       'journal_mode = WAL',
@@ -85,27 +92,11 @@ const api = {
     ]);
   },
 
-  openBlob: async (blob: Blob) => {
-    const [{oo1, capi, wasm}, buffer] = await Promise.all([
-      engine,
-      blob.arrayBuffer(),
-    ]);
-    const bytes = new Uint8Array(buffer);
-    // A copy in memory cannot be in WAL mode, which these header bytes select.
-    bytes.fill(1, 18, 20);
-    const db = new oo1.DB();
-    db.checkRc(
-      capi.sqlite3_deserialize(
-        db,
-        'main',
-        wasm.allocFromTypedArray(bytes),
-        bytes.length,
-        bytes.length,
-        capi.SQLITE_DESERIALIZE_FREEONCLOSE + capi.SQLITE_DESERIALIZE_READONLY,
-      ),
-    );
-    return register(db, ['trusted_schema = OFF']);
-  },
+  openBlob: async (blob: Blob) =>
+    register((await blobOpener)(blob), [
+      'trusted_schema = OFF',
+      'temp_store = MEMORY',
+    ]),
 
   all: (id: number, sql: string, params: SqlValue[]) =>
     databaseOf(id)
@@ -113,18 +104,9 @@ const api = {
       .map(withoutBigInts),
 
   write: (id: number, statements: SqlStatement[]) =>
-    databaseOf(id).transaction(db => {
-      for (const {sql, rows = [[]]} of statements) {
-        const statement = db.prepare(sql);
-        try {
-          for (const row of rows) {
-            (row.length > 0 ? statement.bind(row) : statement).stepReset();
-          }
-        } finally {
-          statement.finalize();
-        }
-      }
-    }),
+    databaseOf(id).transaction(db =>
+      statements.forEach(statement => runRows(sqlite, db, statement)),
+    ),
 
   close: (id: number) => {
     databases.get(id)?.close();
