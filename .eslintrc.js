@@ -37,6 +37,6 @@ module.exports = {
       files: ['__tests__/**', 'bench/**', 'scripts/**', 'server/**'],
       env: {node: true, jest: true},
     },
-    {files: ['__tests__/browser/**', 'bench/**'], env: {browser: true}},
+    {files: ['__tests__/**/browser/**', 'bench/**'], env: {browser: true}},
   ],
 };
