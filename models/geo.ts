@@ -17,3 +17,10 @@ export interface Size {
   width: number;
   height: number;
 }
+
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}

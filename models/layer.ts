@@ -1,3 +1,5 @@
+import type {Resource} from './catalog';
+import type {CsvChoice} from './csvMapping';
 import type {Extent, LonLat} from './geo';
 import type {DateOrder, TimeSpan, TimeStep} from './time';
 import type {TileRecipe} from './tileRecipe';
@@ -128,6 +130,13 @@ export interface LayerTiming {
   step: TimeStep;
 }
 
+/** How someone who opens a shared view downloads the features for themselves. */
+export interface LayerReload {
+  resource: Resource;
+  sublayer?: string;
+  csv?: CsvChoice;
+}
+
 export interface Layer {
   id: string;
   name: string;
@@ -147,6 +156,7 @@ export interface Layer {
   content: LayerContent;
   facts: LayerFacts;
   timing: LayerTiming;
-  /** Counts rewrites of the file that the map draws the features from. */
+  /** Goes up whenever the map must load the layer's content afresh. */
   revision: number;
+  reload?: LayerReload;
 }

@@ -31,3 +31,11 @@ export interface MapState {
   units: UnitSystem;
   swipe: Swipe;
 }
+
+/** What the Globe route is being used for. */
+export type Tool = 'browse' | 'measure' | 'sensor' | 'swipe' | 'time';
+
+/** The part of the map state that the database keeps. */
+export interface MapView extends Omit<MapState, 'coordFormat' | 'units'> {
+  tool: Tool;
+}

@@ -1,0 +1,29 @@
+import type {ModelContent, TilesetContent} from './layer';
+import type {Viewpoint} from './mapState';
+
+/** A local `address` is a path among the stored files. */
+export type Item3d = (
+  ModelContent | TilesetContent | {type: 'czml'; address: string}
+) & {
+  id: string;
+  opacity: number;
+};
+
+/** Where the page gets stored files: below one URL, or each at its own. */
+export interface FileAccess3d {
+  root: string;
+  urls?: Record<string, string>;
+}
+
+/** From the app to the 3D page. */
+export type Command3d =
+  | {type: 'show'; items: Item3d[]; files: FileAccess3d}
+  | {type: 'look'; viewpoint: Viewpoint; metresPerPoint: number}
+  | {type: 'time'; moment: number}
+  | {type: 'snapshot'};
+
+/** From the 3D page to the app. */
+export type Report3d =
+  | {type: 'ready'}
+  | {type: 'fault'; ids: string[]; message: string}
+  | {type: 'snapshot'; uri: string};

@@ -1,0 +1,46 @@
+import type {LonLat} from '../../models/geo';
+import {sumOf} from '../../utils/numbers';
+import {createEdge, type Edge} from './edge';
+import {measureShape, type Outline} from './outline';
+
+/** Beyond this, an area for every frame would make the map stutter. */
+const MOST_VERTICES_FOR_LIVE_AREA = 2000;
+
+/** The figures that placing a vertex under the crosshair would give. */
+export interface AimPreview {
+  /** The rubber band: the edges that would reach and leave the vertex. */
+  legs: Edge[];
+  lengthM: number;
+  areaM2: number | null;
+}
+
+/** `moving` is the index of the vertex to move; null adds one at the end. */
+export const previewAim = (
+  outline: Outline,
+  aim: LonLat,
+  moving: number | null,
+): AimPreview => {
+  const {type, vertices, edges} = outline;
+  const index = moving ?? vertices.length;
+  const count = Math.max(vertices.length, index + 1);
+  const closes = type === 'area' && count >= 3;
+  const before = closes ? (index + count - 1) % count : index - 1;
+  const after = closes ? (index + 1) % count : index + 1;
+  const legs = [
+    ...(vertices[before] ? [createEdge(vertices[before], aim)] : []),
+    ...(vertices[after] ? [createEdge(aim, vertices[after])] : []),
+  ];
+  const replaced = [edges[before], edges[index]].filter(Boolean);
+  const lengthOf = (list: Edge[]) => sumOf(list, edge => edge.lengthM);
+  const areaWithAim = () => {
+    const placed = vertices.slice();
+    placed[index] = aim;
+    return measureShape({type, vertices: placed}, outline).areaM2;
+  };
+  return {
+    legs,
+    lengthM: Math.max(0, outline.lengthM - lengthOf(replaced) + lengthOf(legs)),
+    areaM2:
+      closes && count <= MOST_VERTICES_FOR_LIVE_AREA ? areaWithAim() : null,
+  };
+};

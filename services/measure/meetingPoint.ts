@@ -1,0 +1,35 @@
+import {blend, dot, minus, unit, type Vector} from '../../utils/sphere';
+import type {Edge} from './edge';
+
+/** In earth radii: under a micrometre, and well above rounding error. */
+export const ON_CIRCLE = 1e-13;
+
+/** For a point that is known to be on the edge's great circle. */
+const isBetweenEnds = (edge: Edge, point: Vector): boolean =>
+  dot(minus(point, edge.start), minus(point, edge.end)) <=
+  ON_CIRCLE * edge.angle;
+
+const liesOn = (edge: Edge, point: Vector): boolean =>
+  Math.abs(dot(edge.normal, point)) <= ON_CIRCLE && isBetweenEnds(edge, point);
+
+/** Where two great-circle edges cross or touch, if they do. */
+export const meetingPoint = (a: Edge, b: Edge): Vector | undefined => {
+  const startSide = dot(a.normal, b.start);
+  const endSide = dot(a.normal, b.end);
+  if (
+    (startSide > ON_CIRCLE && endSide > ON_CIRCLE) ||
+    (startSide < -ON_CIRCLE && endSide < -ON_CIRCLE)
+  ) {
+    return undefined;
+  }
+  const startGap = Math.abs(startSide);
+  const endGap = Math.abs(endSide);
+  if (startGap > ON_CIRCLE && endGap > ON_CIRCLE) {
+    const point = unit(blend(b.start, endGap, b.end, startGap));
+    return isBetweenEnds(a, point) ? point : undefined;
+  }
+  return (
+    [b.start, b.end].find(point => liesOn(a, point)) ??
+    [a.start, a.end].find(point => liesOn(b, point))
+  );
+};

@@ -1,0 +1,4 @@
+export const toggled = <Item>(items: Item[], item: Item): Item[] =>
+  items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];

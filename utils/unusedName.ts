@@ -1,0 +1,9 @@
+/** "Marker 1", or the first number that none of `named` has taken. */
+export const unusedName = (stem: string, named: {name: string}[]): string => {
+  const names = new Set(named.map(({name}) => name));
+  let number = 1;
+  while (names.has(`${stem} ${number}`)) {
+    number++;
+  }
+  return `${stem} ${number}`;
+};
