@@ -1,0 +1,67 @@
+import type {Layer} from '../../models/layer';
+import type {SqlDatabase} from '../../models/sql';
+import {messageOf} from '../../utils/errors';
+import {fileExists, fileUrl, listFolder} from '../device/files';
+import {layerTable} from '../storage/tables';
+import {deleteLayers} from './deleteLayers';
+import {redraw} from './drawnFile';
+import {LAYERS_FOLDER, contentPath, drawnPath, iconPaths} from './layerFiles';
+
+export interface OpenedLayers {
+  layers: Layer[];
+  /** By stored path. They last for one run, since iOS moves the app's folder. */
+  fileUrls: Record<string, string>;
+}
+
+/** Finds each layer's files. A layer that has lost one is in error on its own. */
+export const openLayers = async (
+  db: SqlDatabase,
+  stored: Layer[],
+): Promise<OpenedLayers> => {
+  const fileUrls: Record<string, string> = {};
+  const open = async (layer: Layer): Promise<Layer> => {
+    const copied = contentPath(layer);
+    if (copied && !(await fileExists(copied))) {
+      throw new Error(
+        'Its file is gone from this device. Remove the layer and add it again.',
+      );
+    }
+    if (layer.content.type === 'features') {
+      if (!(await fileExists(drawnPath(layer)))) {
+        await redraw(db, layer);
+      }
+      for (const path of [drawnPath(layer), ...iconPaths(layer)]) {
+        if (await fileExists(path)) {
+          fileUrls[path] = await fileUrl(path);
+        }
+      }
+    }
+    return {...layer, status: 'ready', error: null};
+  };
+  const layers = await Promise.all(
+    stored.map(layer =>
+      open(layer).catch((error): Layer => ({
+        ...layer,
+        status: 'error',
+        error: messageOf(error),
+      })),
+    ),
+  );
+  return {layers, fileUrls};
+};
+
+/** The saved layers, less whatever an interrupted import or removal left behind. */
+export const restoreLayers = async (db: SqlDatabase): Promise<OpenedLayers> => {
+  const [stored, folders] = await Promise.all([
+    layerTable.readAll(db),
+    listFolder(LAYERS_FOLDER),
+  ]);
+  const whole = stored.filter(({status}) => status !== 'loading');
+  const leftovers = new Set([...stored.map(({id}) => id), ...folders]);
+  whole.forEach(({id}) => leftovers.delete(id));
+  if (leftovers.size > 0) {
+    // A full disk must not lock the user out; the next start tries again.
+    await deleteLayers(db, [...leftovers]).catch(() => {});
+  }
+  return openLayers(db, whole);
+};

@@ -1,0 +1,70 @@
+import type {ShareRecord} from '../../models/backend';
+import type {Catalog} from '../../models/catalog';
+import type {CsvMapping} from '../../models/csvMapping';
+import type {Layer} from '../../models/layer';
+import type {Marker} from '../../models/marker';
+import type {Measurement} from '../../models/measurement';
+import {defineTable} from './defineTable';
+
+export const layerTable = defineTable<Layer>('layers', {
+  id: 'plain',
+  name: 'plain',
+  kind: 'plain',
+  source: 'plain',
+  order: 'plain',
+  visible: 'json',
+  opacity: 'plain',
+  style: 'json',
+  timeField: 'plain',
+  extent: 'json',
+  featureCount: 'plain',
+  status: 'plain',
+  error: 'plain',
+  createdAt: 'plain',
+  content: 'json',
+  facts: 'json',
+  timing: 'json',
+  revision: 'plain',
+  reload: 'json',
+});
+
+export const measurementTable = defineTable<Measurement>('measurements', {
+  id: 'plain',
+  type: 'plain',
+  vertices: 'json',
+  lengthM: 'plain',
+  areaM2: 'plain',
+});
+
+export const csvMappingTable = defineTable<CsvMapping>('csvMappings', {
+  layerId: 'plain',
+  latCol: 'plain',
+  lonCol: 'plain',
+  regionField: 'plain',
+  regionType: 'plain',
+  placed: 'plain',
+  failed: 'plain',
+});
+
+export const markerTable = defineTable<Marker>('markers', {
+  id: 'plain',
+  lat: 'plain',
+  lon: 'plain',
+  name: 'plain',
+  note: 'plain',
+  createdAt: 'plain',
+});
+
+export const catalogTable = defineTable<Catalog>('catalogs', {
+  id: 'plain',
+  name: 'plain',
+  entries: 'json',
+  portals: 'json',
+});
+
+export const shareTable = defineTable<ShareRecord>('shares', {
+  id: 'plain',
+  url: 'plain',
+  createdAt: 'plain',
+  snapshot: 'json',
+});

@@ -1,0 +1,72 @@
+import {gunzipSync} from 'fflate';
+import basemaps from '../../fixtures/basemaps.json';
+import type {TileAddress} from '../../models/geo';
+import type {Layer} from '../../models/layer';
+import type {SqlReader} from '../../models/sql';
+import {openBundledDatabase, openStoredDatabase} from '../device/sqlite';
+import type {LocalRoute} from '../device/types';
+import {layerPath} from '../layers/layerFiles';
+import {readStoredTile} from './readStoredTile';
+
+export interface TileRoute {
+  /** Answers `/{layer}/{z}/{x}/{y}`. */
+  answer: LocalRoute;
+  /** Closes a layer's file, so that it can be deleted. */
+  release(layerId: string): Promise<void>;
+}
+
+const TILE_PATH = /^\/([\w-]+)\/(\d{1,2})\/(\d{1,10})\/(\d{1,10})$/;
+
+export const createTileRoute = (
+  findLayer: (id: string) => Layer | undefined,
+): TileRoute => {
+  const databases = new Map<string, Promise<SqlReader>>();
+
+  const database = (id: string, open: () => Promise<SqlReader>) => {
+    const opening = databases.get(id) ?? open();
+    databases.set(id, opening);
+    opening.catch(() => databases.delete(id));
+    return opening;
+  };
+
+  const readTile = async (id: string, address: TileAddress) => {
+    if (basemaps.bundled.some(basemap => basemap.id === id)) {
+      const path = `basemaps/${id}.mbtiles`;
+      const db = await database(id, () => openBundledDatabase(path));
+      return readStoredTile(db, {via: 'mbtiles', path}, address);
+    }
+    const content = findLayer(id)?.content;
+    if (!content || !('tiles' in content)) {
+      return null;
+    }
+    const {tiles} = content;
+    if ('path' in tiles) {
+      const db = await database(id, () =>
+        openStoredDatabase(layerPath(id, tiles.path)),
+      );
+      return readStoredTile(db, tiles, address);
+    }
+    const {fetchTile} = await import('../remote/fetchTile');
+    return fetchTile(tiles, address);
+  };
+
+  return {
+    answer: async path => {
+      const [, id, z, x, y] = TILE_PATH.exec(path) ?? [];
+      const bytes = id ? await readTile(id, {z: +z, x: +x, y: +y}) : null;
+      return (
+        bytes && {
+          bytes:
+            bytes[0] === 0x1f && bytes[1] === 0x8b ? gunzipSync(bytes) : bytes,
+          // Both map engines tell a tile's format from its bytes.
+          contentType: 'application/octet-stream',
+        }
+      );
+    },
+    release: async layerId => {
+      const opening = databases.get(layerId);
+      databases.delete(layerId);
+      await (await opening)?.close();
+    },
+  };
+};
