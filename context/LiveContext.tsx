@@ -1,0 +1,97 @@
+import {
+  createContext,
+  useContext,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import {Dimensions} from 'react-native';
+import type {Insets, Size} from '../models/geo';
+import type {MapHandle, MapPicture, MapPress} from '../models/mapHandle';
+import type {Viewpoint} from '../models/mapState';
+import type {Scene, SceneEntry} from '../models/scene';
+import type {AddQuestion} from '../redux/actions/addSteps';
+import {useAppStore} from '../redux/hooks/storeHooks';
+import type {Fix} from '../services/device/types';
+import {toViewpoint} from '../utils/camera';
+import {createLiveValue, type LiveValue} from '../utils/liveValue';
+
+export type PaneName = 'left3d' | 'rightMap' | 'right3d';
+type Pane = Pick<MapHandle, 'snapshot'>;
+
+const createLive = (start: Viewpoint) => {
+  const panes: Partial<Record<PaneName, Pane>> = {};
+  const overlays = createLiveValue<Scene>([]);
+  const viewpoint = createLiveValue(start);
+  const mapSize = createLiveValue<Size>(Dimensions.get('window'));
+  return {
+    viewpoint,
+    /** Null until the map is ready. */
+    map: createLiveValue<MapHandle | null>(null),
+    mapSize,
+    centre: (): MapPress => {
+      const {lon, lat} = viewpoint.get();
+      const {width, height} = mapSize.get();
+      return {position: [lon, lat], point: [width / 2, height / 2]};
+    },
+    /** How much of each side of the map lies under cards and sheets. */
+    covered: createLiveValue<Insets>({top: 0, right: 0, bottom: 0, left: 0}),
+    /** Metres per point at the centre of the map. */
+    scale: createLiveValue<number | null>(null),
+    fix: createLiveValue<Fix | null>(null),
+    /** What lies over the main map and belongs in an export. */
+    panes,
+    addPane: (name: PaneName, pane: Pane) => {
+      panes[name] = pane;
+      return () => {
+        delete panes[name];
+      };
+    },
+    picture: createLiveValue<MapPicture | null>(null),
+    addQuestion: createLiveValue<AddQuestion | null>(null),
+    /** Drawn above the scene, and changed without rendering a screen. */
+    overlays,
+    showOverlay: (entry: SceneEntry) => {
+      const shown = overlays.get();
+      overlays.set(
+        shown.some(({id}) => id === entry.id)
+          ? shown.map(other => (other.id === entry.id ? entry : other))
+          : [...shown, entry],
+      );
+    },
+    hideOverlay: (id: string) =>
+      overlays.set(overlays.get().filter(entry => entry.id !== id)),
+  };
+};
+
+type Live = ReturnType<typeof createLive>;
+
+const LiveContext = createContext<Live | null>(null);
+
+/** Holds what changes every frame or cannot be serialised, outside the store. */
+export const LiveProvider = ({children}: {children: ReactNode}) => {
+  const store = useAppStore();
+  const [live] = useState(() =>
+    createLive(toViewpoint(store.getState().map.view.camera)),
+  );
+  return <LiveContext value={live}>{children}</LiveContext>;
+};
+
+export const useLive = (): Live => {
+  const live = useContext(LiveContext);
+  if (!live) {
+    throw new Error('useLive needs a LiveProvider above it.');
+  }
+  return live;
+};
+
+export const useLiveValue = <Value,>({
+  subscribe,
+  get,
+}: LiveValue<Value>): Value => useSyncExternalStore(subscribe, get);
+
+/** Renders again only when what `pick` gives changes, so it must give a primitive. */
+export const useLivePart = <Value, Part>(
+  live: LiveValue<Value>,
+  pick: (value: Value) => Part,
+): Part => useSyncExternalStore(live.subscribe, () => pick(live.get()));

@@ -1,0 +1,119 @@
+import type {ByteSource} from '../../models/bytes';
+import type {Resource} from '../../models/catalog';
+import type {LonLat} from '../../models/geo';
+import type {LayerDraft} from '../../models/layerDraft';
+import {pickFile} from '../../services/device/picker';
+import type {PickedFile} from '../../services/device/types';
+import {placedModel} from '../../services/layers/placedModel';
+import {withFileContents} from '../../services/layers/withFileContents';
+import type {AsyncThunk} from '../store/createStore';
+import {addLayers} from './addLayers';
+import type {AddStep} from './addSteps';
+import {addCatalog} from './catalogs';
+import {reporting} from './notices';
+import {requireConnection, runTask, type Task} from './tasks';
+
+const CONVERSION_LABELS = {
+  uploading: 'Uploading',
+  queued: 'Queued',
+  converting: 'Converting',
+  done: 'Done. Adding the layer',
+  failed: 'Failed',
+};
+
+/** `sublayers` names the part of `resource` that each draft came from. */
+export const addDrafts =
+  (
+    drafts: LayerDraft[],
+    task: Task,
+    resource?: Resource,
+    sublayers?: string[],
+  ): AsyncThunk<AddStep> =>
+  async dispatch => {
+    const unplaced = drafts.find(
+      ({content}) => content.type === 'model' && !content.position,
+    );
+    const arrivals = drafts.map((draft, index) => ({
+      draft,
+      reload: resource && {resource, sublayer: sublayers?.[index]},
+    }));
+    return unplaced
+      ? {next: 'placeModel', draft: unplaced}
+      : dispatch(addLayers(arrivals, task));
+  };
+
+export const addFile =
+  (
+    file: ByteSource & {notes?: string[]},
+    task: Task,
+    resource?: Resource,
+  ): AsyncThunk<AddStep> =>
+  dispatch =>
+    withFileContents(file, task.signal, async (contents): Promise<AddStep> => {
+      switch (contents.type) {
+        case 'table':
+          return {next: 'csvMapping', table: contents.table, resource};
+        case 'catalog':
+          return {
+            next: 'catalog',
+            catalogId: await dispatch(addCatalog(contents.text, file.name)),
+          };
+        case 'layers':
+          contents.drafts[0].notes.push(...(file.notes ?? []));
+          return dispatch(addDrafts(contents.drafts, task, resource));
+      }
+    });
+
+const withPickedFile = (
+  verb: string,
+  add: (file: PickedFile, task: Task) => AsyncThunk<AddStep>,
+): AsyncThunk<AddStep | undefined> =>
+  reporting(`Could not ${verb} the file`, async dispatch => {
+    const file = await pickFile();
+    if (!file) {
+      return undefined;
+    }
+    const wording = {
+      label: `Reading ${file.name}`,
+      failure: `Could not ${verb} ${file.name}`,
+    };
+    const step = await dispatch(runTask(wording, task => add(file, task)));
+    if (step?.next === 'csvMapping' || step?.next === 'placeModel') {
+      return {...step, release: file.release};
+    }
+    await file.release();
+    return step;
+  });
+
+export const addPickedFile = (): AsyncThunk<AddStep | undefined> =>
+  withPickedFile('open', addFile);
+
+export const convertPickedFile = (): AsyncThunk<AddStep | undefined> =>
+  withPickedFile(
+    'convert',
+    (file, task) =>
+      async (dispatch, _getState, {backend}) => {
+        dispatch(requireConnection());
+        const converted = await (
+          await backend()
+        ).convertFile(
+          file,
+          ({status, uploaded}) =>
+            task.onProgress(
+              status === 'uploading' ? uploaded : null,
+              CONVERSION_LABELS[status],
+            ),
+          task.signal,
+        );
+        return dispatch(addFile(converted, task));
+      },
+  );
+
+export const placeModel = (
+  draft: LayerDraft,
+  position: LonLat,
+): AsyncThunk<AddStep | undefined> =>
+  runTask(
+    {label: `Adding ${draft.name}`, failure: 'Could not add the model'},
+    task => addDrafts([placedModel(draft, position)], task),
+  );

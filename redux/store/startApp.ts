@@ -1,0 +1,22 @@
+import {clearScratch, keepFilesInMemory} from '../../services/device/files';
+import {openAppDatabase} from '../../services/device/sqlite';
+import {migrate} from '../../services/storage/schema';
+import {restoreSavedState} from '../actions/restore';
+import {openSharedView} from '../actions/sharing';
+import {autosave} from './autosave';
+import {createStore, type AppStore} from './createStore';
+
+/** A shared view runs in memory, and so never touches the visitor's own map. */
+export const startApp = async (sharedViewId?: string): Promise<AppStore> => {
+  const db = await openAppDatabase({inMemory: Boolean(sharedViewId)});
+  await migrate(db);
+  const store = createStore(db);
+  if (sharedViewId) {
+    keepFilesInMemory();
+    await store.dispatch(openSharedView(sharedViewId));
+  } else {
+    await Promise.all([store.dispatch(restoreSavedState()), clearScratch()]);
+    autosave(store, db);
+  }
+  return store;
+};

@@ -1,0 +1,59 @@
+import type {Layer} from '../../models/layer';
+import type {Marker} from '../../models/marker';
+import type {Measurement, UnitChoice} from '../../models/measurement';
+import type {Scene} from '../../models/scene';
+import type {TimeSpan} from '../../models/time';
+import {drawnPath} from '../layers/layerFiles';
+import {basemapStack, type Basemap} from './basemaps';
+import {featureEntry} from './featureEntry';
+import {markerEntry} from './markerEntry';
+import {measurementEntry} from './measurementEntry';
+import {rasterEntry, vectorTileEntry, type TileAccess} from './tileEntries';
+
+export interface SceneInput extends TileAccess {
+  basemap: Basemap;
+  /** The layers to draw, bottom first. */
+  layers: Layer[];
+  fileUrls: Record<string, string>;
+  measurements: Record<string, Measurement>;
+  markers: Marker[];
+  units: UnitChoice;
+  time: {layerId: string; window: TimeSpan} | null;
+}
+
+const entriesOf = (layer: Layer, input: SceneInput): Scene => {
+  const {content, id} = layer;
+  const {fileUrls, time} = input;
+  switch (content.type) {
+    case 'features':
+      return drawnPath(layer) in fileUrls
+        ? [
+            featureEntry(
+              layer,
+              content,
+              fileUrls,
+              time?.layerId === id ? time.window : null,
+            ),
+          ]
+        : [];
+    case 'raster':
+      return [rasterEntry(layer, content, input)];
+    case 'vectorTiles':
+      return [vectorTileEntry(layer, content, input)];
+    case 'measurement':
+      return [measurementEntry(layer, input.measurements[id], input.units)];
+    case 'model':
+    case 'tileset':
+      return [];
+  }
+};
+
+export const buildScene = (input: SceneInput): Scene => [
+  ...basemapStack(input.basemap).map(({id, content}) =>
+    rasterEntry({id, revision: 0, extent: null, opacity: 1}, content, input),
+  ),
+  ...input.layers
+    .filter(({id}) => id !== input.basemap.id)
+    .flatMap(layer => entriesOf(layer, input)),
+  ...(input.markers.length > 0 ? [markerEntry(input.markers)] : []),
+];

@@ -1,0 +1,75 @@
+import type {FeatureContent, Layer} from '../../models/layer';
+import type {Expression, SceneEntry} from '../../models/scene';
+import type {TimeSpan} from '../../models/time';
+import {drawnPath, layerPath} from '../layers/layerFiles';
+import {numbered} from './parts';
+import {isOfType, vectorParts} from './vectorParts';
+
+export const SIMPLIFY_ABOVE = 50_000;
+const SIMPLIFIED = {tolerance: 1.5, maxzoom: 15};
+const ICON_POINTS = 28;
+
+/** A feature with no time is always shown. */
+const within = ([start, end]: TimeSpan): Expression[] => [
+  ['<', ['number', ['get', 'start'], start], end],
+  ['>=', ['number', ['get', 'end'], end], start],
+  ['<', ['number', ['get', 'previousEnd'], start - 1], start],
+];
+
+export const featureEntry = (
+  layer: Layer,
+  content: FeatureContent,
+  fileUrls: Record<string, string>,
+  timeWindow: TimeSpan | null,
+): SceneEntry => {
+  const id = `${layer.id}-${layer.revision}`;
+  const shown = timeWindow ? within(timeWindow) : [];
+  const icons = Object.entries(content.icons ?? {})
+    .map(([key, icon]) => ({
+      ...icon,
+      key,
+      name: layerPath(layer.id, icon.path),
+    }))
+    .filter(({name}) => name in fileUrls);
+  const byIcon = (
+    valueOf: (icon: (typeof icons)[number]) => unknown,
+    otherwise: unknown,
+  ) => [
+    'match',
+    ['to-string', ['get', 'icon']],
+    ...icons.flatMap(icon => [icon.key, valueOf(icon)]),
+    otherwise,
+  ];
+  const parts = vectorParts(
+    layer,
+    shown,
+    icons.length > 0 ? [byIcon(() => false, true)] : [],
+  );
+  if (icons.length > 0) {
+    parts.push({
+      type: 'symbol',
+      filter: ['all', isOfType('Point'), ...shown, byIcon(() => true, false)],
+      layout: {
+        'icon-image': byIcon(icon => icon.name, ''),
+        'icon-size': byIcon(
+          icon => ICON_POINTS / Math.max(icon.width, icon.height),
+          1,
+        ),
+        'icon-allow-overlap': true,
+      },
+      paint: {'icon-opacity': layer.opacity},
+    });
+  }
+  return {
+    id,
+    layerId: layer.id,
+    source: {
+      type: 'geojson',
+      data: fileUrls[drawnPath(layer)],
+      buffer: 32,
+      ...((layer.featureCount ?? 0) > SIMPLIFY_ABOVE && SIMPLIFIED),
+    },
+    layers: numbered(id, parts),
+    images: Object.fromEntries(icons.map(({name}) => [name, fileUrls[name]])),
+  };
+};
