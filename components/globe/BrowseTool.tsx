@@ -1,0 +1,89 @@
+import {useNavigation} from '@react-navigation/native';
+import {Pressable, StyleSheet} from 'react-native';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
+import {flightRequested, viewChanged} from '../../redux/slices/mapSlice';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import IconButton from '../common/IconButton';
+import Segmented from '../common/Segmented';
+import {colors, layout, pressable} from '../common/theme';
+import Dock from './Dock';
+import MapChrome from './MapChrome';
+import type {Locator} from './useLocation';
+
+interface Props {
+  locator: Locator;
+}
+
+const STREET_ZOOM = 15;
+
+const VIEW_MODES = [
+  {value: '2d', label: '2D'},
+  {value: '3dSmooth', label: '3D smooth'},
+  {value: '3dTerrain', label: '3D terrain', unavailable: 'coming later'},
+] as const;
+
+const BrowseTool = ({locator}: Props) => {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const viewMode = useAppSelector(state => state.map.view.mode);
+  const showMyLocation = () =>
+    locator.locate(({lon, lat}) =>
+      dispatch(flightRequested({position: [lon, lat], minZoom: STREET_ZOOM})),
+    );
+  return (
+    <MapChrome
+      top={
+        <Pressable
+          role="button"
+          onPress={() => navigation.navigate('Search')}
+          style={pressable([
+            layout.row,
+            layout.raised,
+            styles.white,
+            styles.search,
+          ])}>
+          <Icon name="search" tone="teal" />
+          <AppText tone="muted" numberOfLines={1} isCompact>
+            Search places or coordinates
+          </AppText>
+        </Pressable>
+      }
+      corner={
+        <Segmented
+          label="View mode"
+          options={VIEW_MODES}
+          value={viewMode}
+          onChange={mode => dispatch(viewChanged({mode}))}
+          style={[layout.raised, styles.white]}
+        />
+      }
+      buttons={
+        <>
+          <IconButton
+            icon="locate"
+            label="My location"
+            tone="deepBlue"
+            isFloating
+            onPress={showMyLocation}
+          />
+          <IconButton
+            icon="sensor"
+            label="Sensor view"
+            tone="deepBlue"
+            isFloating
+            onPress={() => dispatch(viewChanged({tool: 'sensor'}))}
+          />
+        </>
+      }
+      bottom={<Dock />}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  white: {backgroundColor: colors.white},
+  search: {minHeight: 48, paddingHorizontal: 14, borderRadius: 12},
+});
+
+export default BrowseTool;

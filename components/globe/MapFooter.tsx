@@ -1,0 +1,78 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+import {useLive, useLivePart, useLiveValue} from '../../context/LiveContext';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
+import {selectCredits} from '../../redux/selectors/scene';
+import {settingsChanged} from '../../redux/slices/settingsSlice';
+import {formatLatLon, formatUtm} from '../../services/coordinates/format';
+import AppText from '../common/AppText';
+import {colors, layout, pressable} from '../common/theme';
+import ScaleBar from './ScaleBar';
+
+/** The centre's coordinates, the scale bar and the credits. */
+const MapFooter = () => {
+  const dispatch = useAppDispatch();
+  const live = useLive();
+  const credits = useAppSelector(selectCredits);
+  const isUtm = useAppSelector(state => state.settings.coordFormat === 'utm');
+  const scale = useLiveValue(live.scale);
+  const readout = useLivePart(live.viewpoint, ({lon, lat}) =>
+    (isUtm ? formatUtm : formatLatLon)([lon, lat]),
+  );
+  return (
+    <View style={[layout.passThrough, styles.footer]}>
+      <View style={[layout.passThrough, styles.row]}>
+        <Pressable
+          role="button"
+          testID="readout"
+          aria-label={`Centre ${readout}. Switch to ${isUtm ? 'lat/long' : 'UTM'}`}
+          onPress={() =>
+            dispatch(settingsChanged({coordFormat: isUtm ? 'latlon' : 'utm'}))
+          }
+          style={pressable(styles.readout)}>
+          <View style={styles.chip}>
+            <AppText
+              size="caption"
+              weight="medium"
+              tone="navy"
+              isCompact
+              style={styles.digits}>
+              {readout}
+            </AppText>
+          </View>
+        </Pressable>
+        {scale ? (
+          <View style={[layout.untouchable, styles.chip]}>
+            <ScaleBar scale={scale} maxWidth={76} />
+          </View>
+        ) : null}
+      </View>
+      <View style={[layout.untouchable, styles.chip, styles.credits]}>
+        <AppText size="caption" numberOfLines={2} isCompact>
+          {credits}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: {gap: 4},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+  readout: {flexShrink: 1, justifyContent: 'flex-end'},
+  chip: {
+    minHeight: 30,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderRadius: 8,
+    backgroundColor: colors.frost,
+  },
+  digits: {fontVariant: ['tabular-nums']},
+  credits: {minHeight: 0, alignSelf: 'flex-end'},
+});
+
+export default MapFooter;

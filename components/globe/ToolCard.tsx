@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useAppDispatch} from '../../redux/hooks/storeHooks';
+import {viewChanged} from '../../redux/slices/mapSlice';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
+import {layout} from '../common/theme';
+
+interface Props {
+  name: string;
+  /** Stands in place of the name. */
+  heading?: ReactNode;
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The card above a tool, with the way back to the globe. */
+const ToolCard = ({name, heading, action, children}: Props) => {
+  const dispatch = useAppDispatch();
+  return (
+    <Card isTight>
+      <View style={layout.row}>
+        <IconButton
+          icon="back"
+          label={`Exit ${name}`}
+          onPress={() => dispatch(viewChanged({tool: 'browse'}))}
+        />
+        {heading ?? (
+          <AppText
+            role="heading"
+            weight="bold"
+            tone="navy"
+            numberOfLines={1}
+            isCompact
+            style={layout.fill}>
+            {name}
+          </AppText>
+        )}
+        {action}
+      </View>
+      {children}
+    </Card>
+  );
+};
+
+export default ToolCard;

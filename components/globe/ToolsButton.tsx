@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import {showMenu} from '../../redux/actions/notices';
+import {startSwipe} from '../../redux/actions/swipe';
+import {useAppDispatch} from '../../redux/hooks/storeHooks';
+import IconButton from '../common/IconButton';
+import {useMapPicture} from '../export/useMapPicture';
+
+interface Props {
+  caption?: string;
+}
+
+const ToolsButton = ({caption}: Props) => {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const takePicture = useMapPicture();
+  const menu = showMenu('Tools', [
+    {label: 'Markers', icon: 'pin', run: () => navigation.navigate('Markers')},
+    {label: 'Swipe compare', icon: 'swipe', run: () => dispatch(startSwipe())},
+    {
+      label: 'Export',
+      icon: 'export',
+      run: async () => (await takePicture()) && navigation.navigate('Export'),
+    },
+    {label: 'Share', icon: 'share', run: () => navigation.navigate('Share')},
+  ]);
+  return (
+    <IconButton
+      icon="tools"
+      label="Tools"
+      caption={caption}
+      onPress={() => dispatch(menu)}
+    />
+  );
+};
+
+export default ToolsButton;

@@ -1,0 +1,31 @@
+import {useCallback, useEffect, useRef} from 'react';
+import {useLive} from '../../context/LiveContext';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
+import {selectDraft} from '../../redux/selectors/draft';
+import {selectTool} from '../../redux/selectors/scene';
+import {viewChanged} from '../../redux/slices/mapSlice';
+import {toCamera} from '../../utils/camera';
+import {useIsForeground} from '../common/useIsForeground';
+
+/**
+ * Gives what to call when the map comes to rest. Aiming and the sensors move it
+ * all the time, so those store the camera only with an edit, or on leaving.
+ */
+export const useRememberedCamera = (): (() => void) | undefined => {
+  const dispatch = useAppDispatch();
+  const {viewpoint} = useLive();
+  const tool = useAppSelector(selectTool);
+  const draft = useAppSelector(selectDraft);
+  const isForeground = useIsForeground();
+  const remembered = useRef(viewpoint.get());
+
+  const remember = useCallback(() => {
+    if (remembered.current !== viewpoint.get()) {
+      remembered.current = viewpoint.get();
+      dispatch(viewChanged({camera: toCamera(viewpoint.get())}));
+    }
+  }, [dispatch, viewpoint]);
+  useEffect(remember, [remember, tool, draft, isForeground]);
+
+  return tool === 'measure' || tool === 'sensor' ? undefined : remember;
+};

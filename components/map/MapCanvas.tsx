@@ -1,0 +1,44 @@
+import {setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {mapboxToken} from '../../services/device/config';
+import {messageOf} from '../../utils/errors';
+import AppText from '../common/AppText';
+import {colors, layout} from '../common/theme';
+import type {MapCanvasProps} from './mapCanvasProps';
+import MapboxCanvas from './phone/MapboxCanvas';
+
+const NO_TOKEN =
+  'The map needs a Mapbox token, and this build has none. Put a public token in .env as MAPBOX_TOKEN, then build the app again.';
+
+/** On Android a map view, and the telemetry switch too, crash until the token is set. */
+const MapCanvas = (props: MapCanvasProps) => {
+  const [isReady, setIsReady] = useState(false);
+  const [problem, setProblem] = useState(mapboxToken ? '' : NO_TOKEN);
+  useEffect(() => {
+    if (mapboxToken) {
+      setAccessToken(mapboxToken).then(
+        () => {
+          setTelemetryEnabled(false);
+          setIsReady(true);
+        },
+        error => setProblem(messageOf(error)),
+      );
+    }
+  }, []);
+
+  // Sources and glyphs are read once, so a new origin needs a new map.
+  return isReady ? (
+    <MapboxCanvas key={props.localOrigin} {...props} />
+  ) : (
+    <View style={[layout.cover, layout.centred, styles.space]}>
+      <AppText tone="white">{problem}</AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  space: {padding: 64, backgroundColor: colors.navy},
+});
+
+export default MapCanvas;

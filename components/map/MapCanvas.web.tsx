@@ -1,0 +1,89 @@
+import {Map as MapLibre, setWorkerUrl} from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
+import {useEffect, useRef, useState} from 'react';
+import {MAX_PITCH, MAX_ZOOM} from '../../utils/camera';
+import {colors} from '../common/theme';
+import {browserMapHandle} from './browser/browserMapHandle.web';
+import {createSceneDrawer, type SceneDrawer} from './browser/sceneDrawer.web';
+import {watchMap} from './browser/watchMap.web';
+import type {MapCanvasProps} from './mapCanvasProps';
+
+setWorkerUrl(workerUrl);
+
+const MapCanvas = (props: MapCanvasProps) => {
+  const {scene, overlays, projection, wantsEveryTap, isFollower} = props;
+  const container = useRef<HTMLDivElement>(null);
+  const latest = useRef(props);
+  latest.current = props;
+  const [loaded, setLoaded] = useState<{map: MapLibre; draw: SceneDrawer}>();
+
+  useEffect(() => {
+    const {start} = latest.current;
+    const element = container.current as HTMLDivElement;
+    const map = new MapLibre({
+      container: element,
+      style: {
+        version: 8,
+        projection: {type: latest.current.projection},
+        sources: {},
+        layers: [],
+      },
+      center: [start.lon, start.lat],
+      zoom: start.zoom,
+      bearing: start.heading,
+      pitch: start.pitch,
+      maxPitch: MAX_PITCH,
+      maxZoom: MAX_ZOOM,
+      attributionControl: false,
+      fadeDuration: 0,
+      trackResize: false,
+    });
+    // Under another screen the map has no size, and must keep the one it had.
+    const resizes = new ResizeObserver(
+      () => element.clientWidth > 0 && map.resize(),
+    );
+    resizes.observe(element);
+    watchMap(map, () => latest.current);
+    map.once('style.load', () => {
+      setLoaded({map, draw: createSceneDrawer(map)});
+      latest.current.onReady(browserMapHandle(map, () => latest.current.scene));
+    });
+    return () => {
+      resizes.disconnect();
+      map.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    const draw = () => loaded?.draw([...scene, ...overlays.get()]);
+    draw();
+    return overlays.subscribe(draw);
+  }, [loaded, scene, overlays]);
+
+  useEffect(() => {
+    if (loaded && loaded.map.getProjection().type !== projection) {
+      loaded.map.setProjection({type: projection});
+    }
+  }, [loaded, projection]);
+
+  useEffect(() => {
+    loaded?.map.doubleClickZoom[wantsEveryTap ? 'disable' : 'enable']();
+  }, [loaded, wantsEveryTap]);
+
+  return (
+    <div
+      ref={container}
+      data-testid={isFollower ? 'swipe-map' : 'map'}
+      aria-busy
+      style={canvasStyle}
+    />
+  );
+};
+
+const canvasStyle = {
+  position: 'absolute',
+  inset: 0,
+  background: colors.navy,
+} as const;
+
+export default MapCanvas;

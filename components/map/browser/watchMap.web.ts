@@ -1,0 +1,72 @@
+import type {Map as MapLibre, MapMouseEvent, MapTouchEvent} from 'maplibre-gl';
+import type {MapPress} from '../../../models/mapHandle';
+import {wrapDegrees} from '../../../utils/sphere';
+import type {MapCanvasProps} from '../mapCanvasProps';
+
+const LONG_PRESS_MS = 500;
+
+type PointerEvent = MapMouseEvent | MapTouchEvent;
+
+const pressOf = ({lngLat, point}: PointerEvent): MapPress => ({
+  position: [wrapDegrees(lngLat.lng), lngLat.lat],
+  point: [point.x, point.y],
+});
+
+export const markBusy = (map: MapLibre, isBusy: boolean): void => {
+  map.getContainer().ariaBusy = String(isBusy);
+};
+
+const watchPresses = (map: MapLibre, props: () => MapCanvasProps): void => {
+  let timer: number | undefined;
+  let wasLong = false;
+  const letGo = () => window.clearTimeout(timer);
+  const longPress = (event: PointerEvent) => {
+    const {onLongPress} = props();
+    if (onLongPress && !wasLong) {
+      wasLong = true;
+      onLongPress(pressOf(event));
+    }
+  };
+  const hold = (event: PointerEvent) => {
+    letGo();
+    wasLong = false;
+    if (!('points' in event) || event.points.length === 1) {
+      timer = window.setTimeout(longPress, LONG_PRESS_MS, event);
+    }
+  };
+  map.on('mousedown', hold);
+  map.on('touchstart', hold);
+  for (const end of [
+    'mouseup',
+    'mouseout',
+    'touchend',
+    'touchcancel',
+    'movestart',
+    'remove',
+  ] as const) {
+    map.on(end, letGo);
+  }
+  map.on('contextmenu', longPress);
+  map.on('click', event => wasLong || props().onTap?.(pressOf(event)));
+};
+
+/** Turns MapLibre's events into the canvas's callbacks. */
+export const watchMap = (map: MapLibre, props: () => MapCanvasProps): void => {
+  watchPresses(map, props);
+  map.on('move', () => {
+    const {lng, lat} = map.getCenter();
+    props().onMove?.({
+      lon: wrapDegrees(lng),
+      lat,
+      zoom: map.getZoom(),
+      heading: map.getBearing(),
+      pitch: map.getPitch(),
+    });
+  });
+  map.on('movestart', () => markBusy(map, true));
+  map.on('moveend', () => props().onRest?.());
+  map.on('idle', () => markBusy(map, map.getLayersOrder().length === 0));
+  map.on('error', event =>
+    'sourceId' in event ? props().onTileError?.() : console.error(event.error),
+  );
+};

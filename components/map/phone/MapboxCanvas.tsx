@@ -1,0 +1,93 @@
+import {Camera, MapView, type MapState} from '@rnmapbox/maps';
+import type {Feature, Point} from 'geojson';
+import {useRef, useState} from 'react';
+import type {MapPress} from '../../../models/mapHandle';
+import {MAX_PITCH, MAX_ZOOM} from '../../../utils/camera';
+import {wrapDegrees} from '../../../utils/sphere';
+import {layout} from '../../common/theme';
+import type {MapCanvasProps} from '../mapCanvasProps';
+import {phoneMapHandle} from './phoneMapHandle';
+import {phoneStyle} from './phoneStyle';
+import SceneStack from './SceneStack';
+
+const ATTRIBUTION_WIDTH = 36;
+
+type PressEvent = Feature<Point, {screenPointX: number; screenPointY: number}>;
+
+const pressOf = ({geometry, properties}: PressEvent): MapPress => ({
+  position: [wrapDegrees(geometry.coordinates[0]), geometry.coordinates[1]],
+  point: [properties.screenPointX, properties.screenPointY],
+});
+
+const MapboxCanvas = (props: MapCanvasProps) => {
+  const {scene, overlays, projection, wantsEveryTap, isFollower, logoOffset} =
+    props;
+  const view = useRef<MapView>(null);
+  const camera = useRef<Camera>(null);
+  const latestScene = useRef(scene);
+  latestScene.current = scene;
+  const [{style, start}] = useState(() => ({
+    style: phoneStyle(props),
+    start: props.start,
+  }));
+
+  const reportReady = () => {
+    if (view.current && camera.current) {
+      props.onReady(
+        phoneMapHandle(view.current, camera.current, () => latestScene.current),
+      );
+    }
+  };
+  const reportMove = ({properties: {center, zoom, heading, pitch}}: MapState) =>
+    props.onMove?.({
+      lon: wrapDegrees(center[0]),
+      lat: center[1],
+      zoom,
+      heading,
+      pitch,
+    });
+
+  return (
+    <MapView
+      ref={view}
+      testID={isFollower ? 'swipe-map' : 'map'}
+      style={layout.cover}
+      styleJSON={style}
+      projection={projection}
+      maxPitch={MAX_PITCH}
+      // Android cannot clip a SurfaceView.
+      surfaceView={!isFollower}
+      scaleBarEnabled={false}
+      attributionPosition={logoOffset}
+      logoPosition={
+        logoOffset && {
+          ...logoOffset,
+          right: logoOffset.right + ATTRIBUTION_WIDTH,
+        }
+      }
+      gestureSettings={{
+        doubleTapToZoomInEnabled: !wantsEveryTap,
+        quickZoomEnabled: !wantsEveryTap,
+      }}
+      onDidFinishLoadingStyle={reportReady}
+      onCameraChanged={reportMove}
+      onMapIdle={() => props.onRest?.()}
+      onPress={event => props.onTap?.(pressOf(event))}
+      onLongPress={event => props.onLongPress?.(pressOf(event))}
+      onMapLoadingError={() => props.onTileError?.()}>
+      <Camera
+        ref={camera}
+        maxZoomLevel={MAX_ZOOM}
+        defaultSettings={{
+          centerCoordinate: [start.lon, start.lat],
+          zoomLevel: start.zoom,
+          heading: start.heading,
+          pitch: start.pitch,
+        }}
+      />
+      <SceneStack scene={scene} overlays={overlays} />
+    </MapView>
+  );
+};
+
+export default MapboxCanvas;

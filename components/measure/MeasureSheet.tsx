@@ -1,0 +1,83 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import {useMemo, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAppSelector} from '../../redux/hooks/storeHooks';
+import {colors, layout} from '../common/theme';
+import type {Locator} from '../globe/useLocation';
+import EditBar from './EditBar';
+import InputBar from './InputBar';
+import SegmentList from './SegmentList';
+import VertexBar from './VertexBar';
+
+interface Props {
+  lowHeight: number;
+  highHeight: number;
+  locator: Locator;
+  isExpanded: boolean;
+  onExpand(isExpanded: boolean): void;
+  onAdd(): void;
+}
+
+/** The handle and both rows of buttons. */
+export const CONTROLS_HEIGHT = 150;
+const HANDLE_HEIGHT = 18;
+
+const MeasureSheet = ({
+  lowHeight,
+  highHeight,
+  locator,
+  isExpanded,
+  onExpand,
+  onAdd,
+}: Props) => {
+  const sheet = useRef<BottomSheet>(null);
+  const selection = useAppSelector(state => state.draft.selection);
+  const snapPoints = useMemo(
+    () => [lowHeight, highHeight],
+    [lowHeight, highHeight],
+  );
+  return (
+    <BottomSheet
+      ref={sheet}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      enableOverDrag={false}
+      animateOnMount={false}
+      // Otherwise a screen reader takes the whole sheet as one element.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      onChange={index => onExpand(index > 0)}
+      backgroundStyle={layout.raised}
+      handleStyle={styles.handle}
+      handleIndicatorStyle={styles.grip}>
+      <View
+        style={[
+          styles.controls,
+          {height: (isExpanded ? CONTROLS_HEIGHT : lowHeight) - HANDLE_HEIGHT},
+        ]}>
+        <EditBar onAdd={onAdd} />
+        {selection && selection.part !== 'segment' ? (
+          <VertexBar selection={selection} locator={locator} />
+        ) : (
+          <InputBar
+            locator={locator}
+            isExpanded={isExpanded}
+            onToggleDetails={() =>
+              sheet.current?.snapToIndex(isExpanded ? 0 : 1)
+            }
+          />
+        )}
+      </View>
+      <SegmentList />
+    </BottomSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  handle: {height: HANDLE_HEIGHT, padding: 7},
+  grip: {width: 40, backgroundColor: colors.grey},
+  controls: {gap: 6, paddingHorizontal: 4},
+});
+
+export default MeasureSheet;

@@ -1,0 +1,57 @@
+import {useEffect, useState} from 'react';
+import {useLive, useLiveValue} from '../../context/LiveContext';
+import {findSnap} from '../../redux/actions/features';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
+import {selectMovingVertex, selectOutline} from '../../redux/selectors/draft';
+import {previewAim, type AimPreview} from '../../services/measure/aim';
+import {isSameSpot} from '../../services/measure/edge';
+import {bandEntry, snapEntry} from '../../services/scene/liveEntries';
+import {coalesce} from '../../utils/coalesce';
+
+/**
+ * Draws the rubber band, and gives the figures under the crosshair. It starts
+ * only once the map moves, so that measuring by taps stays uncluttered.
+ */
+export const useAim = (): (AimPreview & {isSnapped: boolean}) | null => {
+  const dispatch = useAppDispatch();
+  const live = useLive();
+  const map = useLiveValue(live.map);
+  const outline = useAppSelector(selectOutline);
+  const moving = useAppSelector(selectMovingVertex);
+  const isInspecting =
+    useAppSelector(state => state.draft.selection !== null) && moving === null;
+  const snaps = useAppSelector(state => state.settings.snaps);
+  const [aim, setAim] = useState<ReturnType<typeof useAim>>(null);
+
+  useEffect(() => {
+    if (!map || isInspecting) {
+      return;
+    }
+    const resting = live.centre().position;
+    let isCurrent = true;
+    let hasAimed = false;
+    const follow = coalesce(async () => {
+      const centre = live.centre();
+      hasAimed ||= moving !== null || !isSameSpot(centre.position, resting);
+      const snapped = hasAimed
+        ? await dispatch(findSnap(map, centre)).catch(() => null)
+        : null;
+      if (hasAimed && isCurrent) {
+        const preview = previewAim(outline, snapped ?? centre.position, moving);
+        live.showOverlay(bandEntry(preview.legs, outline.type));
+        live.showOverlay(snapEntry(snapped));
+        setAim({...preview, isSnapped: snapped !== null});
+      }
+    });
+    const stop = live.viewpoint.subscribe(follow);
+    return () => {
+      isCurrent = false;
+      stop();
+      live.hideOverlay('band');
+      live.hideOverlay('snap');
+      setAim(null);
+    };
+  }, [dispatch, live, map, outline, moving, isInspecting, snaps]);
+
+  return aim;
+};
