@@ -1,0 +1,54 @@
+import {CommonActions, useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {Keyboard} from 'react-native';
+import {useLive} from '../../context/LiveContext';
+import type {AddQuestion, AddStep} from '../../redux/actions/addSteps';
+import {useAppDispatch} from '../../redux/hooks/storeHooks';
+import type {AsyncThunk} from '../../redux/store/createStore';
+
+const QUESTION_SCREENS = {
+  csvMapping: 'CsvMapping',
+  sublayers: 'Sublayers',
+  placeModel: 'PlaceModel',
+} as const;
+
+/** Runs a step of adding data, and goes wherever that leads. */
+export const useAddFlow = () => {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const {addQuestion} = useLive();
+  return async (work: AsyncThunk<AddStep | undefined>): Promise<void> => {
+    Keyboard.dismiss();
+    const step = await dispatch(work);
+    if (step?.next === 'layers') {
+      // The globe's own route is kept, so that the map is not mounted again.
+      navigation.dispatch(({routes: [{key, name}]}) =>
+        CommonActions.reset({
+          index: 1,
+          routes: [{key, name}, {name: 'Layers'}],
+        }),
+      );
+    } else if (step?.next === 'catalog') {
+      navigation.navigate('Catalog', {catalogId: step.catalogId});
+    } else if (step) {
+      addQuestion.set(step);
+      navigation.navigate(QUESTION_SCREENS[step.next]);
+    }
+  };
+};
+
+/** The question that opened this screen. Its file is freed when the screen closes. */
+export const useAddQuestion = <Next extends AddQuestion['next']>() => {
+  const {addQuestion} = useLive();
+  const [question] = useState(
+    () => addQuestion.get() as Extract<AddQuestion, {next: Next}>,
+  );
+  useEffect(
+    () => () => {
+      addQuestion.set(null);
+      question.release?.();
+    },
+    [addQuestion, question],
+  );
+  return question;
+};

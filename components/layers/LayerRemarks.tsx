@@ -1,0 +1,42 @@
+import type {Layer} from '../../models/layer';
+import {useAppSelector} from '../../redux/hooks/storeHooks';
+import {selectBasemap} from '../../redux/selectors/layers';
+import {SIMPLIFY_ABOVE} from '../../services/scene/featureEntry';
+import {itemOf3d} from '../../services/scene/items3d';
+import AppText from '../common/AppText';
+
+interface Props {
+  layer: Layer;
+}
+
+/** Why a layer is not drawn, or not drawn as its place in the list suggests. */
+const LayerRemarks = ({layer}: Props) => {
+  const isFlat = useAppSelector(state => state.map.view.mode === '2d');
+  const isBasemap = useAppSelector(selectBasemap).id === layer.id;
+  const problem =
+    layer.status === 'offlineUnavailable' ? 'Unavailable offline' : layer.error;
+  const remarks = [
+    isBasemap && 'Shown as the basemap.',
+    (layer.featureCount ?? 0) > SIMPLIFY_ABOVE && 'Drawn simplified.',
+    itemOf3d(layer) && !isFlat && '3D content draws above flat layers.',
+    'address' in layer.content &&
+      isFlat &&
+      'Hidden in 2D. Switch to 3D smooth to see it.',
+  ].filter(Boolean);
+  return (
+    <>
+      {problem ? (
+        <AppText size="small" weight="medium" tone="danger">
+          {problem}
+        </AppText>
+      ) : null}
+      {remarks.length > 0 && (
+        <AppText size="small" tone="muted">
+          {remarks.join(' ')}
+        </AppText>
+      )}
+    </>
+  );
+};
+
+export default LayerRemarks;

@@ -1,0 +1,48 @@
+import {useState} from 'react';
+import CatalogList from '../components/addData/CatalogList';
+import PickCard from '../components/addData/PickCard';
+import ServiceForm, {
+  type ServiceEntry,
+} from '../components/addData/ServiceForm';
+import Page from '../components/common/Page';
+import Segmented from '../components/common/Segmented';
+import texts from '../fixtures/addDataTexts.json';
+import {addPickedFile, convertPickedFile} from '../redux/actions/addFiles';
+
+const TABS = [
+  {value: 'file', label: 'File'},
+  {value: 'service', label: 'Service URL'},
+  {value: 'tiles', label: 'Offline tiles'},
+  {value: 'catalog', label: 'Catalog'},
+  {value: 'convert', label: 'Convert'},
+] as const;
+
+const AddDataScreen = () => {
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('file');
+  const [service, setService] = useState<ServiceEntry>({
+    service: 'wms',
+    url: '',
+  });
+  return (
+    <Page>
+      <Segmented
+        label="Kind of data"
+        options={TABS}
+        value={tab}
+        onChange={setTab}
+        columns={3}
+      />
+      {tab === 'service' ? (
+        <ServiceForm entry={service} onChange={setService} />
+      ) : (
+        <PickCard
+          {...texts[tab]}
+          pick={tab === 'convert' ? convertPickedFile : addPickedFile}
+        />
+      )}
+      {tab === 'catalog' && <CatalogList />}
+    </Page>
+  );
+};
+
+export default AddDataScreen;

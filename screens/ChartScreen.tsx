@@ -1,0 +1,6 @@
+import {layerScreen} from '../components/layers/layerScreen';
+import LayerChart from '../components/chart/LayerChart';
+
+const ChartScreen = layerScreen(LayerChart);
+
+export default ChartScreen;

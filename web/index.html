@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#028391" />
+    <title>FieldGlobe</title>
+    <link rel="icon" href="../assets/svgs/needle.svg" />
+    <link rel="stylesheet" href="./page.css" />
+    <script type="module" src="./main.tsx"></script>
+  </head>
+  <body>
+    <div id="app"></div>
+  </body>
+</html>
