@@ -9,6 +9,7 @@ const {
   SERVICE_TYPES,
 } = require('../../../services/remote/describeService');
 const {searchPortal} = require('../../../services/remote/portals/searchPortal');
+const {decodePng} = require('../../../services/remote/tiles/picture');
 const {describeWithSamples, samplePath} = require('../../support/samples');
 const {replayed} = require('../../support/servers/portals');
 const {solidPng} = require('../../support/servers/serve');
@@ -99,10 +100,24 @@ test.each(['', 'my map', 'ftp://a.test/wms', 'https://', 'https://a b/'])(
   },
 );
 
+test('a damaged PNG gives a picture or a clear error', () => {
+  const {body} = solidPng([1, 2, 3]);
+  const decode = async bytes => decodePng(bytes, [0, 0, 1, 1]);
+  return fc.assert(
+    fc.asyncProperty(fc.nat(body.length - 1), fc.nat(255), (place, value) =>
+      decode(Uint8Array.from(body).with(place, value)).then(
+        ({width}) => expect(width).toBe(256),
+        expectClearError,
+      ),
+    ),
+    {seed: 5},
+  );
+});
+
 describeWithSamples('mutated samples', () => {
   const RUNS = {
     seed: 5,
-    numRuns: Number(process.env.MUTATIONS ?? 20),
+    numRuns: 20,
     endOnFailure: true,
   };
   const edits = fc.array(fc.tuple(fc.noBias(fc.nat()), fc.noBias(fc.nat())), {

@@ -17,7 +17,7 @@ const PORTAL_TYPES: Portal['type'][] = ['ckan', 'csw', 'socrata'];
 
 const parseJson5 = (text: string): unknown => {
   try {
-    // Most catalogs are strict JSON, which the engine reads 50 times as fast.
+    // Most catalogs are strict JSON, which the engine reads far faster.
     return JSON.parse(text);
   } catch {
     try {

@@ -1,6 +1,6 @@
-import UPNG from '@pdf-lib/upng';
-import {zlibSync} from 'fflate';
-import encodeChunks from 'png-chunks-encode';
+import {Buffer} from 'buffer';
+import {imageDimensionsFromData} from 'image-dimensions';
+import {PNG} from 'pngjs/browser';
 import type {Size, TileAddress} from '../../../models/geo';
 import type {Plane} from '../../../models/tileRecipe';
 import {unexpectedReply} from '../request';
@@ -12,41 +12,27 @@ export interface Picture extends Size {
 }
 
 const MAX_PIXELS = 2048 * 2048;
-const PNG_HEADER_BYTES = 24;
-const EIGHT_BIT_RGBA = [8, 6, 0, 0, 0];
+// The tile never leaves the device, and packing it would double the time.
+const UNPACKED = {filterType: 0, deflateLevel: 0, deflateStrategy: 0};
 
 /** A small reply can unpack to any size, so its header is checked first. */
-export const assertPictureSize = ({width, height}: Size): void => {
-  if (!(width * height <= MAX_PIXELS)) {
+export const assertPictureSize = (size?: Size): void => {
+  if (!(size && size.width * size.height <= MAX_PIXELS)) {
     throw new Error('The server sent a far larger image than was asked for.');
   }
 };
 
 export const isPng = (bytes: Uint8Array): boolean =>
-  bytes.length > PNG_HEADER_BYTES &&
   String.fromCharCode(...bytes.subarray(1, 4)) === 'PNG';
 
 export const decodePng = (bytes: Uint8Array, box: Box): Picture => {
-  if (!isPng(bytes)) {
-    throw unexpectedReply('a PNG image');
+  try {
+    assertPictureSize(imageDimensionsFromData(bytes));
+    const {width, height, data} = PNG.sync.read(Buffer.from(bytes));
+    return {width, height, box, rgba: new Uint8Array(data)};
+  } catch {
+    throw unexpectedReply('a readable PNG tile');
   }
-  const {buffer} = bytes.slice();
-  const header = new DataView(buffer);
-  const size = {width: header.getUint32(16), height: header.getUint32(20)};
-  assertPictureSize(size);
-  const [frame] = UPNG.toRGBA8(UPNG.decode(buffer));
-  return {...size, box, rgba: new Uint8Array(frame)};
-};
-
-// UPNG's encoder deflates five times to find the smallest file, which a tile
-// that is drawn once does not repay.
-const encodeTile = (scanlines: Uint8Array): Uint8Array => {
-  const side = [0, 0, TILE_SIZE / 256, 0];
-  return encodeChunks([
-    {name: 'IHDR', data: Uint8Array.of(...side, ...side, ...EIGHT_BIT_RGBA)},
-    {name: 'IDAT', data: zlibSync(scanlines, {level: 1})},
-    {name: 'IEND', data: new Uint8Array()},
-  ]);
 };
 
 /** A PNG of the tile, each pixel taken from where it lies in the picture. */
@@ -64,20 +50,19 @@ export const cutTile = (
     Math.floor(((east - minX) / (maxX - minX)) * width),
   );
   const source = new Uint32Array(rgba.buffer, 0, width * height);
-  const line = new Uint32Array(TILE_SIZE);
-  // Each scanline starts with a byte that names its filter: 0, none.
-  const stride = 1 + line.byteLength;
-  const scanlines = new Uint8Array(stride * TILE_SIZE);
-  diagonal.forEach(([, north], index) => {
+  const pixels = new Uint32Array(TILE_SIZE * TILE_SIZE);
+  diagonal.forEach(([, north], line) => {
     const row = Math.floor(((maxY - north) / (maxY - minY)) * height);
-    if (row >= 0 && row < height) {
-      for (let at = 0; at < TILE_SIZE; at++) {
-        const column = columns[at];
-        const isInside = column >= 0 && column < width;
-        line[at] = isInside ? source[row * width + column] : 0;
+    for (let at = 0; at < TILE_SIZE && row >= 0 && row < height; at++) {
+      if (columns[at] >= 0 && columns[at] < width) {
+        pixels[line * TILE_SIZE + at] = source[row * width + columns[at]];
       }
-      scanlines.set(new Uint8Array(line.buffer), index * stride + 1);
     }
   });
-  return encodeTile(scanlines);
+  const data = Buffer.from(pixels.buffer);
+  const png = PNG.sync.write(
+    {width: TILE_SIZE, height: TILE_SIZE, data},
+    UNPACKED,
+  );
+  return new Uint8Array(png);
 };

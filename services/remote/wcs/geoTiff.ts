@@ -23,6 +23,17 @@ const USER_DEFINED = 32767;
 // The largest floats mark "no data", also where the server does not say so.
 const MAX_MEASURABLE = 1e30;
 
+const damaged = () => Promise.reject(unexpectedReply('a readable GeoTIFF'));
+
+const openImage = async (bytes: Uint8Array): Promise<GeoTIFFImage> => {
+  const image = await (await fromArrayBuffer(bytes.slice().buffer)).getImage();
+  // These throw where the georeferencing is damaged.
+  if (image.getGeoKeys()) {
+    image.getBoundingBox();
+  }
+  return image;
+};
+
 /** Where the image says it lies, which need not be the box that was asked for. */
 const boxOf = (image: GeoTIFFImage, plane: Plane, asked: Box): Box => {
   const keys = image.getGeoKeys();
@@ -48,10 +59,7 @@ export const readGeoTiff = async (
   {plane, noData}: CoverageRecipe,
   asked: Box,
 ): Promise<Cells> => {
-  const damaged = () => Promise.reject(unexpectedReply('a readable GeoTIFF'));
-  const image = await fromArrayBuffer(bytes.slice().buffer)
-    .then(tiff => tiff.getImage())
-    .catch(damaged);
+  const image = await openImage(bytes).catch(damaged);
   const size = {width: image.getWidth(), height: image.getHeight()};
   assertPictureSize(size);
   const {fileDirectory} = image;

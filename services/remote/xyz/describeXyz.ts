@@ -89,7 +89,11 @@ const vectorLayers = async (source: TileSource, context: RequestContext) => {
 export const describeXyzVector: Describe = async (url, context, settings) => {
   const opened = await openTileSource(url, settings.subdomains, context);
   const source = await withNearbyTileJson(opened, context);
-  const {notes, ...layers} = await vectorLayers(source, context);
+  const sourceLayers = settings.layers ?? source.sourceLayers;
+  const {notes, ...layers} = await vectorLayers(
+    {...source, sourceLayers},
+    context,
+  );
   const {tiles, minZoom = 0} = source;
   return soleOffer({
     ...aboutSource(source, url, 'XYZ vector tiles'),
