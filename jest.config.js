@@ -7,7 +7,12 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/{unit,server}/**/*.test.{js,ts}'],
-      transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+      transform: {
+        '\\.(m?js|tsx?)$': [
+          'babel-jest',
+          {plugins: ['@babel/plugin-transform-dynamic-import']},
+        ],
+      },
       transformIgnorePatterns: [
         `node_modules/(?!(${esmOnlyPackages.join('|')})/)`,
       ],

@@ -1,7 +1,7 @@
 import type {Resource} from './catalog';
 import type {CsvChoice} from './csvMapping';
 import type {Extent, LonLat} from './geo';
-import type {DateOrder, TimeSpan, TimeStep} from './time';
+import type {DateOrder, TimeSpan, TimeStep, TimeUnit} from './time';
 import type {TileRecipe} from './tileRecipe';
 
 export type LayerKind =
@@ -34,16 +34,19 @@ export interface LayerStyle {
   legend: LegendItem[];
 }
 
+export interface TimeReading {
+  /** Absent where the spelling leaves no doubt, as in ISO 8601. */
+  order?: DateOrder | 'ambiguous';
+  unit?: TimeUnit;
+  /** The field that ends the span which this one starts. */
+  endField?: string;
+}
+
 export interface Field {
   name: string;
   type: 'number' | 'text';
   /** Present where the values read as times. */
-  time?: {
-    /** Absent where the spelling leaves no doubt, as in ISO 8601. */
-    order?: DateOrder | 'ambiguous';
-    /** The field that ends the span which this one starts. */
-    endField?: string;
-  };
+  time?: TimeReading;
 }
 
 /** What the Metadata screen shows. */
@@ -159,4 +162,6 @@ export interface Layer {
   /** Goes up whenever the map must load the layer's content afresh. */
   revision: number;
   reload?: LayerReload;
+  /** Named after the layer, unless tile tables of one file share a folder. */
+  folder?: string;
 }

@@ -63,12 +63,16 @@ export const viewpointOver = (
     bottom: height / 5,
     left: 0,
   };
-  const middleY = (mercatorY(north) + mercatorY(south)) / 2;
+  const middleY = mercatorY((north + south) / 2);
+  const reachY = Math.max(
+    mercatorY(north) - middleY,
+    middleY - mercatorY(south),
+  );
   const fitted =
     FILLED_SHARE *
     Math.min(
       (width - left - right) / ((east - west) * RADIANS),
-      (height - top - bottom) / (mercatorY(north) - mercatorY(south)),
+      (height - top - bottom) / (2 * reachY),
     );
   // Once the whole globe is in view, going further out shows nothing more.
   const wholeGlobe =

@@ -1,5 +1,9 @@
 import {createRoot} from 'react-dom/client';
+import {BackHandler} from 'react-native';
 import App from '../App';
+
+// A browser has no Back key, and react-native-web logs an error at each listener.
+BackHandler.addEventListener = () => ({remove: () => {}});
 
 const [, sharedViewId] = /^\/s\/([\w-]+)/.exec(location.pathname) ?? [];
 

@@ -1,5 +1,5 @@
 import {useEffect, useRef, type ReactNode} from 'react';
-import {Keyboard, Platform, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {Modalize} from 'react-native-modalize';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from './AppText';
@@ -24,7 +24,6 @@ const Sheet = ({title, onClose, children}: Props) => {
     <Modalize
       ref={modal}
       adjustToContentHeight
-      useNativeDriver={Platform.OS !== 'web'}
       disableScrollIfPossible={false}
       handlePosition="inside"
       modalTopOffset={top + 48}

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import {BackHandler, Platform} from 'react-native';
+import {BackHandler} from 'react-native';
 
 /** Takes over Android's Back while `isActive`. */
 export const useBackButton = (isActive: boolean, onBack: () => void): void => {
@@ -8,7 +8,7 @@ export const useBackButton = (isActive: boolean, onBack: () => void): void => {
     return true;
   });
   useEffect(() => {
-    if (isActive && Platform.OS === 'android') {
+    if (isActive) {
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',
         () => handle(),

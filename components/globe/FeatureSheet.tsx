@@ -33,7 +33,11 @@ const FeatureSheet = ({hit, onClose}: Props) => {
     [geometry, isPiece],
   );
   const shape = figures?.simpleShape;
-  const attributes = Object.entries(properties);
+  // A track's values for each of its points are no field, and far too long to show.
+  const attributes = Object.entries(properties).filter(
+    ([name]) =>
+      isPiece || layer?.facts.fields.some(field => field.name === name),
+  );
 
   return (
     <Sheet title={layer?.name ?? ''} onClose={onClose}>

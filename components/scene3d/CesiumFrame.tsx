@@ -58,7 +58,7 @@ const CesiumFrame = ({pane, items, localOrigin}: Props) => {
     let isCurrent = true;
     fileAccess3d(
       localOrigin,
-      items.map(({id}) => layerPath(id)),
+      items.map(item => layerPath(item)),
     ).then(files => isCurrent && page?.send({type: 'show', items, files}));
     return () => {
       isCurrent = false;

@@ -1,6 +1,5 @@
 import type {Resource} from '../../models/catalog';
 import type {ServiceOffer} from '../../models/service';
-import {openResource} from '../../services/remote/openResource';
 import type {AsyncThunk} from '../store/createStore';
 import {addDrafts, addFile} from './addFiles';
 import type {AddStep} from './addSteps';
@@ -38,6 +37,7 @@ export const addResource = (
   resource: Resource,
 ): AsyncThunk<AddStep | undefined> =>
   runTask(WORDING, (task): AsyncThunk<AddStep> => async dispatch => {
+    const {openResource} = await import('../../services/remote/openResource');
     const opened = await openResource(resource, task);
     if (opened.type === 'file') {
       return dispatch(addFile(opened.file, task, resource));

@@ -1,9 +1,7 @@
-import type {DateOrder, TimeSpan} from '../../models/time';
+import type {DateOrder, TimeSpan, TimeUnit} from '../../models/time';
 
 /** The limits of Date, which stand for open ends. */
 export const ALL_TIME: TimeSpan = [-8.64e15, 8.64e15];
-
-export type TimeUnit = 'year' | 'yyyymmdd' | 'spreadsheetDay' | 'second' | 'ms';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;

@@ -1,8 +1,7 @@
-import type {TimeSpan} from '../../models/time';
+import type {TimeReading} from '../../models/layer';
+import type {TimeSpan, TimeUnit} from '../../models/time';
 import type {Column} from './column';
 import {numberToTime} from './parseTime';
-import type {TimeUnit} from './parseTime';
-import type {TimeReading} from './timeSpanOf';
 
 interface TimeField {
   name: string;

@@ -1,11 +1,7 @@
-import type {Field} from '../../models/layer';
+import type {Field, TimeReading} from '../../models/layer';
 import type {Attributes} from '../../models/layerDraft';
 import type {TimeSpan} from '../../models/time';
 import {ALL_TIME, numberToTime, parseTime} from './parseTime';
-import type {TimeUnit} from './parseTime';
-
-/** `unit` says what the field's numbers count, as the whole column shows. */
-export type TimeReading = NonNullable<Field['time']> & {unit?: TimeUnit};
 
 const timeOf = (value: unknown, {order, unit}: TimeReading): number => {
   if (typeof value !== 'string' && typeof value !== 'number') {

@@ -3,25 +3,30 @@ import {isWebAddress} from './isRemote';
 
 export const LAYERS_FOLDER = 'layers';
 
-export const layerPath = (layerId: string, ...names: string[]): string =>
-  [LAYERS_FOLDER, layerId, ...names].join('/');
+export const layerPath = (
+  {id, folder = id}: Pick<Layer, 'id' | 'folder'>,
+  ...names: string[]
+): string => [LAYERS_FOLDER, folder, ...names].join('/');
 
 /** A new name for each revision, since the map engines cache by URL. */
-export const drawnPath = ({id, revision}: Layer): string =>
-  layerPath(id, `drawn-${revision}.geojson`);
+export const drawnPath = (layer: Layer): string =>
+  layerPath(layer, `drawn-${layer.revision}.geojson`);
 
-export const iconPaths = ({id, content}: Layer): string[] =>
-  content.type === 'features'
-    ? Object.values(content.icons ?? {}).map(icon => layerPath(id, icon.path))
+export const iconPaths = (layer: Layer): string[] =>
+  layer.content.type === 'features'
+    ? Object.values(layer.content.icons ?? {}).map(icon =>
+        layerPath(layer, icon.path),
+      )
     : [];
 
 /** The copied file without which a tile or 3D layer has nothing to draw. */
-export const contentPath = ({id, content}: Layer): string | null => {
+export const contentPath = (layer: Layer): string | null => {
+  const {content} = layer;
   if ('tiles' in content && 'path' in content.tiles) {
-    return layerPath(id, content.tiles.path);
+    return layerPath(layer, content.tiles.path);
   }
   return 'address' in content && !isWebAddress(content.address)
-    ? layerPath(id, content.address)
+    ? layerPath(layer, content.address)
     : null;
 };
 

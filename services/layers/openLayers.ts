@@ -1,11 +1,11 @@
 import type {Layer} from '../../models/layer';
 import type {SqlDatabase} from '../../models/sql';
 import {messageOf} from '../../utils/errors';
-import {fileExists, fileUrl, listFolder} from '../device/files';
+import {fileExists, fileUrl} from '../device/files';
 import {layerTable} from '../storage/tables';
 import {deleteLayers} from './deleteLayers';
 import {redraw} from './drawnFile';
-import {LAYERS_FOLDER, contentPath, drawnPath, iconPaths} from './layerFiles';
+import {contentPath, drawnPath, iconPaths} from './layerFiles';
 
 export interface OpenedLayers {
   layers: Layer[];
@@ -52,16 +52,15 @@ export const openLayers = async (
 
 /** The saved layers, less whatever an interrupted import or removal left behind. */
 export const restoreLayers = async (db: SqlDatabase): Promise<OpenedLayers> => {
-  const [stored, folders] = await Promise.all([
-    layerTable.readAll(db),
-    listFolder(LAYERS_FOLDER),
-  ]);
-  const whole = stored.filter(({status}) => status !== 'loading');
-  const leftovers = new Set([...stored.map(({id}) => id), ...folders]);
-  whole.forEach(({id}) => leftovers.delete(id));
-  if (leftovers.size > 0) {
-    // A full disk must not lock the user out; the next start tries again.
-    await deleteLayers(db, [...leftovers]).catch(() => {});
-  }
-  return openLayers(db, whole);
+  const stored = await layerTable.readAll(db);
+  const unfinished = stored.filter(({status}) => status === 'loading');
+  // A full disk must not lock the user out; the next start tries again.
+  await deleteLayers(
+    db,
+    unfinished.map(({id}) => id),
+  ).catch(() => {});
+  return openLayers(
+    db,
+    stored.filter(layer => !unfinished.includes(layer)),
+  );
 };

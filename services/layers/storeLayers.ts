@@ -1,3 +1,4 @@
+import type {ByteSource} from '../../models/bytes';
 import type {Layer, LayerReload} from '../../models/layer';
 import type {LayerDraft} from '../../models/layerDraft';
 import type {SqlDatabase, SqlStatement} from '../../models/sql';
@@ -28,20 +29,24 @@ export const storeLayers = async (
 ): Promise<Layer[]> => {
   assertRoomFor(arrivals.length, existing);
   const layers: Layer[] = [];
+  const folders = new Map<ByteSource | undefined, string>();
   try {
     for (const [index, {draft, reload, preset}] of arrivals.entries()) {
+      const folder = folders.get(draft.files?.values().next().value);
       const layer = {
         ...newLayer(draft, [...existing, ...layers], reload),
         ...preset,
+        folder,
       };
       layers.push(layer);
       await db.write([layerTable.put([{...layer, status: 'loading'}])]);
       if (draft.readFeatures) {
         layers[index] = await storeFeatures(db, layer, draft, controls);
       }
-      for (const [path, file] of draft.files ?? []) {
+      for (const [path, file] of (!folder && draft.files) || []) {
         throwIfCancelled(controls.signal);
-        await storeFile(layerPath(layer.id, path), file);
+        await storeFile(layerPath(layer, path), file);
+        folders.set(file, layer.id);
       }
     }
     throwIfCancelled(controls.signal);

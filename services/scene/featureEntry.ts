@@ -28,7 +28,7 @@ export const featureEntry = (
     .map(([key, icon]) => ({
       ...icon,
       key,
-      name: layerPath(layer.id, icon.path),
+      name: layerPath(layer, icon.path),
     }))
     .filter(({name}) => name in fileUrls);
   const byIcon = (

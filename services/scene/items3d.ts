@@ -6,7 +6,7 @@ import {layerPath} from '../layers/layerFiles';
 /** What Cesium draws for a layer, if anything. */
 export const itemOf3d = ({id, opacity, content}: Layer): Item3d | null => {
   const located = (address: string) =>
-    isWebAddress(address) ? address : layerPath(id, address);
+    isWebAddress(address) ? address : layerPath({id}, address);
   if ('address' in content) {
     return {...content, id, opacity, address: located(content.address)};
   }

@@ -11,7 +11,8 @@ const MIGRATIONS: string[][] = [
       opacity REAL NOT NULL, style TEXT NOT NULL, timeField TEXT, extent TEXT,
       featureCount INTEGER, status TEXT NOT NULL, error TEXT,
       createdAt TEXT NOT NULL, content TEXT NOT NULL, facts TEXT NOT NULL,
-      timing TEXT NOT NULL, revision INTEGER NOT NULL, reload TEXT)`,
+      timing TEXT NOT NULL, revision INTEGER NOT NULL, reload TEXT,
+      folder TEXT)`,
     `CREATE TABLE features (
       layerId TEXT NOT NULL ${OF_LAYER}, featureId INTEGER NOT NULL,
       geometry TEXT NOT NULL, props TEXT NOT NULL, appearances TEXT,

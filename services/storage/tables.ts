@@ -4,6 +4,7 @@ import type {CsvMapping} from '../../models/csvMapping';
 import type {Layer} from '../../models/layer';
 import type {Marker} from '../../models/marker';
 import type {Measurement} from '../../models/measurement';
+import type {SqlReader} from '../../models/sql';
 import {defineTable} from './defineTable';
 
 export const layerTable = defineTable<Layer>('layers', {
@@ -26,7 +27,15 @@ export const layerTable = defineTable<Layer>('layers', {
   timing: 'json',
   revision: 'plain',
   reload: 'json',
+  folder: 'plain',
 });
+
+export const readLayerFolders = async (db: SqlReader): Promise<string[]> =>
+  (
+    await db.all<{name: string}>(
+      'SELECT coalesce(folder, id) AS name FROM layers',
+    )
+  ).map(({name}) => name);
 
 export const measurementTable = defineTable<Measurement>('measurements', {
   id: 'plain',

@@ -35,14 +35,14 @@ export const createTileRoute = (
       const db = await database(id, () => openBundledDatabase(path));
       return readStoredTile(db, {via: 'mbtiles', path}, address);
     }
-    const content = findLayer(id)?.content;
-    if (!content || !('tiles' in content)) {
+    const layer = findLayer(id);
+    if (!layer || !('tiles' in layer.content)) {
       return null;
     }
-    const {tiles} = content;
+    const {tiles} = layer.content;
     if ('path' in tiles) {
       const db = await database(id, () =>
-        openStoredDatabase(layerPath(id, tiles.path)),
+        openStoredDatabase(layerPath(layer, tiles.path)),
       );
       return readStoredTile(db, tiles, address);
     }

@@ -20,7 +20,7 @@ exports.appDriver = (page, url) => {
     choose,
     radio: byRole('radio'),
     toggle: byRole('switch'),
-    field: byRole('textbox'),
+    field: name => page.getByLabel(name, {exact: true}),
     text: text => page.getByText(text).filter({visible: true}),
     headline: page.getByTestId('headline'),
     layers: page.getByTestId('layer'),

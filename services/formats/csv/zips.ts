@@ -1,8 +1,7 @@
+import {MAX_ZIP_BATCH} from '../../../models/backend';
 import type {Point} from 'geojson';
 import {throwIfCancelled} from '../../../utils/errors';
 import type {CsvTools} from '../types';
-
-const BATCH_SIZE = 50;
 
 /** Five digits, from ZIP+4 too, with the zeros that a spreadsheet dropped. */
 export const zipOf = (cell: string): string | undefined =>
@@ -22,9 +21,9 @@ export const createZipBook = (): ZipBook => {
 
   const ask: ZipBook['lookUp'] = async (codes, tools) => {
     const wanted = [...codes].filter(code => !answered.has(code));
-    for (let from = 0; from < wanted.length; from += BATCH_SIZE) {
+    for (let from = 0; from < wanted.length; from += MAX_ZIP_BATCH) {
       throwIfCancelled(tools.signal);
-      const batch = wanted.slice(from, from + BATCH_SIZE);
+      const batch = wanted.slice(from, from + MAX_ZIP_BATCH);
       for (const {name, lat, lon} of await tools.lookUpZips(batch)) {
         points.set(name, {type: 'Point', coordinates: [lon, lat]});
       }
