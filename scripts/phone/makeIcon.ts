@@ -4,6 +4,8 @@ import path from 'node:path';
 import {chromium} from '@playwright/test';
 import {PNG} from 'pngjs';
 
+const {findChromium} = require('../chromium');
+
 const VERTICES = [
   [-14, 10],
   [-1, -10],
@@ -58,7 +60,7 @@ const ICONS = [
 
 const main = async () => {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
+    executablePath: findChromium(),
   });
   for (const {file, pixels, span, art} of ICONS) {
     const page = await browser.newPage({

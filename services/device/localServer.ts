@@ -5,8 +5,6 @@ import {withFileRoutes} from './phone/fileRoutes';
 import {bytesReply, type HttpHandler, serveConnection} from './phone/http';
 import type {LocalRoute} from './types';
 
-export type {LocalRoute};
-
 declare const crypto: {getRandomValues(array: Uint8Array): Uint8Array};
 
 const HOST = '127.0.0.1';

@@ -1,8 +1,6 @@
 import {addProtocol, AJAXError, removeProtocol} from 'maplibre-gl';
 import type {LocalRoute} from './types';
 
-export type {LocalRoute};
-
 const SCHEME = 'local';
 const ORIGIN = `${SCHEME}://app`;
 

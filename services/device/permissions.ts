@@ -9,8 +9,6 @@ import {
 import {isLocationOff} from './phone/locationService';
 import type {Access, AccessKind} from './types';
 
-export type {Access};
-
 const permissionsFor = (kind: AccessKind): Permission[] => {
   const byKind: Record<AccessKind, Permission[]> =
     Platform.OS === 'android'

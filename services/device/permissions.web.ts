@@ -1,7 +1,5 @@
 import type {Access, AccessKind} from './types';
 
-export type {Access};
-
 const ACCESS: Record<PermissionState, Access> = {
   granted: 'granted',
   prompt: 'denied',

@@ -14,8 +14,6 @@ import {
 import {explainFullDisk} from './storageRules';
 import type {PickedFile} from './types';
 
-export type {PickedFile};
-
 const copyPick = async (uri: string, target: string): Promise<void> => {
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName: 'picked'}],

@@ -2,8 +2,6 @@ import {assertFileSize} from '../formats/limits';
 import {blobSource} from './browser/blobs.web';
 import type {PickedFile} from './types';
 
-export type {PickedFile};
-
 export const pickFile = async (): Promise<PickedFile | null> => {
   const input = document.createElement('input');
   input.type = 'file';

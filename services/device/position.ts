@@ -2,8 +2,6 @@ import Geolocation from 'react-native-geolocation-service';
 import {watchingFixes} from './fixes';
 import {problemOf, PROVIDER} from './phone/locationService';
 
-export type {Fix} from './types';
-
 export const watchPosition = watchingFixes((onReading, onProblem) => {
   const id = Geolocation.watchPosition(
     onReading,

@@ -1,7 +1,5 @@
 import {watchingFixes} from './fixes';
 
-export type {Fix} from './types';
-
 export const watchPosition = watchingFixes((onReading, onProblem) => {
   const id = navigator.geolocation.watchPosition(
     onReading,

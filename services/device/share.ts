@@ -13,8 +13,6 @@ import {safeFileName} from './safeFileName';
 import {explainFullDisk} from './storageRules';
 import type {Outgoing} from './types';
 
-export type {Outgoing};
-
 const writeToOutbox = async (file: Outgoing): Promise<string> => {
   const path = `${OUTBOX}/${uuid.v4()}/${safeFileName(file.name)}`;
   try {

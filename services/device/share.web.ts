@@ -2,8 +2,6 @@ import {collectBlob} from './browser/blobs.web';
 import {safeFileName} from './safeFileName';
 import type {Outgoing} from './types';
 
-export type {Outgoing};
-
 const DOWNLOAD_START_MS = 60_000;
 
 const assemble = async (file: Outgoing): Promise<File> =>
