@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Metro and Vite load lazy modules themselves; Jest needs them as `require`.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

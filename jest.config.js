@@ -6,13 +6,10 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Looking a global up through Jest's sandbox is slow.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/__tests__/{unit,server}/**/*.test.{js,ts}'],
-      transform: {
-        '\\.(m?js|tsx?)$': [
-          'babel-jest',
-          {plugins: ['@babel/plugin-transform-dynamic-import']},
-        ],
-      },
+      transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
       transformIgnorePatterns: [
         `node_modules/(?!(${esmOnlyPackages.join('|')})/)`,
       ],

@@ -163,5 +163,5 @@ export interface Layer {
   revision: number;
   reload?: LayerReload;
   /** Named after the layer, unless tile tables of one file share a folder. */
-  folder?: string;
+  folder?: string | null;
 }

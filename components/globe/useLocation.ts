@@ -17,6 +17,7 @@ export interface Locator {
   access: Access | null;
   /** Asks for access, and follows the position from then on. */
   start(): Promise<Access>;
+  stop(): void;
   /** Hands the position to `take`, or explains why there is none. */
   locate(take: (fix: Fix) => void): Promise<void>;
 }
@@ -53,12 +54,12 @@ export const useLocation = (): Locator => {
 
   useEffect(() => {
     if (isForeground && access === 'granted') {
-      const stop = watchPosition(
+      const stopWatching = watchPosition(
         fix => onFix(fix),
         problem => onProblem(problem),
       );
       return () => {
-        stop();
+        stopWatching();
         forgetFix();
       };
     }
@@ -93,6 +94,11 @@ export const useLocation = (): Locator => {
     return answer;
   }, []);
 
+  const stop = useCallback(() => {
+    wasAsked.current = false;
+    setAccess(null);
+  }, []);
+
   const locate = async (take: (fix: Fix) => void) => {
     const answer = await start();
     const fix = live.fix.get();
@@ -106,5 +112,5 @@ export const useLocation = (): Locator => {
     }
   };
 
-  return {access, start, locate};
+  return {access, start, stop, locate};
 };

@@ -17,13 +17,15 @@ interface Props {
   locator: Locator;
 }
 
-const SensorTool = ({locator: {access, start}}: Props) => {
+const SensorTool = ({locator: {access, start, stop}}: Props) => {
   const dispatch = useAppDispatch();
   const isForeground = useIsForeground();
   const [hasFeed, setHasFeed] = useState(false);
+  const [wasFollowing] = useState(access === 'granted');
   useEffect(() => {
     start();
-  }, [start]);
+    return wasFollowing ? undefined : stop;
+  }, [start, stop, wasFollowing]);
 
   const showFeedIf = (cameraAccess: Access) => {
     setHasFeed(cameraAccess === 'granted');

@@ -6,6 +6,7 @@ const NUMBER = String.raw`(\d+(?:\.\d+)?|\.\d+)`;
 const ANGLE = new RegExp(
   `^([NSEW])? ?([+-])?${NUMBER}(?:(?: ?[°D:] ?| )${NUMBER}(?:(?: ?[':] ?| )${NUMBER} ?"?| ?')?| ?°)? ?([NSEW])?$`,
 );
+const DECIMAL_COMMA = /(\d),(\d+)(?!,?\d)/g;
 const WITH_HEIGHT = /^([+-]?\d+\.\d+[ ,;]+[+-]?\d+\.\d+)[ ,;]+[+-]?[\d.]+ ?M?$/;
 
 interface Angle {
@@ -62,7 +63,7 @@ const readingsOf = (text: string): Angle[][] => {
 
 /** Takes upper-case text. Compass letters settle the order where there are any. */
 export const parseDegrees = (text: string, isLonFirst: boolean): LonLat => {
-  const [reading] = [text, text.replace(/(\d),(\d)/g, '$1.$2')].flatMap(
+  const [reading] = [text, text.replace(DECIMAL_COMMA, '$1.$2')].flatMap(
     spelling => readingsOf(spelling.replace(WITH_HEIGHT, '$1')),
   );
   if (!reading) {

@@ -3,18 +3,19 @@ import {listFolder, removePath} from '../device/files';
 import {layerTable, readLayerFolders} from '../storage/tables';
 import {LAYERS_FOLDER} from './layerFiles';
 
-/** Deletes the rows, then every folder that no layer uses, whatever left it there. */
+/**
+ * Also removes any other folder that no layer uses, whatever left it there.
+ * Files go first, since on a full disk even deleting rows needs room.
+ */
 export const deleteLayers = async (
   db: SqlDatabase,
   ids: string[],
 ): Promise<void> => {
-  await db.write([layerTable.remove(ids)]);
-  // Listed first: a layer's row is always written before its folder is made.
   const folders = await listFolder(LAYERS_FOLDER);
-  const used = await readLayerFolders(db);
-  await Promise.all(
-    folders
-      .filter(folder => !used.includes(folder))
-      .map(folder => removePath(`${LAYERS_FOLDER}/${folder}`)),
+  const kept = (await readLayerFolders(db)).filter(({id}) => !ids.includes(id));
+  const unused = folders.filter(
+    name => !kept.some(({folder}) => folder === name),
   );
+  await Promise.all(unused.map(name => removePath(`${LAYERS_FOLDER}/${name}`)));
+  await db.write([layerTable.remove(ids)]);
 };

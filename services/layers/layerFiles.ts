@@ -4,19 +4,23 @@ import {isWebAddress} from './isRemote';
 export const LAYERS_FOLDER = 'layers';
 
 export const layerPath = (
-  {id, folder = id}: Pick<Layer, 'id' | 'folder'>,
+  {id, folder}: Pick<Layer, 'id' | 'folder'>,
   ...names: string[]
-): string => [LAYERS_FOLDER, folder, ...names].join('/');
+): string => [LAYERS_FOLDER, folder ?? id, ...names].join('/');
 
 /** A new name for each revision, since the map engines cache by URL. */
 export const drawnPath = (layer: Layer): string =>
   layerPath(layer, `drawn-${layer.revision}.geojson`);
 
-export const iconPaths = (layer: Layer): string[] =>
+/** The files that the map loads by URL. */
+export const pathsForMap = (layer: Layer): string[] =>
   layer.content.type === 'features'
-    ? Object.values(layer.content.icons ?? {}).map(icon =>
-        layerPath(layer, icon.path),
-      )
+    ? [
+        drawnPath(layer),
+        ...Object.values(layer.content.icons ?? {}).map(icon =>
+          layerPath(layer, icon.path),
+        ),
+      ]
     : [];
 
 /** The copied file without which a tile or 3D layer has nothing to draw. */

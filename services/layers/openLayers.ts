@@ -5,7 +5,7 @@ import {fileExists, fileUrl} from '../device/files';
 import {layerTable} from '../storage/tables';
 import {deleteLayers} from './deleteLayers';
 import {redraw} from './drawnFile';
-import {contentPath, drawnPath, iconPaths} from './layerFiles';
+import {contentPath, drawnPath, pathsForMap} from './layerFiles';
 
 export interface OpenedLayers {
   layers: Layer[];
@@ -13,27 +13,37 @@ export interface OpenedLayers {
   fileUrls: Record<string, string>;
 }
 
+/** The drawn file is only a cache. A new revision counts only once it is whole. */
+const withDrawnFile = async (db: SqlDatabase, layer: Layer): Promise<Layer> => {
+  if (
+    layer.content.type !== 'features' ||
+    (await fileExists(drawnPath(layer)))
+  ) {
+    return layer;
+  }
+  const next = {...layer, revision: layer.revision + 1};
+  await redraw(db, next);
+  await db.write([layerTable.put([next])]);
+  return next;
+};
+
 /** Finds each layer's files. A layer that has lost one is in error on its own. */
 export const openLayers = async (
   db: SqlDatabase,
   stored: Layer[],
 ): Promise<OpenedLayers> => {
   const fileUrls: Record<string, string> = {};
-  const open = async (layer: Layer): Promise<Layer> => {
+  const open = async (saved: Layer): Promise<Layer> => {
+    const layer = await withDrawnFile(db, saved);
     const copied = contentPath(layer);
     if (copied && !(await fileExists(copied))) {
       throw new Error(
         'Its file is gone from this device. Remove the layer and add it again.',
       );
     }
-    if (layer.content.type === 'features') {
-      if (!(await fileExists(drawnPath(layer)))) {
-        await redraw(db, layer);
-      }
-      for (const path of [drawnPath(layer), ...iconPaths(layer)]) {
-        if (await fileExists(path)) {
-          fileUrls[path] = await fileUrl(path);
-        }
+    for (const path of pathsForMap(layer)) {
+      if (await fileExists(path)) {
+        fileUrls[path] = await fileUrl(path);
       }
     }
     return {...layer, status: 'ready', error: null};

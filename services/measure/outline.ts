@@ -24,6 +24,8 @@ export interface Outline extends Shape, Figures {
 const isRing = ({type, vertices}: Shape): boolean =>
   type === 'area' && vertices.length >= 3;
 
+const hasLength = (edge: Edge): boolean => edge.lengthM >= SAME_SPOT_M;
+
 const edgesOf = (shape: Shape, previous?: Outline) => {
   const {vertices} = shape;
   const known = previous?.edges ?? [];
@@ -48,12 +50,12 @@ const edgesOf = (shape: Shape, previous?: Outline) => {
 /** `previous` only saves work: the edges that it shares are not solved again. */
 export const measureShape = (shape: Shape, previous?: Outline): Outline => {
   const {edges, fresh} = edgesOf(shape, previous);
-  const ring = isRing(shape)
-    ? edges.filter(edge => edge.lengthM >= SAME_SPOT_M)
-    : [];
-  const suspects = previous?.isArea
-    ? new Set(fresh.concat(...previous.crossings.map(met => met.edges)))
-    : undefined;
+  const ring = isRing(shape) ? edges.filter(hasLength) : [];
+  // A repeated vertex makes neighbours of edges that an edit may part again.
+  const suspects =
+    previous?.isArea && previous.edges.every(hasLength)
+      ? new Set(fresh.concat(...previous.crossings.map(met => met.edges)))
+      : undefined;
   const crossings = findCrossings(ring, suspects);
   const hasArea = ring.length >= 3 && crossings.length === 0;
   return {

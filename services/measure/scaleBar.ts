@@ -32,5 +32,6 @@ export const scaleBarFor = (
 ): {label: string; width: number} => {
   const unit = unitFor('length', scale * maxWidth, choice);
   const metres = roundStepBelow((scale * maxWidth) / unit.size) * unit.size;
-  return {label: formatIn(metres, unit), width: metres / scale};
+  const label = formatIn(metres, unit).replace(/(\.\d*?)0+ /, '$1 ');
+  return {label, width: metres / scale};
 };

@@ -17,10 +17,11 @@ export const defineTable = <Item>(
   const quoted = names.map(name => `"${name}"`);
 
   const toRow = (item: Item): SqlValue[] =>
-    names.map(name =>
-      columns[name] === 'json'
-        ? (JSON.stringify(item[name]) ?? null)
-        : (item[name] as SqlValue),
+    names.map(
+      name =>
+        (columns[name] === 'json'
+          ? JSON.stringify(item[name])
+          : (item[name] as SqlValue)) ?? null,
     );
 
   const fromRow = (row: Record<string, SqlValue>): Item =>

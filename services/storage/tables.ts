@@ -30,12 +30,10 @@ export const layerTable = defineTable<Layer>('layers', {
   folder: 'plain',
 });
 
-export const readLayerFolders = async (db: SqlReader): Promise<string[]> =>
-  (
-    await db.all<{name: string}>(
-      'SELECT coalesce(folder, id) AS name FROM layers',
-    )
-  ).map(({name}) => name);
+export const readLayerFolders = (
+  db: SqlReader,
+): Promise<{id: string; folder: string}[]> =>
+  db.all('SELECT id, coalesce(folder, id) AS folder FROM layers');
 
 export const measurementTable = defineTable<Measurement>('measurements', {
   id: 'plain',

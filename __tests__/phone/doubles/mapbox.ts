@@ -16,6 +16,11 @@ const noFeatures = async () => {
 export const modules = {
   RNMBXModule: {
     ...NativeModules.RNMBXModule,
+    EventTypes: {
+      ...NativeModules.RNMBXModule.EventTypes,
+      CameraChanged: 'camerachanged',
+      MapLoadingError: 'maploadingerror',
+    },
     // Typed and stubbed by the library, but implemented on neither platform.
     setConnected: undefined,
     setAccessToken: jest.fn(async (token: string) => {

@@ -1,0 +1,165 @@
+import {featureFilter, validate} from '@mapbox/mapbox-gl-style-spec';
+import {drawnFeatureText} from '../../../services/layers/drawnFeature';
+import {newLayer} from '../../../services/layers/newLayer';
+import {measureShape} from '../../../services/measure/outline';
+import {listBasemaps} from '../../../services/scene/basemaps';
+import {buildScene} from '../../../services/scene/buildScene';
+import {draftEntry} from '../../../services/scene/draftEntry';
+import {
+  bandEntry,
+  positionEntry,
+  snapEntry,
+} from '../../../services/scene/liveEntries';
+import {toFeatureRow} from '../../../services/storage/features';
+
+const units = {system: 'metric', pinned: {}};
+const triangle = {
+  type: 'area',
+  vertices: [
+    [179, 0],
+    [-179, 0],
+    [180, 1],
+  ],
+  lengthM: 1,
+  areaM2: 1,
+};
+const zooms = {minZoom: 0, maxZoom: 9};
+const layerOf = (id, content, more) => ({
+  ...newLayer({content, facts: {}}, []),
+  id,
+  ...more,
+});
+const layers = [
+  layerOf('kmz', {
+    type: 'features',
+    icons: {'a.png': {path: 'a.png', width: 64, height: 64}},
+  }),
+  layerOf('large', {type: 'features'}, {featureCount: 50_001}),
+  layerOf(
+    'xyz',
+    {
+      type: 'raster',
+      tileSize: 256,
+      ...zooms,
+      tiles: {
+        via: 'template',
+        templates: ['https://t.example/{z}/{x}/{y}'],
+        scheme: 'tms',
+      },
+    },
+    {kind: 'xyzRaster', extent: [1, 2, 3, 4]},
+  ),
+  layerOf('stored', {
+    type: 'vectorTiles',
+    sourceLayers: ['roads', 'water'],
+    ...zooms,
+    tiles: {via: 'mbtiles', path: 't'},
+  }),
+  layerOf('plot', {type: 'measurement'}),
+  layerOf('tower', {type: 'model', address: 'tower.glb'}),
+];
+const input = {
+  layers,
+  units,
+  basemap: listBasemaps('', [])[0],
+  fileUrls: Object.fromEntries(
+    ['kmz/drawn-1.geojson', 'kmz/a.png', 'large/drawn-1.geojson'].map(path => [
+      `layers/${path}`,
+      `file:///${path}`,
+    ]),
+  ),
+  measurements: {plot: triangle},
+  markers: [{lon: 1, lat: 2, name: 'Gate'}],
+  time: {layerId: 'kmz', window: [100, 200]},
+  localOrigin: 'http://127.0.0.1:1/secret',
+  reconnections: 0,
+};
+const idsOf = scene => scene.map(({id}) => id.replace(/(-\d+)+$/, ''));
+
+test("every kind of entry is valid in Mapbox's style specification", () => {
+  const outline = measureShape(triangle);
+  const scene = [
+    ...buildScene(input),
+    draftEntry(outline, {part: 'segment', index: 0}, units),
+    bandEntry(outline.edges, 'area'),
+    snapEntry([1, 2]),
+    positionEntry({lon: 180, lat: 2, accuracyM: 30}),
+  ];
+  const style = {
+    version: 8,
+    glyphs: 'http://127.0.0.1/{fontstack}/{range}.pbf',
+    sources: Object.fromEntries(scene.map(({id, source}) => [id, source])),
+    layers: scene.flatMap(entry =>
+      entry.layers.map(layer => ({...layer, source: entry.id})),
+    ),
+  };
+  expect(validate(JSON.stringify(style))).toEqual([]);
+});
+
+test('the basemap is at the bottom, then the layers in order, then the markers', () =>
+  expect(idsOf(buildScene(input))).toEqual([
+    'natural-earth',
+    'kmz',
+    'large',
+    'xyz',
+    'stored',
+    'plot',
+    'markers',
+  ]));
+
+test('with a token, Mapbox satellite is the default and lies over Natural Earth', () => {
+  const scene = buildScene({...input, basemap: listBasemaps('pk.abc', [])[0]});
+  expect(idsOf(scene).slice(0, 2)).toEqual([
+    'natural-earth',
+    'mapbox-satellite',
+  ]);
+  expect(scene[1].source.tiles).toEqual([
+    'https://api.mapbox.com/v4/mapbox.satellite/{z}/{x}/{y}@2x.jpg90?access_token=pk.abc',
+  ]);
+});
+
+test('an XYZ layer that is the basemap is drawn once, under the layers', () =>
+  expect(
+    idsOf(
+      buildScene({...input, basemap: listBasemaps('', layers).at(-1)}),
+    ).slice(0, 5),
+  ).toEqual(['natural-earth', 'xyz', 'kmz', 'large', 'stored']));
+
+test('only a layer of over 50,000 features is simplified', () => {
+  const [, small, large] = buildScene(input);
+  expect(small.source.tolerance).toBeUndefined();
+  expect(large.source.tolerance).toBeGreaterThan(0.375);
+});
+
+describe('the time filter for 100 to 200', () => {
+  const pointAt = lon => ({type: 'Point', coordinates: [lon, 0]});
+  const {filter} = featureFilter(
+    buildScene(input)[1].layers.find(({type}) => type === 'circle').filter,
+  );
+  const shown = (feature, span) =>
+    JSON.parse(
+      `[${drawnFeatureText(toFeatureRow({geometry: pointAt(0), properties: {}, ...feature}, 1), {}, span)}]`,
+    )
+      .filter(({properties}) => filter({zoom: 0}, {type: 1, properties}))
+      .map(({geometry}) => geometry.coordinates[0]);
+
+  test.each([
+    [[100, 100], true],
+    [[200, 200], false],
+    [[0, 100], false],
+    [[0, 101], true],
+    [[120, 130], true],
+    [[-8.64e15, 8.64e15], true],
+    [null, true],
+  ])('shows %j: %s', (span, isShown) =>
+    expect(shown({}, span)).toHaveLength(isShown ? 1 : 0),
+  );
+
+  test('shows a moving point once', () => {
+    const appearances = [0, 90, 120, 150, 210].map((start, at, starts) => ({
+      geometry: pointAt(at),
+      span: [start, starts[at + 1] ?? 300],
+    }));
+    expect(shown({appearances})).toEqual([1]);
+  });
+});
