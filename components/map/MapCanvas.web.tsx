@@ -1,4 +1,9 @@
-import {Map as MapLibre, setWorkerUrl} from 'maplibre-gl';
+import isEqual from 'fast-deep-equal';
+import {
+  Map as MapLibre,
+  setWorkerUrl,
+  type ProjectionSpecification,
+} from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import {useEffect, useRef, useState} from 'react';
 import {MAX_PITCH, MAX_ZOOM} from '../../utils/camera';
@@ -9,6 +14,26 @@ import {watchMap} from './browser/watchMap.web';
 import type {MapCanvasProps} from './mapCanvasProps';
 
 setWorkerUrl(workerUrl);
+
+// Flat from zoom 6, as on phones. MapLibre's own globe lasts to zoom 12, where
+// a GPU with rough trigonometry draws things 20 points from their place.
+const PROJECTIONS: Record<
+  MapCanvasProps['projection'],
+  ProjectionSpecification
+> = {
+  globe: {
+    type: [
+      'interpolate',
+      ['linear'],
+      ['zoom'],
+      5,
+      'vertical-perspective',
+      6,
+      'mercator',
+    ],
+  },
+  mercator: {type: 'mercator'},
+};
 
 const MapCanvas = (props: MapCanvasProps) => {
   const {scene, overlays, projection, wantsEveryTap, isFollower} = props;
@@ -24,7 +49,7 @@ const MapCanvas = (props: MapCanvasProps) => {
       container: element,
       style: {
         version: 8,
-        projection: {type: latest.current.projection},
+        projection: PROJECTIONS[latest.current.projection],
         sources: {},
         layers: [],
       },
@@ -61,8 +86,11 @@ const MapCanvas = (props: MapCanvasProps) => {
   }, [loaded, scene, overlays]);
 
   useEffect(() => {
-    if (loaded && loaded.map.getProjection().type !== projection) {
-      loaded.map.setProjection({type: projection});
+    if (
+      loaded &&
+      !isEqual(loaded.map.getProjection(), PROJECTIONS[projection])
+    ) {
+      loaded.map.setProjection(PROJECTIONS[projection]);
     }
   }, [loaded, projection]);
 
