@@ -32,6 +32,17 @@ const centring = (ring: Edge[]): ((point: Vector) => LonLat) => {
     toLonLat({x: dot(point, up), y: dot(point, east), z: dot(point, north)});
 };
 
+const smallerSide = (path: LonLat[]): number => {
+  const [first, last] = [path[0], path[path.length - 1]];
+  // A ring wider than a hemisphere may circle a pole even when centred.
+  const ring =
+    Math.abs(last[0] - first[0]) > 180
+      ? [...path, [last[0], 90], [first[0], 90], first]
+      : path;
+  const inside = area({type: 'Polygon', coordinates: [ring]});
+  return Math.min(inside, Math.abs(SPHERE_AREA_M2 - inside));
+};
+
 /**
  * The smaller of the two areas that a ring bounds. Turf knows no date line,
  * poles or great circles, so it gets the ring centred and in short steps.
@@ -39,22 +50,25 @@ const centring = (ring: Edge[]): ((point: Vector) => LonLat) => {
 export const sphericalArea = (ring: Edge[]): number => {
   const centred = centring(ring);
   const step = Math.max(STEP, sumOf(ring, edge => edge.angle) / MOST_STEPS);
-  const path = [centred(ring[0].start)];
-  let lon = path[0][0];
+  const fine = [centred(ring[0].start)];
+  const coarse = [fine[0]];
+  let lon = fine[0][0];
   for (const edge of ring) {
-    const steps = Math.ceil(edge.angle / step);
+    const steps = edge.angle > step ? 2 * Math.ceil(edge.angle / step / 2) : 1;
     for (let taken = 1; taken <= steps; taken++) {
       const point = centred(
         taken === steps ? edge.end : alongGreatCircle(edge, taken / steps),
       );
       lon = point[0] += 360 * Math.round((lon - point[0]) / 360);
-      path.push(point);
+      fine.push(point);
+      if (taken % 2 === steps % 2) {
+        coarse.push(point);
+      }
     }
   }
-  // A ring wider than a hemisphere may circle a pole even when centred.
-  if (Math.abs(lon - path[0][0]) > 180) {
-    path.push([lon, 90], [path[0][0], 90], path[0]);
-  }
-  const inside = area({type: 'Polygon', coordinates: [path]});
-  return Math.min(inside, Math.abs(SPHERE_AREA_M2 - inside));
+  // Twice the step gives four times the error, which shows how much to take off.
+  const fineM2 = smallerSide(fine);
+  return coarse.length < fine.length
+    ? Math.abs(fineM2 + (fineM2 - smallerSide(coarse)) / 3)
+    : fineM2;
 };
