@@ -26,6 +26,12 @@ body,
   display: flex;
 }
 
+input:focus,
+textarea:focus {
+  outline: 2px solid #028391;
+  outline-offset: -1px;
+}
+
 .maplibregl-canvas {
   position: absolute;
   outline: none;

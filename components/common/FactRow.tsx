@@ -35,8 +35,8 @@ const FactRow = ({label, value, onPress}: Props) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 16},
-  label: {maxWidth: '60%'},
-  value: {flex: 1, textAlign: 'right'},
+  label: {flex: 1},
+  value: {maxWidth: '68%', textAlign: 'right'},
 });
 
 export default FactRow;

@@ -51,7 +51,8 @@ const Segmented = <Value,>({
             size="small"
             weight={option.unavailable ? 'regular' : 'medium'}
             tone={isChosen ? 'white' : restingTone}
-            isCompact>
+            isCompact
+            style={styles.label}>
             {option.label}
           </AppText>
           {option.unavailable && (
@@ -72,7 +73,8 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     backgroundColor: colors.tealTint,
   },
-  segment: {flexGrow: 1, paddingHorizontal: 10, borderRadius: 8},
+  segment: {flexGrow: 1, paddingHorizontal: 7, borderRadius: 8},
+  label: {textAlign: 'center'},
   chosen: {backgroundColor: colors.teal},
 });
 

@@ -33,6 +33,7 @@ const BrowseTool = ({locator}: Props) => {
     );
   return (
     <MapChrome
+      hasLowBars
       top={
         <Pressable
           role="button"

@@ -11,6 +11,7 @@ import {GUTTER, layout} from '../common/theme';
 import Compass from './Compass';
 import MapFooter from './MapFooter';
 import StatusBanner from './StatusBanner';
+import {useSidePanel} from './useSidePanel';
 
 interface Props {
   top?: ReactNode;
@@ -19,8 +20,10 @@ interface Props {
   /** Under the compass. */
   buttons?: ReactNode;
   bottom?: ReactNode;
-  /** Room that the tool takes up outside these places. */
-  reserved?: {left?: number; bottom?: number};
+  /** Room that the tool's own sheet takes up. */
+  sheetHeight?: number;
+  /** Low bars stay above and below the map in landscape too. */
+  hasLowBars?: boolean;
   hasFooter?: boolean;
 }
 
@@ -30,18 +33,20 @@ const MapChrome = ({
   corner,
   buttons,
   bottom,
-  reserved,
+  sheetHeight,
+  hasLowBars,
   hasFooter = true,
 }: Props) => {
   const live = useLive();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const isWide = window.width > window.height;
+  const side = useSidePanel();
+  const panel = hasLowBars ? null : side;
   const padding = {
     paddingTop: insets.top + GUTTER,
     paddingRight: insets.right + GUTTER,
-    paddingBottom: (reserved?.bottom ?? insets.bottom) + 8,
-    paddingLeft: (reserved?.left ?? insets.left) + GUTTER,
+    paddingBottom: (sheetHeight ?? insets.bottom) + 8,
+    paddingLeft: (panel ? panel.left + panel.width : insets.left) + GUTTER,
   };
   const keepCovered = ({
     nativeEvent: {
@@ -56,22 +61,42 @@ const MapChrome = ({
       bottom: window.height - y - height,
     });
 
+  const bar = (content: ReactNode) =>
+    content &&
+    !panel && (
+      <View style={[layout.column, layout.passThrough]}>{content}</View>
+    );
+
   return (
-    <View style={[layout.cover, layout.passThrough, styles.gap, padding]}>
-      {top && <View style={[layout.column, layout.passThrough]}>{top}</View>}
-      <StatusBanner />
-      <View style={[layout.passThrough, styles.middle]} onLayout={keepCovered}>
-        <View style={layout.shrink}>{corner}</View>
-        <View style={[layout.passThrough, styles.gap, isWide && styles.across]}>
-          <Compass />
-          {buttons}
+    <>
+      <View style={[layout.cover, layout.passThrough, styles.gap, padding]}>
+        {bar(top)}
+        <StatusBanner />
+        <View
+          style={[layout.passThrough, styles.middle]}
+          onLayout={keepCovered}>
+          <View style={layout.shrink}>{corner}</View>
+          <View style={[layout.passThrough, styles.gap, side && styles.across]}>
+            <Compass />
+            {buttons}
+          </View>
         </View>
+        {hasFooter && <MapFooter />}
+        {bar(bottom)}
       </View>
-      {hasFooter && <MapFooter />}
-      {bottom && (
-        <View style={[layout.column, layout.passThrough]}>{bottom}</View>
+      {panel && (
+        <View
+          style={[
+            layout.passThrough,
+            styles.panel,
+            panel,
+            {top: padding.paddingTop, bottom: padding.paddingBottom},
+          ]}>
+          {top}
+          {bottom}
+        </View>
       )}
-    </View>
+    </>
   );
 };
 
@@ -84,6 +109,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
+  panel: {position: 'absolute', justifyContent: 'space-between', gap: 4},
   across: {flexDirection: 'row-reverse'},
 });
 

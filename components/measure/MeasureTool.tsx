@@ -4,7 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, layout} from '../common/theme';
 import MapChrome from '../globe/MapChrome';
 import type {Locator} from '../globe/useLocation';
-import Crosshair, {CROSSHAIR_SIZE} from './Crosshair';
+import {CENTRE_CLEARANCE, useSidePanel} from '../globe/useSidePanel';
+import Crosshair from './Crosshair';
 import FigureCard from './FigureCard';
 import MeasureSheet, {CONTROLS_HEIGHT} from './MeasureSheet';
 
@@ -13,49 +14,27 @@ interface Props {
   onAdd(): void;
 }
 
-const CLEARANCE = CROSSHAIR_SIZE / 2 + 2;
-const WIDEST_PANEL = 360;
-
 /** The sheet stops short of the crosshair: below it when upright, beside it in landscape. */
 const MeasureTool = (props: Props) => {
-  const {width, height} = useWindowDimensions();
+  const {height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const panel = useSidePanel();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isWide = width > height;
-  const left = insets.left + 4;
-  const panel = {
-    left,
-    width: Math.min(WIDEST_PANEL, width / 2 - CLEARANCE - left),
-  };
   const lowHeight = CONTROLS_HEIGHT + insets.bottom;
-  const highHeight = isWide
+  const highHeight = panel
     ? height - insets.top - GUTTER
-    : height / 2 - CLEARANCE;
+    : height / 2 - CENTRE_CLEARANCE;
+  const sheetHeight = isExpanded ? highHeight : lowHeight;
 
   return (
     <>
       <Crosshair />
-      {isWide ? (
-        <>
-          <MapChrome reserved={{left: left + panel.width}} />
-          <View
-            style={[
-              layout.cover,
-              layout.passThrough,
-              panel,
-              {top: insets.top + GUTTER},
-            ]}>
-            <FigureCard />
-          </View>
-        </>
-      ) : (
-        <MapChrome
-          top={<FigureCard />}
-          reserved={{bottom: isExpanded ? highHeight : lowHeight}}
-          hasFooter={!isExpanded}
-        />
-      )}
-      <View style={[layout.cover, layout.passThrough, isWide && panel]}>
+      <MapChrome
+        top={<FigureCard />}
+        sheetHeight={panel ? undefined : sheetHeight}
+        hasFooter={panel !== null || !isExpanded}
+      />
+      <View style={[layout.cover, layout.passThrough, panel]}>
         <MeasureSheet
           {...props}
           lowHeight={lowHeight}

@@ -1,5 +1,4 @@
 import type {SnapshotDraft} from '../../services/share/buildSnapshot';
-import {counted} from '../../utils/numbers';
 import AppText from '../common/AppText';
 
 interface Props {
@@ -10,9 +9,8 @@ interface Props {
 const SnapshotSummary = ({draft: {snapshot, leftOut, keysRemoved}}: Props) => (
   <>
     <AppText>
-      Anyone with the link sees this view, the basemap and{' '}
-      {counted(snapshot.layers.length, 'online layer')}. Your markers stay on
-      this device.
+      Anyone with the link sees this view, with its basemap and online layers.
+      Your markers stay on this device.
     </AppText>
     {snapshot.layers.map(({id, name, source}) => (
       <AppText key={id} size="small" tone="muted">

@@ -16,7 +16,7 @@ const BATCH_BYTES = 256 * 1024;
 /** A few bytes of CZML can make an entity follow a long track. */
 const BATCH_APPEARANCES = 10_000;
 const BAD_COORDINATES =
-  'Features are listed but not drawn where their coordinates are no valid longitude and latitude';
+  'Features are listed but not drawn where their coordinates are not a valid longitude and latitude';
 
 /** Await the result between steps: it yields, and rejects once cancelled. */
 export const createCheckpoint = (signal: Signal): (() => Promise<void>) => {

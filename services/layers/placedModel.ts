@@ -1,8 +1,8 @@
 import type {LonLat} from '../../models/geo';
 import type {LayerDraft} from '../../models/layerDraft';
 
-/** About 30 m each way, so that zooming to the model comes close enough to see it. */
-const MARGIN_DEGREES = 0.0003;
+/** About 15 m each way, so that zooming to the model comes close enough to see it. */
+const MARGIN_DEGREES = 0.00015;
 
 export const placedModel = (
   draft: LayerDraft,

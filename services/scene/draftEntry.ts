@@ -8,7 +8,7 @@ import type {
 } from '../../models/measurement';
 import type {SceneEntry} from '../../models/scene';
 import {clamp} from '../../utils/numbers';
-import {wrapDegrees} from '../../utils/sphere';
+import {RADIANS, wrapDegrees} from '../../utils/sphere';
 import type {Edge} from '../measure/edge';
 import {handleZoom} from '../measure/nearest';
 import type {Outline} from '../measure/outline';
@@ -82,6 +82,13 @@ const ANCHORS = [
   'top-right',
 ];
 
+/** A label is wide, so only a nearly level segment can have one right above it. */
+const anchorFor = (bearing: number): string => {
+  const angle = bearing * RADIANS;
+  const steepened = Math.atan2(Math.sin(angle), 3 * Math.cos(angle)) / RADIANS;
+  return ANCHORS[Math.round((steepened + 360) / 45) % ANCHORS.length];
+};
+
 /** Labels go on the outside of the bend, where they have the most room. */
 const bendsLeft = (edges: Edge[]): boolean =>
   edges.reduce(
@@ -100,11 +107,7 @@ const midpointMaker = lruMemoize(
         point(midpointOf(edge, type), {
           role: 'midpoint',
           label: formatFigure('length', edge.lengthM, units),
-          anchor:
-            ANCHORS[
-              Math.round((edge.bearing + (isOnRight ? 180 : 0)) / 45) %
-                ANCHORS.length
-            ],
+          anchor: anchorFor(edge.bearing + (isOnRight ? 180 : 0)),
           fromZoom: handleZoom(edge),
         });
       known.set(edge, midpoint);

@@ -62,7 +62,7 @@ export const readKmlDocument = async (
       icons.set(href, await findIcon(href));
       if (!icons.get(href)) {
         flow.omit(
-          'Icons that are no PNG or JPEG inside the file are drawn as dots',
+          'Icons that the file does not hold as PNG or JPEG are drawn as dots',
           href,
         );
       }
