@@ -13,21 +13,17 @@ const root = path.join(__dirname, '../../..');
  */
 exports.startBackend = async ({dataDir, env} = {}) => {
   const folder = dataDir ?? mkdtempSync(path.join(tmpdir(), 'fieldglobe-'));
-  const child = spawn(
-    process.execPath,
-    ['--require', 'tsx/cjs', 'server/main.ts'],
-    {
-      cwd: root,
-      env: {
-        ...process.env,
-        HOST: '127.0.0.1',
-        PORT: '0',
-        DATA_DIR: folder,
-        ...env,
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
+  const child = spawn(process.execPath, ['server/cli.js'], {
+    cwd: root,
+    env: {
+      ...process.env,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      DATA_DIR: folder,
+      ...env,
     },
-  );
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const exited = once(child, 'exit');
   const stop = async (signal = 'SIGTERM') => {
     child.kill(signal);

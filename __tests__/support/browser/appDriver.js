@@ -23,6 +23,7 @@ exports.appDriver = (page, url) => {
     field: name => page.getByLabel(name, {exact: true}),
     text: text => page.getByText(text).filter({visible: true}),
     headline: page.getByTestId('headline'),
+    aim: page.getByTestId('aim'),
     layers: page.getByTestId('layer'),
     back: () => press('Back'),
 
@@ -35,11 +36,11 @@ exports.appDriver = (page, url) => {
       await map.drawn();
     },
     /** Centres the map on "lat, lon", at zoom 13. */
-    goTo: async coordinates => {
+    goTo: async (coordinates, answer = 'Close') => {
       await press('Search places or coordinates');
       await app.field('Place or coordinates').fill(coordinates);
       await page.getByRole('button', {name: coordinates}).click();
-      await choose('Close');
+      await choose(answer);
       await map.drawn();
     },
     /** `file` is a path, or a name with its content. */
@@ -80,6 +81,14 @@ exports.appDriver = (page, url) => {
       await sheet.getByRole('button', {name: type, exact: true}).click();
       await app.field('URL').fill(address);
       await press('Connect');
+    },
+    addSublayer: async name => {
+      const checkbox = page.getByRole('checkbox', {name}).first();
+      if (!(await checkbox.isChecked())) {
+        await checkbox.click();
+      }
+      await press('Add 1 layer');
+      await app.onLayers();
     },
     layerMenu: async (layer, item) => {
       await press(`Menu for ${layer}`);

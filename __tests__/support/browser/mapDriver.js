@@ -51,12 +51,22 @@ exports.mapDriver = page => {
     /** Moves the centre right and down by so many points. */
     pan: async (right, down) => {
       const {width, height} = page.viewportSize();
+      // MapLibre drops a move that ends on the very centre, so pass beside it.
       const from = [
-        Math.round((width + right) / 2),
-        Math.round((height + down) / 2),
+        Math.round((width + right) / 2) + 1,
+        Math.round((height + down) / 2) + 2,
       ];
       await map.drag(from, [from[0] - right, from[1] - down]);
       await map.drawn();
+    },
+    zoomBy: async levels => {
+      for (let step = 0; step < Math.abs(levels); step++) {
+        await page
+          .getByTestId('map')
+          .locator('canvas')
+          .press(levels > 0 ? '=' : '-');
+        await map.drawn();
+      }
     },
     picture: async () => {
       await map.drawn();

@@ -1,0 +1,137 @@
+const {appDriver} = require('../support/browser/appDriver');
+const {expect, test} = require('../support/browser/fixtures');
+const {serve} = require('../support/servers/serve');
+const {startWms} = require('../support/servers/wms');
+const {TOWNS, squareFile} = require('../support/testFiles');
+
+test('a search result flies there and offers a marker, which can be edited and deleted', async ({
+  app,
+}) => {
+  await app.press('Search places or coordinates');
+  await app.field('Place or coordinates').fill('paris, texas');
+  await app
+    .text(/^Paris, Texas/)
+    .first()
+    .click();
+  await app.choose('Drop marker');
+  await expect(app.map.readout).toHaveText(/^33\.66\d+, -95\.55\d+$/);
+
+  await app.tool('Markers');
+  await app.text('Edit').click();
+  await app.field('Name').fill('Depot');
+  await app.field('Note').fill('Gate code at the office');
+  await app.back();
+  await expect(app.sheet).toContainText('Discard your changes?');
+  await app.choose('Close');
+  await app.press('Save marker');
+  await expect(app.button('Fly to Depot')).toBeVisible();
+  await app.restart();
+  await app.tool('Markers');
+  await expect(app.text('Gate code at the office')).toBeVisible();
+  await app.press('Delete Depot');
+  await app.choose('Delete marker');
+  await expect(app.text('No markers yet')).toBeVisible();
+});
+
+test('a late reply replaces no newer one, and offline the text is kept', async ({
+  app,
+  page,
+  context,
+}) => {
+  const field = app.field('Place or coordinates');
+  const held = new Promise(resolve => page.route('**/geocode?q=Oslo', resolve));
+  await app.press('Search places or coordinates');
+  await field.fill('Oslo');
+  const slow = await held;
+  await field.fill('Nairobi');
+  await expect(app.text('Nairobi, Kenya')).toBeVisible();
+  await slow.fulfill({
+    json: [{name: 'Oslo', lat: 60, lon: 11, bbox: [11, 60, 11, 60]}],
+  });
+  await page.waitForTimeout(300);
+  await expect(app.text('Nairobi, Kenya')).toBeVisible();
+
+  await context.setOffline(true);
+  await field.fill('Lima');
+  await expect(app.text(/^Needs connection/)).toBeVisible();
+  await expect(field).toHaveValue('Lima');
+});
+
+test('a file in another format comes back from the backend as a layer', async ({
+  app,
+}) => {
+  const geometries = [
+    [4, 50],
+    [6, 52],
+  ].map(coordinates => ({type: 'Point', coordinates}));
+  const content = JSON.stringify({
+    type: 'Topology',
+    arcs: [],
+    objects: {masts: {type: 'GeometryCollection', geometries}},
+  });
+  await app.press('Add data');
+  await app.radio('Convert').click();
+  await app.pick('Choose a file to upload', {name: 'masts.topojson', content});
+  await expect(app.sheet).toContainText('read as WGS 84');
+  await app.choose('OK');
+  await expect(app.layers).toContainText('2 features');
+  await app.toGlobe();
+  await expect(app.map.readout).toHaveText('51.000000, 5.000000');
+});
+
+test("a link shows a visitor the same view, without files or keys, and leaves the visitor's map alone", async ({
+  app,
+  browser,
+  backend,
+  running,
+}) => {
+  const wms = await running(startWms());
+  const files = await running(
+    serve(() => ({
+      type: 'application/json',
+      body: squareFile('', '#0000ff').content,
+    })),
+  );
+  await app.addFile(TOWNS);
+  await app.connect('WMS', `${wms.url}?apikey=hunter2`);
+  await app.choose('Use http');
+  await app.addSublayer('Fires');
+  await app.startFile({
+    name: 'c.json',
+    content: JSON.stringify({
+      catalog: [{type: 'geojson', name: 'Plot', url: `${files.url}/plot.json`}],
+    }),
+  });
+  await app.press('Add Plot');
+  await app.choose('Use http');
+  await app.onLayers();
+  await app.toGlobe();
+  await app.tool('Share');
+  await expect(app.text(/^Left out: towns/)).toBeVisible();
+  await app.press('Create link');
+  await app.press('Copy link');
+  const link = await app.clipboard();
+  await app.press('Copy embed code');
+  expect(await app.clipboard()).toContain(`<iframe src="${link}"`);
+  expect(
+    await (await fetch(link.replace('/s/', '/share/'))).text(),
+  ).not.toMatch(/hunter2|towns/);
+  await expect(
+    app.page.frameLocator('iframe').getByTestId('readout'),
+  ).toHaveText('0.500000, 0.500000');
+  await app.page.close();
+
+  const visitor = appDriver(await browser.newPage(), backend.url);
+  await visitor.open();
+  await visitor.addFile(TOWNS);
+  await visitor.toGlobe();
+  await visitor.open(link);
+  await visitor.choose('Use http');
+  await expect.poll(() => visitor.map.colorAt(195, 422)).toBe('#0000ff');
+  expect(await visitor.map.colorAt(20, 422)).toBe('#ff0000');
+  await visitor.open();
+  await expect(visitor.map.readout).toHaveText('51.000000, 11.000000');
+  await visitor.press('Layers');
+  await expect(visitor.layers).toHaveText([/^towns/]);
+  await visitor.page.close();
+});

@@ -1,0 +1,141 @@
+const {readdirSync, readFileSync} = require('node:fs');
+const {zipSync} = require('fflate');
+const {expect, test} = require('../support/browser/fixtures');
+const {readPicture} = require('../support/browser/pixels');
+const {hasSamples, samplePath} = require('../support/samples');
+
+const MAGENTA = '#ff00ff';
+
+/** A flat, unlit magenta square of 10 m round its origin. */
+const slab = (name, bufferUri) => {
+  const corners = Buffer.from(
+    new Float32Array([-5, 0, -5, -5, 0, 5, 5, 0, -5, 5, 0, 5]).buffer,
+  );
+  const gltf = {
+    asset: {version: '2.0'},
+    extensionsUsed: ['KHR_materials_unlit'],
+    scene: 0,
+    scenes: [{nodes: [0]}],
+    nodes: [{mesh: 0}],
+    meshes: [{primitives: [{attributes: {POSITION: 0}, mode: 5, material: 0}]}],
+    materials: [
+      {
+        pbrMetallicRoughness: {baseColorFactor: [1, 0, 1, 1]},
+        extensions: {KHR_materials_unlit: {}},
+      },
+    ],
+    accessors: [
+      {
+        bufferView: 0,
+        componentType: 5126,
+        count: 4,
+        type: 'VEC3',
+        min: [-5, 0, -5],
+        max: [5, 0, 5],
+      },
+    ],
+    bufferViews: [{buffer: 0, byteLength: 48}],
+    buffers: [
+      {
+        byteLength: 48,
+        uri:
+          bufferUri ??
+          `data:application/octet-stream;base64,${corners.toString('base64')}`,
+      },
+    ],
+  };
+  return {name: `${name}.gltf`, content: JSON.stringify(gltf)};
+};
+
+const addModel = async (app, file) => {
+  await app.startFile(file);
+  await app.field('Position, latitude first').fill('48, 11');
+  await app.press('Add model');
+  await app.onLayers();
+};
+
+const slabPixels = app => async () =>
+  (await app.map.picture()).find(MAGENTA).count;
+
+test('at zoom 16, tilted and rotated, a model stands within 4 pixels of a marker', async ({
+  app,
+}) => {
+  await addModel(app, slab('slab'));
+  await app.toggle('Show slab').click();
+  await app.toGlobe();
+  await app.goTo('48, 11', 'Drop marker');
+  await app.map.zoomBy(3);
+  await app.map.drag([100, 620], [190, 520], 'right');
+  await app.map.pan(150, -140);
+  const marker = (await app.map.picture()).find('#055083', {
+    top: 250,
+    bottom: 650,
+    right: 320,
+  });
+  await app.press('Layers');
+  await app.toggle('Show slab').click();
+  await app.toGlobe();
+  await expect.poll(slabPixels(app)).toBeGreaterThan(20);
+  const model = (await app.map.picture()).find(MAGENTA);
+  expect(Math.hypot(model.x - 195, model.y - 422)).toBeGreaterThan(150);
+  expect(Math.hypot(model.x - marker.x, model.y - marker.y)).toBeLessThan(4);
+});
+
+test('3D content outlasts a broken neighbour, is cut at a swipe, exported, faded to measure and hidden in 2D', async ({
+  app,
+}) => {
+  await addModel(app, slab('slab'));
+  await addModel(
+    app,
+    slab('broken', 'data:application/octet-stream;base64,AAAA'),
+  );
+  await app.toGlobe();
+  await expect.poll(slabPixels(app)).toBeGreaterThan(1000);
+  await app.press('Layers');
+  await expect(app.layers.filter({hasText: 'cannot be drawn'})).toHaveText([
+    /^broken/,
+  ]);
+
+  await app.layerMenu('slab', 'Set as swipe layer');
+  await app.map.drawn();
+  await app.tool('Export');
+  const exported = readPicture(
+    (await app.download(() => app.press('Save'))).bytes,
+  ).find(MAGENTA);
+  expect(exported.count).toBeGreaterThan(1000);
+  expect(exported.right).toBeCloseTo(595 / 2, -0.7);
+  await app.back();
+  await app.press('Exit Swipe compare');
+
+  await app.press('Measure');
+  await app.map.tap([180, 410]);
+  await expect(app.aim).toHaveText('1 point');
+  expect(await slabPixels(app)()).toBe(0);
+  await app.press('Exit Measure');
+  await app.radio('2D').click();
+  await expect(app.page.locator('iframe')).toHaveCount(0);
+  await app.press('Layers');
+  await expect(app.layers.last()).toContainText('Hidden in 2D');
+});
+
+test('zipped 3D Tiles are drawn', async ({app}) => {
+  test.skip(!hasSamples, '../shared/samples is absent');
+  const files = readdirSync(samplePath('tiles3d')).map(name => [
+    `city/${name}`,
+    readFileSync(samplePath(`tiles3d/${name}`)),
+  ]);
+  await app.addFile({
+    name: 'city.zip',
+    content: zipSync(Object.fromEntries(files)),
+  });
+  await app.toGlobe();
+  await expect(app.map.readout).toHaveText(/^40\.04253\d, -75\.61209\d$/);
+  // The white roofs, on a basemap that is green here.
+  await expect
+    .poll(
+      async () =>
+        (await app.map.picture()).find('#eeeeee', {top: 250, bottom: 600})
+          .count,
+    )
+    .toBeGreaterThan(500);
+});
