@@ -46,7 +46,10 @@ export const storeFeatures = async (
         summary.add(feature);
         rows.push(row);
         drawn.push(drawnFeatureText(row, feature.properties));
-        characters += row.geometry.length + row.props.length;
+        characters +=
+          row.geometry.length +
+          row.props.length +
+          (row.appearances?.length ?? 0);
         if (characters > WRITE_CHARACTERS) {
           await flush();
         }
