@@ -140,9 +140,7 @@ test('a catalog is browsed, its portal searched and an entry added', async ({
   await app.field('Search City data').fill('canopies');
   await page.keyboard.press('Enter');
   await expect.poll(() => portals.requests.at(-1)?.query.q).toBe('canopies');
-  await expect(
-    app.button('Add Tree canopies 2011 (Urban Forest)'),
-  ).toBeVisible();
+  await expect(app.button('Add Tree canopies 2019')).toBeVisible();
   await expect(app.text(/^City of Melbourne · /).first()).toBeVisible();
 
   await app.restart();
