@@ -80,6 +80,14 @@ describeApp(os => {
     expect((await fetchTile(survey, '1/0/0')).status).toBe(404);
   });
 
+  test('an XYZ source has no tms prop, which iOS reads as true even when false', async () => {
+    await launch();
+    expect(nativeViews(/RNMBXRasterSource/).map(({tms}) => tms)).toEqual([
+      undefined,
+      undefined,
+    ]);
+  });
+
   test('a reordered layer moves between anchors, and stays there after a restart', async () => {
     await launch();
     await addFile(squareFile('red', '#ff0000'));

@@ -78,7 +78,8 @@ const SceneSource = (props: Props) => {
   const tiles = {
     id,
     tileUrlTemplates: source.tiles,
-    tms: source.scheme === 'tms',
+    // iOS reads any value as true, even false.
+    tms: source.scheme === 'tms' || undefined,
     minZoomLevel: source.minzoom,
     maxZoomLevel: source.maxzoom,
   };
