@@ -17,7 +17,7 @@ const WebFrame = ({url, title, ref, onMessage}: WebFrameProps) => {
     <WebView
       key={life}
       ref={view}
-      aria-label={title}
+      accessibilityLabel={title}
       source={{uri: url}}
       scrollEnabled={false}
       style={styles.clear}

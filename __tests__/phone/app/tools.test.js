@@ -110,6 +110,7 @@ describeApp(os => {
     await addFile(SHIFTS);
     await press('Back');
     const [page] = nativeViews(/RNCWebView/);
+    expect(page.accessibilityLabel).toBe('3D content');
     const [, origin] =
       /^(http:\/\/127\.0\.0\.1:.*)\/assets\/scene3d\/index\.html$/.exec(
         page.newSource.uri,
