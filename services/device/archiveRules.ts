@@ -9,6 +9,10 @@ export const archiveErrors = {
     new Error(`"${name}" is not a zip archive, or is damaged.`),
   locked: (name: string) =>
     new Error(`"${name}" needs a password. Zip it again without one.`),
+  unusualCompression: (name: string) =>
+    new Error(
+      `"${name}" uses an unusual compression. Zip it again with Deflate.`,
+    ),
   absent: (path: string) => new Error(`The archive holds no "${path}".`),
   wrongSize: (path: string) =>
     new Error(

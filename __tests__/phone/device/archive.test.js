@@ -11,6 +11,8 @@ import {
 
 const CLAIMED_SIZE = 24;
 const FLAGS = 8;
+const METHOD = 10;
+const BZIP2 = 12;
 
 const zipOf = entries => sourceOf('trip.kmz', zipSync(entries));
 
@@ -83,6 +85,11 @@ describe('in a browser', () => {
     await expect(archive.open('a')).rejects.toThrow(
       'the size that the archive claims',
     );
+  });
+
+  test('says when the compression is unusual', async () => {
+    const archive = await browser.openArchive(tampered(METHOD, BZIP2));
+    await expect(archive.open('a')).rejects.toThrow('again with Deflate');
   });
 
   test('says when a password is needed', async () => {
