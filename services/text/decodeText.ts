@@ -1,40 +1,32 @@
-import {Buffer} from 'buffer';
 import {analyse} from 'chardet';
 import iconv from 'iconv-lite';
 import type {ByteSource} from '../../models/bytes';
 
 const CHUNK_BYTES = 64 * 1024;
-const BLOCK_BYTES = 128;
-const SAMPLE_BLOCKS = 8;
+// chardet takes about 10 ms a kilobyte without a JIT.
+const SAMPLE_BYTES = 1024;
+const SAMPLE_ALIGNMENT = 128;
 
-/** ASCII reads the same in every encoding; a zero byte is a sign of UTF-16. */
-const firstTellingByte = (bytes: Uint8Array, from: number): number => {
-  for (let at = from; at < bytes.length; at++) {
-    if (bytes[at] > 127 || bytes[at] === 0) {
-      return at;
+/** Just before the first byte that is not ASCII, or null if all are. */
+const sampleStart = (bytes: Uint8Array): number | null => {
+  // UTF-16 with no byte order mark.
+  if (bytes[0] === 0 || bytes[1] === 0) {
+    return 0;
+  }
+  for (let at = 0; at < bytes.length; at++) {
+    if (bytes[at] > 127) {
+      return at - (at % SAMPLE_ALIGNMENT);
     }
   }
-  return -1;
-};
-
-/**
- * chardet is slow, so it sees only blocks that tell encodings apart. It counts
- * its evidence, so a few such blocks are repeated to fill the sample.
- */
-const sampleOf = (bytes: Uint8Array): Uint8Array => {
-  const blocks: Uint8Array[] = [];
-  let at = firstTellingByte(bytes, 0);
-  while (at >= 0 && blocks.length < SAMPLE_BLOCKS) {
-    const start = at - (at % BLOCK_BYTES);
-    blocks.push(bytes.subarray(start, start + BLOCK_BYTES));
-    at = firstTellingByte(bytes, start + BLOCK_BYTES);
-  }
-  const repeats = Math.floor(SAMPLE_BLOCKS / Math.max(1, blocks.length));
-  return Buffer.concat(Array(repeats).fill(blocks).flat());
+  return null;
 };
 
 const encodingOf = (sample: Uint8Array): string => {
-  const match = analyse(sample).find(({name}) => iconv.encodingExists(name));
+  const matches = analyse(sample);
+  // chardet ranks Latin-1 above valid UTF-8 that has only a few accents.
+  const match =
+    matches.find(({name, confidence}) => name === 'UTF-8' && confidence > 50) ??
+    matches.find(({name}) => iconv.encodingExists(name));
   if (!match) {
     throw new Error('This is not text in any known encoding.');
   }
@@ -42,20 +34,14 @@ const encodingOf = (sample: Uint8Array): string => {
   return match.name.replace(/^ISO-8859-1$/, 'windows-1252');
 };
 
-export const decodeText = (bytes: Uint8Array): string =>
-  iconv.decode(bytes, encodingOf(sampleOf(bytes)));
-
-/** Looks a chunk further, and stops before a character that may be cut in two. */
-const encodingAt = async (
-  file: ByteSource,
-  offset: number,
-): Promise<string> => {
-  const bytes = await file.read(offset, 2 * CHUNK_BYTES);
-  let end = bytes.length;
-  while (end > CHUNK_BYTES + BLOCK_BYTES && bytes[end - 1] > 127) {
-    end--;
-  }
-  return encodingOf(sampleOf(bytes.subarray(0, end)));
+export const decodeText = (bytes: Uint8Array): string => {
+  const start = sampleStart(bytes);
+  return iconv.decode(
+    bytes,
+    start === null
+      ? 'utf-8'
+      : encodingOf(bytes.subarray(start, start + SAMPLE_BYTES)),
+  );
 };
 
 interface TextReader {
@@ -77,13 +63,13 @@ export const openText = (file: ByteSource): TextReader => {
         return null;
       }
       const bytes = await file.read(offset, CHUNK_BYTES);
-      offset += CHUNK_BYTES;
-      if (!settled && firstTellingByte(bytes, 0) >= 0) {
-        decoder = iconv.getDecoder(
-          await encodingAt(file, offset - CHUNK_BYTES),
-        );
+      const start = settled ? null : sampleStart(bytes);
+      if (start !== null) {
+        const sample = await file.read(offset + start, SAMPLE_BYTES);
+        decoder = iconv.getDecoder(encodingOf(sample));
         settled = true;
       }
+      offset += CHUNK_BYTES;
       const text = decoder.write(bytes);
       return offset >= file.size ? text + (decoder.end() ?? '') : text;
     },

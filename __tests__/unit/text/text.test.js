@@ -26,6 +26,11 @@ test.each([
   ['utf-8', 'an accent at the very end', `${PROSE}café`],
   [
     'utf-8',
+    'a stray zero long before an accent',
+    `name\0${PROSE.repeat(30)}café`,
+  ],
+  [
+    'utf-8',
     'a first accent that two chunks share',
     `${'a'.repeat(65535)}€ and more`,
   ],
