@@ -16,6 +16,8 @@ test.each([
   ['semicolons and decimal commas', EUROPEAN],
   ['European thousands', EUROPEAN.replace('1234', '1.234')],
   ['American thousands', CLEAN.replace('1234.5', '"1,234.5"')],
+  ['negatives in brackets', CLEAN.replace(/-([\d.]+)/g, '($1)')],
+  ['trailing minus signs', EUROPEAN.replace(/-([\d,]+)/g, '$1-')],
   ['a sep= line', `sep=;\r\n${EUROPEAN}`],
   ['title rows', `Sites by latitude, longitude\nExported:,today,,\n\n${CLEAN}`],
   ['padded cells', CLEAN.replaceAll(',', ' , ')],
@@ -77,6 +79,23 @@ test('keeps codes as text, and every column under a name of its own', async () =
     'id (2)': null,
     '__proto__ (2)': 'x',
   });
+});
+
+test.each([
+  [['(3.25)', '1.5-', '2'], [-3.25, -1.5, 2], []],
+  [['inf', '-Infinity', '2'], [null, null, 2], []],
+  [['(1)', '2-', '3'], ['(1)', '2-', '3'], []],
+  [['02110', '94103', '10001'], ['02110', '94103', '10001'], []],
+  [
+    ['about 1', '2', '3'],
+    ['about 1', '2', '3'],
+    ['Columns stay text, since a value is not a number (1): depth, "about 1".'],
+  ],
+])('reads the column %j as %j', async (cells, values, notes) => {
+  const lines = cells.map(cell => `1,2,${cell}`);
+  const layer = await load('a.csv', ['lat,lon,depth', ...lines].join('\n'));
+  expect(layer.rows.map(({depth}) => depth)).toEqual(values);
+  expect(layer.notes).toEqual(notes);
 });
 
 test('keeps NA where the column holds no numbers', async () => {

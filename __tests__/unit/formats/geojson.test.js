@@ -27,6 +27,13 @@ test('takes no crs from an attribute of that name', async () => {
   ).toEqual([5, 6, 5, 6]);
 });
 
+test('reads the NaN and Infinity that Python writes as null', async () => {
+  const feature = point([5, 6], {a: '@NaN', b: '@-Infinity', c: '"NaN" \\'});
+  const text = JSON.stringify(collection([feature, feature, feature]));
+  const {rows} = await load('a.json', text.replace(/"@(.+?)"/g, '$1'));
+  expect(rows).toEqual(Array(3).fill({a: null, b: null, c: '"NaN" \\'}));
+});
+
 test('refuses an unknown CRS by name', async () => {
   await expect(
     load('a.json', {crs: named('EPSG:999999'), features}),

@@ -2,7 +2,7 @@ import type {ByteSource} from '../../../models/bytes';
 import {openText} from '../../text/decodeText';
 import {assertFeatureSize} from '../limits';
 import {createEndFinder} from './valueEnd';
-import {parseJson} from './values';
+import {listOf, parseJson, parseWithNonFinite} from './values';
 
 export interface JsonCursor {
   /** The next character that is not space; empty at the end of the file. */
@@ -28,7 +28,10 @@ const guessWholeItems = (
   const length = opening ? text.lastIndexOf(',', text.lastIndexOf(opening)) : 0;
   try {
     return length > 0
-      ? {items: JSON.parse(`[${text.slice(0, length)}]`), length}
+      ? {
+          items: listOf(parseWithNonFinite(`[${text.slice(0, length)}]`)),
+          length,
+        }
       : null;
   } catch {
     return null;

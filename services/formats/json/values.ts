@@ -18,9 +18,22 @@ export const numbersOf = (value: unknown): number[] =>
 export const stringOf = (value: unknown): string | undefined =>
   typeof value === 'string' && value !== '' ? value : undefined;
 
-export const parseJson = (text: string): unknown => {
+const STRING_OR_NON_FINITE = /("[^"\\]*(?:\\.[^"\\]*)*"?)|NaN|-?Infinity/g;
+
+/** Python writes NaN and Infinity, which JSON lacks. They are read as null. */
+export const parseWithNonFinite = (text: string): unknown => {
   try {
     return JSON.parse(text);
+  } catch {
+    return JSON.parse(
+      text.replace(STRING_OR_NON_FINITE, (_, string) => string ?? 'null'),
+    );
+  }
+};
+
+export const parseJson = (text: string): unknown => {
+  try {
+    return parseWithNonFinite(text);
   } catch (error) {
     // The engine's position counts from the start of a batch, not of the file.
     const cause = messageOf(error).replace(/( in JSON)? at position.*/s, '');
