@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useDeferredValue, useEffect} from 'react';
 import {useLive, useLiveValue} from '../../context/LiveContext';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectTool} from '../../redux/selectors/scene';
@@ -16,7 +16,8 @@ export const useFlights = (): void => {
   const flight = useAppSelector(state => state.map.flight);
   const isGlobe = useAppSelector(state => state.map.view.mode !== '2d');
   const isMeasuring = useAppSelector(selectTool) === 'measure';
-  const isSeen = useIsFocused();
+  // Late on purpose: iOS drops a flight that starts before the map is back on screen.
+  const isSeen = useDeferredValue(useIsFocused());
 
   useEffect(() => {
     if (!flight || !map) {

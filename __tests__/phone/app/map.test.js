@@ -133,5 +133,7 @@ describeApp(os => {
     await press('Copy Marker 1');
     expect(system.clipboard).toBe('-0.500000, 1.250000');
     expect(map.drawn('markers', 'marker')).toEqual([1.25, -0.5]);
+    await press('Fly to Marker 1');
+    expect(map.lastCameraStop().duration).toBe(0);
   });
 });
