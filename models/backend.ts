@@ -13,13 +13,6 @@ export interface Place {
 export type ConversionStatus =
   'uploading' | 'queued' | 'converting' | 'done' | 'failed';
 
-export interface ConversionJob {
-  id: string;
-  fileName: string;
-  status: ConversionStatus;
-  resultLayerId: string | null;
-}
-
 export interface ConversionProgress {
   /** Null until the upload has ended. */
   id: string | null;

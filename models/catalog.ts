@@ -1,4 +1,4 @@
-import type {ServiceSettings, ServiceType} from './service';
+import type {ServiceSettings, ServiceType} from './serviceType';
 
 export interface Portal {
   type: 'ckan' | 'csw' | 'socrata';

@@ -45,8 +45,7 @@ export const blend = (
 
 export const minus = (a: Vector, b: Vector): Vector => blend(a, 1, b, -1);
 
-export const magnitude = (vector: Vector): number =>
-  Math.sqrt(dot(vector, vector));
+const magnitude = (vector: Vector): number => Math.sqrt(dot(vector, vector));
 
 export const unit = (vector: Vector): Vector =>
   blend(vector, 1 / (magnitude(vector) || 1), vector, 0);

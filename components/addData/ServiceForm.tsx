@@ -1,4 +1,4 @@
-import type {ServiceType} from '../../models/service';
+import type {ServiceType} from '../../models/serviceType';
 import {addResource} from '../../redux/actions/addServices';
 import {SERVICE_TYPES} from '../../services/remote/describeService';
 import AppButton from '../common/AppButton';

@@ -12,7 +12,7 @@ import {selectBasemap, selectLayer, selectLayers} from './layers';
 
 export const selectTool = (state: RootState): Tool => state.map.view.tool;
 
-export const selectTimeFilter = createSelector(
+const selectTimeFilter = createSelector(
   (state: RootState) => (selectTool(state) === 'time' ? state.map.time : null),
   (state: RootState) =>
     selectLayer(state, state.map.time?.layerId)?.timing.step,

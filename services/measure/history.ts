@@ -4,7 +4,7 @@ const KEPT_STEPS = 250;
 
 const EMPTY_DRAFT: Draft = {type: 'line', layerId: null, vertices: []};
 
-export const applyEdit = ({vertices}: Draft, edit: DraftEdit): Draft => ({
+const applyEdit = ({vertices}: Draft, edit: DraftEdit): Draft => ({
   ...edit.after,
   vertices: vertices
     .slice(0, edit.at)

@@ -19,7 +19,7 @@ export interface Tap {
 }
 
 /** Half of a 44-point target. */
-export const THUMB_REACH = 22;
+const THUMB_REACH = 22;
 /** A shorter segment has no room for a midpoint handle between its vertices. */
 const ROOMY_SEGMENT = 3 * THUMB_REACH;
 

@@ -1,9 +1,5 @@
-import type {
-  RequestContext,
-  ServiceOffer,
-  ServiceSettings,
-  ServiceType,
-} from '../../models/service';
+import type {RequestContext, ServiceOffer} from '../../models/service';
+import type {ServiceSettings, ServiceType} from '../../models/serviceType';
 import type {Describe} from './offer';
 
 interface ServiceKind {

@@ -2,9 +2,9 @@ import type {LayerDraft} from '../../models/layerDraft';
 import type {
   RequestContext,
   ServiceOffer,
-  ServiceSettings,
   Sublayer,
 } from '../../models/service';
+import type {ServiceSettings} from '../../models/serviceType';
 
 export type Describe = (
   url: string,

@@ -1,5 +1,5 @@
 import type {Resource} from '../../../models/catalog';
-import type {ServiceSettings, ServiceType} from '../../../models/service';
+import type {ServiceSettings, ServiceType} from '../../../models/serviceType';
 import {withPath, withQuery, type Query} from '../../../utils/url';
 import {
   listOf,

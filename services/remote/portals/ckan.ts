@@ -3,7 +3,7 @@ import type {PortalResult} from '../../../models/catalog';
 import {withPath, withQuery} from '../../../utils/url';
 import {fetchJson, loose, looseList, looseText} from '../json';
 import {linkResource, nextOffset, nothingToAdd, UNTITLED} from './results';
-import type {Search} from './searchPortal';
+import type {Search} from './search';
 
 /** Portals in several languages give a text for each. */
 const NAME = z

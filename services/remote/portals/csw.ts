@@ -11,7 +11,7 @@ import {serviceAddress} from '../ogc/links';
 import {parseXmlReply} from '../ogc/openService';
 import {fetchText, unexpectedReply} from '../request';
 import {linkResource, nothingToAdd, UNTITLED, type Link} from './results';
-import type {PortalQuery, Search} from './searchPortal';
+import type {PortalQuery, Search} from './search';
 
 const EXPECTED = 'a CSW search result';
 

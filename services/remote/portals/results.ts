@@ -1,5 +1,5 @@
 import type {PortalResult, Resource} from '../../../models/catalog';
-import type {ServiceType} from '../../../models/service';
+import type {ServiceType} from '../../../models/serviceType';
 import {fileNameOf, queryValue} from '../../../utils/url';
 import {isWebAddress} from '../../layers/isRemote';
 import {SERVICE_TYPES} from '../describeService';

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {hostNameOf, resolveUrl, withQuery} from '../../../utils/url';
 import {fetchJson, loose, looseText} from '../json';
 import {nextOffset, UNTITLED} from './results';
-import type {Search} from './searchPortal';
+import type {Search} from './search';
 
 // The Discovery API refuses an offset and limit that add up to more.
 const MAX_RESULTS = 10000;
