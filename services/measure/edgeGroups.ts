@@ -1,4 +1,4 @@
-import {cross, dot, minus, unit, type Vector} from '../../utils/sphere';
+import {cross, minus, unit, type Vector} from '../../utils/sphere';
 import type {Edge} from './edge';
 import {ON_CIRCLE} from './meetingPoint';
 
@@ -6,17 +6,34 @@ const SMALL_GROUP = 16;
 const TRIES = 12;
 const GOLDEN_RATIO = 0.6180339887;
 
+/** Six numbers an edge, side by side, since every cut reads them all. */
+const packEnds = (ring: Edge[]): Float64Array => {
+  const ends = new Float64Array(6 * ring.length);
+  ring.forEach(({start, end}, index) =>
+    ends.set([start.x, start.y, start.z, end.x, end.y, end.z], 6 * index),
+  );
+  return ends;
+};
+
 /** An edge that reaches the great circle belongs to both sides. */
-const sidesOf = (ring: Edge[], group: number[], normal: Vector): number[][] => {
+const sidesOf = (
+  ends: Float64Array,
+  group: number[],
+  {x, y, z}: Vector,
+): number[][] => {
   const left = [];
   const right = [];
-  for (const index of group) {
-    const startSide = dot(normal, ring[index].start);
-    const endSide = dot(normal, ring[index].end);
-    if (startSide >= -ON_CIRCLE || endSide >= -ON_CIRCLE) {
+  // Read once, since an import costs a call at each use.
+  const margin = ON_CIRCLE;
+  for (let member = 0; member < group.length; member++) {
+    const index = group[member];
+    const at = 6 * index;
+    const startSide = x * ends[at] + y * ends[at + 1] + z * ends[at + 2];
+    const endSide = x * ends[at + 3] + y * ends[at + 4] + z * ends[at + 5];
+    if (startSide >= -margin || endSide >= -margin) {
       left.push(index);
     }
-    if (startSide <= ON_CIRCLE || endSide <= ON_CIRCLE) {
+    if (startSide <= margin || endSide <= margin) {
       right.push(index);
     }
   }
@@ -40,11 +57,15 @@ const cutFor = (ring: Edge[], group: number[], attempt: number): Vector => {
 };
 
 /** Two groups with fewer pairs between them, if a cut gives that. */
-const split = (ring: Edge[], group: number[]): number[][] | undefined => {
+const split = (
+  ring: Edge[],
+  ends: Float64Array,
+  group: number[],
+): number[][] | undefined => {
   let best;
   let pairsLeft = 0.9;
   for (let attempt = 0; attempt < TRIES && pairsLeft > 0.65; attempt++) {
-    const sides = sidesOf(ring, group, cutFor(ring, group, attempt));
+    const sides = sidesOf(ends, group, cutFor(ring, group, attempt));
     const share =
       (sides[0].length ** 2 + sides[1].length ** 2) / group.length ** 2;
     if (share < pairsLeft) {
@@ -57,9 +78,11 @@ const split = (ring: Edge[], group: number[]): number[][] | undefined => {
 
 /** Small groups of edge indices. Any two edges that meet share a group. */
 export function* edgeGroups(ring: Edge[]): Generator<number[]> {
+  const ends = packEnds(ring);
   const waiting = [ring.map((_, index) => index)];
   for (let group = waiting.pop(); group; group = waiting.pop()) {
-    const sides = group.length > SMALL_GROUP ? split(ring, group) : undefined;
+    const sides =
+      group.length > SMALL_GROUP ? split(ring, ends, group) : undefined;
     if (sides) {
       waiting.push(...sides);
     } else {
