@@ -9,8 +9,6 @@ const MAX_LAT = 85.051129;
 const WORLD_POINTS = 512;
 const CLOSEST_FIT_ZOOM = 19;
 const FILLED_SHARE = 0.76;
-/** A measurement's labels stand outside it. */
-const LABEL_ROOM = 34;
 const SINGLE_POINT_ZOOM = 13;
 /** Eye to screen on a typical phone. Fixed, so a height means one scale everywhere. */
 const EYE_DISTANCE_POINTS = 1266;
@@ -73,8 +71,7 @@ export const viewpointOver = (
   const fitted =
     FILLED_SHARE *
     Math.min(
-      (width - left - right - (covered ? LABEL_ROOM : 0)) /
-        ((east - west) * RADIANS),
+      (width - left - right) / ((east - west) * RADIANS),
       (height - top - bottom) / (2 * reachY),
     );
   // Once the whole globe is in view, going further out shows nothing more.

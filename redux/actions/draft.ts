@@ -1,4 +1,4 @@
-import type {LonLat} from '../../models/geo';
+import type {Extent, LonLat} from '../../models/geo';
 import type {Draft, Quantity} from '../../models/measurement';
 import {parsePositions} from '../../services/coordinates/parse';
 import {
@@ -90,12 +90,18 @@ export const showSegment =
     );
   };
 
+/** Labels stand outside the shape, and are wide. */
+const withLabelRoom = ([west, south, east, north]: Extent): Extent => {
+  const room = 0.07 * (east - west);
+  return [west - room, south, east + room, north];
+};
+
 const showDraft = (): AppThunk => (dispatch, getState) => {
   const outline = selectOutline(getState());
   dispatch(
     flightRequested(
       outline.edges.length > 0
-        ? {extent: outlineExtent(outline)}
+        ? {extent: withLabelRoom(outlineExtent(outline))}
         : {position: outline.vertices[0]},
     ),
   );
