@@ -2,7 +2,7 @@ import type {Layer, LayerContent, LegendItem} from '../../models/layer';
 import type {MapState} from '../../models/mapState';
 import type {Snapshot} from '../../models/snapshot';
 import {isRemote, isWebAddress} from '../layers/isRemote';
-import {scrubSecrets} from './scrubSecrets';
+import {mayHoldKey, scrubSecrets} from './scrubSecrets';
 
 const FALLBACK_BASEMAP_ID = 'natural-earth';
 
@@ -47,13 +47,13 @@ export const buildSnapshot = (
   layers: Layer[],
 ): SnapshotDraft => {
   const shared: Layer[] = [];
-  const local: Layer[] = [];
+  const withheld: (Layer & {reason: string})[] = [];
   const keysRemoved: string[] = [];
 
   for (const layer of layers) {
     const content = isRemote(layer) && remoteContent(layer.content);
     if (!content) {
-      local.push(layer);
+      withheld.push({...layer, reason: reasonToLeaveOut(layer)});
       continue;
     }
     const {clean, hadSecrets} = scrubSecrets<Layer>({
@@ -64,32 +64,33 @@ export const buildSnapshot = (
       status: 'ready',
       error: null,
     });
+    if (mayHoldKey([clean.source, clean.content, clean.reload, clean.style])) {
+      withheld.push({...layer, reason: 'Its address seems to hold a key.'});
+      continue;
+    }
     shared.push(clean);
     if (hadSecrets) {
       keysRemoved.push(layer.name);
     }
   }
 
-  const unlessLocal = (id: string | null) =>
-    local.some(layer => layer.id === id) ? null : id;
+  const unlessWithheld = (id: string | null) =>
+    withheld.some(layer => layer.id === id) ? null : id;
   const {basemapId, swipe} = mapState;
   return {
     snapshot: {
       mapState: {
         ...mapState,
-        basemapId: unlessLocal(basemapId) ?? FALLBACK_BASEMAP_ID,
+        basemapId: unlessWithheld(basemapId) ?? FALLBACK_BASEMAP_ID,
         swipe: {
           ...swipe,
-          left: unlessLocal(swipe.left),
-          right: unlessLocal(swipe.right),
+          left: unlessWithheld(swipe.left),
+          right: unlessWithheld(swipe.right),
         },
       },
       layers: shared,
     },
-    leftOut: local.map(layer => ({
-      name: layer.name,
-      reason: reasonToLeaveOut(layer),
-    })),
+    leftOut: withheld.map(({name, reason}) => ({name, reason})),
     keysRemoved,
   };
 };

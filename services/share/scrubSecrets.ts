@@ -55,3 +55,18 @@ export const scrubSecrets = <Json>(
     );
   return {clean: mapStrings(cleaned, blank), hadSecrets};
 };
+
+const PORTAL_ID = /\/(datasets?|resource|items)\/[\w-]+/g;
+
+/** Names seldom switch between letters and digits as often as random text does. */
+const looksRandom = (word: string): boolean =>
+  (word.match(/[a-z](?=\d)|\d(?=[a-z])/gi)?.length ?? 0) >= 4;
+
+/** Some servers take their key in the path, or under a name that does not give it away. */
+export const mayHoldKey = (json: unknown): boolean =>
+  (JSON.stringify(json).match(URL_IN_TEXT) ?? []).some(url =>
+    url
+      .replace(PORTAL_ID, '')
+      .match(/[\w-]{20,}/g)
+      ?.some(looksRandom),
+  );

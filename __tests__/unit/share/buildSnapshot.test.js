@@ -154,3 +154,22 @@ test('a password that is also a word of the address leaves the address whole', (
   });
   expect(source).toBe('https://a.example/geoserver/wms');
 });
+
+test.each([
+  ['https://a.example/an7nvfzojv5wa96dsga5nk8w/geoportail/wmts', false],
+  ['https://a.example/ogc/wms/5c1b2a90-7e4d-4f3a-9b61-0d8e2c7f4a13', false],
+  ['https://a.example/wms?k=9f8e7d6c5b4a39281706f5e4', false],
+  [
+    'https://a.example/dataset/5c1b2a90-7e4d-4f3a-9b61-0d8e2c7f4a13/a.csv',
+    true,
+  ],
+  [
+    'https://a.example/P3ePLMYs2RVChkJx/arcgis/rest/services/USA_2020_Census_Tracts_v2',
+    true,
+  ],
+])('a layer at %s is shared: %s', (source, isShared) => {
+  const {snapshot, leftOut} = buildSnapshot(mapState, [layer({source})]);
+  expect([snapshot.layers.length, leftOut.length]).toEqual(
+    isShared ? [1, 0] : [0, 1],
+  );
+});
