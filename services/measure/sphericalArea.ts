@@ -5,7 +5,6 @@ import {
   SPHERE_AREA_M2,
   SPHERE_RADIUS_M,
   cross,
-  dot,
   eastAt,
   toLonLat,
   toVector,
@@ -28,8 +27,13 @@ const centring = (ring: Edge[]): ((point: Vector) => LonLat) => {
   const up = toVector(centre);
   const east = eastAt(centre[0]);
   const north = cross(up, east);
-  return point =>
-    toLonLat({x: dot(point, up), y: dot(point, east), z: dot(point, north)});
+  // The products are written out, since this runs for every vertex on every edit.
+  return ({x, y, z}) =>
+    toLonLat({
+      x: x * up.x + y * up.y + z * up.z,
+      y: x * east.x + y * east.y,
+      z: x * north.x + y * north.y + z * north.z,
+    });
 };
 
 const smallerSide = (path: LonLat[]): number => {
