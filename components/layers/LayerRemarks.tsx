@@ -15,9 +15,14 @@ const LayerRemarks = ({layer}: Props) => {
   const isBasemap = useAppSelector(selectBasemap).id === layer.id;
   const problem =
     layer.status === 'offlineUnavailable' ? 'Unavailable offline' : layer.error;
+  const thinning = layer.content.type === 'features' && layer.content.thinning;
   const remarks = [
     isBasemap && 'Shown as the basemap.',
-    (layer.featureCount ?? 0) > SIMPLIFY_ABOVE && 'Drawn simplified.',
+    (thinning || (layer.featureCount ?? 0) > SIMPLIFY_ABOVE) &&
+      'Drawn simplified.',
+    thinning &&
+      thinning.featureStep > 1 &&
+      `The map shows 1 feature in ${thinning.featureStep}; the table has all.`,
     itemOf3d(layer) && !isFlat && '3D content draws above flat layers.',
     'address' in layer.content &&
       isFlat &&

@@ -3,10 +3,15 @@ import type {SqlReader} from '../../models/sql';
 import type {TimeSpan} from '../../models/time';
 import {timeSpanOf} from '../attributes/timeSpanOf';
 import {createFile} from '../device/files';
-import {attributesOf, forEachFeatureBatch} from '../storage/features';
+import {
+  attributesOf,
+  forEachFeatureBatch,
+  type FeatureRow,
+} from '../storage/features';
 import {writeCollection, type AddFeatures} from './collectionWriter';
 import {drawnFeatureText} from './drawnFeature';
 import {drawnPath} from './layerFiles';
+import {thinGeometry} from './thinning';
 
 /** An open-ended span reaches the limit of Date. */
 const OPEN_END = 8.64e15;
@@ -21,6 +26,21 @@ export const writeDrawnFile = async (
   } finally {
     await file.close();
   }
+};
+
+const thinned = (row: FeatureRow, {content}: Layer): FeatureRow => {
+  const thinning = content.type === 'features' && content.thinning;
+  if (!thinning || row.geometry === 'null') {
+    return row;
+  }
+  return (row.featureId - 1) % thinning.featureStep === 0
+    ? {
+        ...row,
+        geometry: JSON.stringify(
+          thinGeometry(JSON.parse(row.geometry), thinning.vertexStep),
+        ),
+      }
+    : {...row, geometry: 'null', appearances: null};
 };
 
 /** Draws the stored features again with their times, and gives the range of those. */
@@ -43,7 +63,7 @@ export const redraw = async (
               last = Math.max(last, moment);
             }
           }
-          return drawnFeatureText(row, attributes, span);
+          return drawnFeatureText(thinned(row, layer), attributes, span);
         }),
       ),
     ),

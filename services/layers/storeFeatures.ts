@@ -8,7 +8,8 @@ import {createFeatureSummary} from '../attributes/featureSummary';
 import {putFeatures, toFeatureRow, type FeatureRow} from '../storage/features';
 import {stepFor} from '../time/steps';
 import {drawnFeatureText} from './drawnFeature';
-import {writeDrawnFile} from './drawnFile';
+import {redraw, writeDrawnFile} from './drawnFile';
+import {thinningFor, type DrawnSize} from './thinning';
 
 const WRITE_CHARACTERS = 1_000_000;
 
@@ -21,7 +22,7 @@ export const storeFeatures = async (
 ): Promise<Layer> => {
   const summary = createFeatureSummary();
   const pace = createPacer();
-  let count = 0;
+  const size: DrawnSize = {features: 0, characters: 0, shapeCharacters: 0};
   let rows: FeatureRow[] = [];
   let drawn: string[] = [];
   let characters = 0;
@@ -42,10 +43,14 @@ export const storeFeatures = async (
     await draft.readFeatures?.(async (batch, progress) => {
       for (const feature of batch) {
         throwIfCancelled(signal);
-        const row = toFeatureRow(feature, ++count);
+        const row = toFeatureRow(feature, ++size.features);
+        const text = drawnFeatureText(row, feature.properties);
         summary.add(feature);
         rows.push(row);
-        drawn.push(drawnFeatureText(row, feature.properties));
+        drawn.push(text);
+        size.characters += text.length;
+        size.shapeCharacters +=
+          text && !row.appearances ? row.geometry.length : 0;
         characters +=
           row.geometry.length +
           row.props.length +
@@ -62,10 +67,15 @@ export const storeFeatures = async (
 
   const {featureCount, extent, fields, timeField, legend} = summary.finish();
   const range = draft.timeRange;
+  const thinning = thinningFor(size);
+  const content = {...draft.content, thinning};
+  if (thinning) {
+    await redraw(db, {...layer, content});
+  }
   return {
     ...layer,
     name: draft.name,
-    content: draft.content,
+    content,
     featureCount,
     extent: extent ?? layer.extent,
     timeField: range ? null : timeField,
