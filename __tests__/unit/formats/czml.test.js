@@ -95,3 +95,14 @@ test('keeps the holes and the colour of a polygon', async () => {
 test('names a time that it cannot read', async () => {
   await expect(czml({availability: 'noon/later'})).rejects.toThrow('"noon"');
 });
+
+test('a document of over 32 MB is drawn flat, with a note', async () => {
+  const padding = 'x'.repeat(17 * 2 ** 20);
+  const layer = await czml(
+    {id: 'a', position: at(1), padding},
+    {id: 'b', position: at(2), padding},
+  );
+  expect(layer.featureCount).toBe(2);
+  expect(layer.content).toEqual({type: 'features'});
+  expect(layer.notes).toEqual([expect.stringContaining('drawn flat')]);
+});

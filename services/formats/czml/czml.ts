@@ -7,7 +7,7 @@ import {featureDraft, oneLayer} from '../drafts';
 import type {FeatureFlow} from '../featureFlow';
 import {recordOf, stringOf} from '../json/values';
 import type {JsonObject} from '../json/values';
-import {assertNesting} from '../limits';
+import {assertNesting, MAX_DOCUMENT_BYTES} from '../limits';
 import type {FormatReader} from '../types';
 import {entityFeature, isBounded} from './entity';
 import {asList, spanOf} from './intervals';
@@ -117,7 +117,11 @@ export const readCzml: FormatReader = async (file, {signal}) => {
     readEntities(file, flow, draft),
   );
   draft.kind = 'czml';
-  draft.content = {type: 'features', czml: PATH};
-  draft.files = new Map([[PATH, file]]);
+  if (file.size > MAX_DOCUMENT_BYTES) {
+    draft.notes.push('This document is too large for 3D, so it is drawn flat.');
+  } else {
+    draft.content = {type: 'features', czml: PATH};
+    draft.files = new Map([[PATH, file]]);
+  }
   return oneLayer(draft);
 };
