@@ -1,3 +1,5 @@
+const {readdirSync} = require('node:fs');
+
 // A folder may import only from its own row and the rows below it.
 const importOrder = [
   ['navigation'],
@@ -8,10 +10,42 @@ const importOrder = [
   ['models', 'utils'],
 ];
 
-const zones = importOrder.slice(1).map((folders, row) => ({
-  target: folders,
-  from: [...importOrder.slice(0, row + 1).flat(), 'server'],
-}));
+// A service may import only those after it, so no two import each other.
+const serviceOrder = [
+  'share',
+  'scene',
+  'tiles',
+  'remote',
+  'layers',
+  'download',
+  'charts',
+  'storage',
+  'formats',
+  'measure',
+  'attributes',
+  'text',
+  'device',
+  'pose',
+  'coordinates',
+  'crs',
+  'time',
+  'geometry',
+];
+
+// A new folder comes first, where no other service may import it.
+const services = [
+  ...readdirSync(`${__dirname}/services`).filter(
+    name => !serviceOrder.includes(name),
+  ),
+  ...serviceOrder,
+].map(name => [`services/${name}`]);
+
+const zones = [importOrder, services].flatMap(order =>
+  order.slice(1).map((folders, row) => ({
+    target: folders,
+    from: [...order.slice(0, row + 1).flat(), 'server'],
+  })),
+);
 
 module.exports = {
   root: true,

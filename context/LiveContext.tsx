@@ -13,7 +13,7 @@ import type {Scene, SceneEntry} from '../models/scene';
 import type {AddQuestion} from '../redux/actions/addSteps';
 import {useAppStore} from '../redux/hooks/storeHooks';
 import type {Fix} from '../services/device/types';
-import {toViewpoint} from '../utils/camera';
+import {toViewpoint} from '../services/geometry/camera';
 import {createLiveValue, type LiveValue} from '../utils/liveValue';
 
 export type PaneName = 'left3d' | 'rightMap' | 'right3d';

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import {z} from 'zod';
-import {MAX_FILE_BYTES} from '../services/formats/limits';
+import {MAX_FILE_BYTES} from '../utils/limits';
 import {MB} from './limits';
 import {parseInput} from './refusal';
 

@@ -4,7 +4,7 @@ import {useLive, useLiveValue} from '../../context/LiveContext';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectTool} from '../../redux/selectors/scene';
 import {flightStarted} from '../../redux/slices/mapSlice';
-import {toCamera, viewpointOver} from '../../utils/camera';
+import {toCamera, viewpointOver} from '../../services/geometry/camera';
 
 const FLIGHT_MS = 500;
 

@@ -4,7 +4,7 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectDraft} from '../../redux/selectors/draft';
 import {selectTool} from '../../redux/selectors/scene';
 import {viewChanged} from '../../redux/slices/mapSlice';
-import {toCamera} from '../../utils/camera';
+import {toCamera} from '../../services/geometry/camera';
 import {useIsForeground} from '../common/useIsForeground';
 
 /**

@@ -6,7 +6,7 @@ import {
 } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import {useEffect, useRef, useState} from 'react';
-import {MAX_PITCH, MAX_ZOOM} from '../../utils/camera';
+import {MAX_PITCH, MAX_ZOOM} from '../../services/geometry/camera';
 import {colors} from '../common/theme';
 import {browserMapHandle} from './browser/browserMapHandle.web';
 import {createSceneDrawer, type SceneDrawer} from './browser/sceneDrawer.web';

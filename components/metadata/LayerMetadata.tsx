@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import type {Layer} from '../../models/layer';
 import {formatLatLon} from '../../services/coordinates/format';
 import {grouped} from '../../utils/numbers';
-import {wrapDegrees} from '../../utils/sphere';
+import {wrapDegrees} from '../../services/geometry/sphere';
 import {withoutSecrets} from '../../utils/url';
 import AppText from '../common/AppText';
 import Card from '../common/Card';

@@ -4,7 +4,7 @@ import {keepAwake} from '../../services/device/keepAwake';
 import {watchPose} from '../../services/device/orientation';
 import {createPoseSmoother} from '../../services/pose/smoother';
 import {trueHeading} from '../../services/pose/trueHeading';
-import {MAX_PITCH} from '../../utils/camera';
+import {MAX_PITCH} from '../../services/geometry/camera';
 import {clamp} from '../../utils/numbers';
 
 const EYE_LEVEL_ZOOM = 17;

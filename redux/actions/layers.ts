@@ -1,7 +1,7 @@
 import type {Layer} from '../../models/layer';
 import {deleteLayers} from '../../services/layers/deleteLayers';
 import {layerTable} from '../../services/storage/tables';
-import {unionOfExtents} from '../../utils/extent';
+import {unionOfExtents} from '../../services/geometry/extent';
 import {selectLayer} from '../selectors/layers';
 import {
   layerRemoved,

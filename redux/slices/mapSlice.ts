@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Extent, LonLat} from '../../models/geo';
 import type {Camera, MapView} from '../../models/mapState';
-import {toCamera} from '../../utils/camera';
+import {toCamera} from '../../services/geometry/camera';
 import {layerRemoved} from './layersSlice';
 
 /** Where the camera is asked to go. A position keeps the zoom, tilt and heading. */

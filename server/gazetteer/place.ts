@@ -1,6 +1,6 @@
 import type {Place} from '../../models/backend';
 import type {Extent, LonLat} from '../../models/geo';
-import {RADIANS} from '../../utils/sphere';
+import {RADIANS} from '../../services/geometry/sphere';
 
 const KM_PER_DEGREE = 111.2;
 

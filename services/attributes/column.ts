@@ -1,7 +1,7 @@
-import {assertNesting} from '../formats/limits';
+import {assertNesting} from '../../utils/limits';
 import {isYearOrMonth, needsOrder, parseTime} from './parseTime';
-import {emptyRange, widen} from './range';
-import type {Range} from './range';
+import {emptyRange, widen} from '../../utils/range';
+import type {Range} from '../../utils/range';
 import {wordsOf} from './words';
 
 /** What one pass learns about an attribute. */

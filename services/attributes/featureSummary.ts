@@ -2,10 +2,10 @@ import type {Extent} from '../../models/geo';
 import type {Field, LegendItem} from '../../models/layer';
 import type {IncomingFeature} from '../../models/layerDraft';
 import type {TimeSpan} from '../../models/time';
-import {assertFieldCount} from '../formats/limits';
+import {assertFieldCount} from '../../utils/limits';
 import {createColumn, observe} from './column';
 import type {Column} from './column';
-import {createExtentTracker} from './extent';
+import {createExtentTracker} from '../geometry/extentTracker';
 import {createLegendTracker} from './legend';
 import {findTimeFields} from './timeFields';
 

@@ -1,6 +1,6 @@
 import type {Position} from 'geojson';
+import {EQUATOR_RADIUS_M} from '../geometry/sphere';
 
-export const EQUATOR_RADIUS_M = 6378137;
 export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 const A = EQUATOR_RADIUS_M;

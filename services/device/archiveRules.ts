@@ -1,4 +1,4 @@
-import {assertFileSize} from '../formats/limits';
+import {assertFileSize} from '../../utils/limits';
 
 /** Some Windows tools write backslashes. */
 export const entryPath = (nameInArchive: string): string =>

@@ -1,6 +1,6 @@
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
-import {assertFileSize} from '../formats/limits';
+import {assertFileSize} from '../../utils/limits';
 import {nullIfCancelled} from './phone/dialogs';
 import {
   absolutePath,

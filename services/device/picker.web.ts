@@ -1,4 +1,4 @@
-import {assertFileSize} from '../formats/limits';
+import {assertFileSize} from '../../utils/limits';
 import {blobSource} from './browser/blobs.web';
 import type {PickedFile} from './types';
 

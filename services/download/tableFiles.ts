@@ -2,7 +2,7 @@ import type {Layer} from '../../models/layer';
 import type {SqlReader} from '../../models/sql';
 import {cellText} from '../../utils/cellText';
 import type {Outgoing} from '../device/types';
-import {writeCollection} from '../layers/collectionWriter';
+import {writeCollection} from './collectionWriter';
 import {attributesOf, forEachFeatureBatch} from '../storage/features';
 import {BYTE_ORDER_MARK, csvText} from './csvText';
 

@@ -1,6 +1,6 @@
 import type {Geometry, Position} from 'geojson';
 import {isRecord} from './json/values';
-import {MAX_NESTING} from './limits';
+import {MAX_NESTING} from '../../utils/limits';
 
 type Convert = (xy: Position) => Position;
 

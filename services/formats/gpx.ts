@@ -1,10 +1,10 @@
 import {gpx} from '@tmcw/togeojson';
 import type {Position} from 'geojson';
 import type {Attributes} from '../../models/layerDraft';
-import {shortWay} from './dateLine';
+import {shortWay} from '../geometry/dateLine';
 import {featureLayer} from './drafts';
 import type {FeatureFlow} from './featureFlow';
-import {assertTrackLength} from './limits';
+import {assertTrackLength} from '../../utils/limits';
 import {decimalOf, numberOrText} from './numbers';
 import type {FormatReader} from './types';
 import {createVertexValues} from './vertexValues';

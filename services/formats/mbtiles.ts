@@ -7,8 +7,8 @@ import {crsCode, isWebMercator} from '../crs/crsCode';
 import {htmlToText} from '../text/htmlToText';
 import {fileDraft} from './drafts';
 import {listOf, recordOf, stringOf} from './json/values';
-import {blockExtent, MAX_ZOOM, tileSizeFor} from './tileGrid';
-import type {TileBlock} from './tileGrid';
+import {blockExtent, MAX_ZOOM, tileSizeFor} from '../geometry/tiles';
+import type {TileBlock} from '../geometry/tiles';
 import {vectorLayerNames} from './vectorTile';
 
 const PATH = 'tiles.mbtiles';

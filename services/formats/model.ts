@@ -2,7 +2,7 @@ import type {ByteSource} from '../../models/bytes';
 import {decodeText} from '../text/decodeText';
 import {fileDraft, oneLayer} from './drafts';
 import {listOf, parseJson, recordOf, stringOf} from './json/values';
-import {assertFileSize, MAX_DOCUMENT_BYTES} from './limits';
+import {assertFileSize, MAX_DOCUMENT_BYTES} from '../../utils/limits';
 import {viewOf} from './memoryFile';
 import type {FormatReader} from './types';
 import {readWholeText} from './wholeText';

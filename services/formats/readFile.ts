@@ -2,7 +2,7 @@ import type {ByteSource} from '../../models/bytes';
 import {CONVERT_HINT} from './drafts';
 import {readHead} from './fileHead';
 import type {FileHead} from './fileHead';
-import {assertFileSize} from './limits';
+import {assertFileSize} from '../../utils/limits';
 import type {FileContents, FormatReader, ReadContext} from './types';
 
 interface Format {

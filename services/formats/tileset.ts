@@ -1,10 +1,7 @@
 import type {ByteSource} from '../../models/bytes';
 import type {Extent} from '../../models/geo';
-import {
-  DEGREES_PER_RADIAN,
-  EQUATOR_RADIUS_M,
-  fromEarthCentred,
-} from '../crs/earthCentred';
+import {DEGREES_PER_RADIAN, fromEarthCentred} from '../crs/earthCentred';
+import {EQUATOR_RADIUS_M} from '../geometry/sphere';
 import {fileDraft, oneLayer} from './drafts';
 import {
   isRecord,

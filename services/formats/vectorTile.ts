@@ -1,7 +1,7 @@
 import {VectorTile} from '@mapbox/vector-tile';
 import {gunzipSync} from 'fflate';
 import {PbfReader} from 'pbf';
-import {assertFeatureSize} from './limits';
+import {assertFeatureSize} from '../../utils/limits';
 import {viewOf} from './memoryFile';
 
 const unpacked = (bytes: Uint8Array): Uint8Array => {

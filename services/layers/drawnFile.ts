@@ -8,7 +8,7 @@ import {
   forEachFeatureBatch,
   type FeatureRow,
 } from '../storage/features';
-import {writeCollection, type AddFeatures} from './collectionWriter';
+import {writeCollection, type AddFeatures} from '../download/collectionWriter';
 import {drawnFeatureText} from './drawnFeature';
 import {drawnPath} from './layerFiles';
 import {thinGeometry} from './thinning';

@@ -1,5 +1,5 @@
 import type {LonLat} from '../../models/geo';
-import {toLonLat} from '../../utils/sphere';
+import {toLonLat} from '../geometry/sphere';
 import type {Edge} from './edge';
 import {edgeGroups} from './edgeGroups';
 import {meetingPoint} from './meetingPoint';

@@ -9,7 +9,7 @@ import {
   toVector,
   unit,
   type Vector,
-} from '../../utils/sphere';
+} from '../geometry/sphere';
 
 /** All that is costly to know about one segment, worked out once. */
 export interface Edge {

@@ -1,4 +1,4 @@
-import {cross, minus, unit, type Vector} from '../../utils/sphere';
+import {cross, minus, unit, type Vector} from '../geometry/sphere';
 import type {Edge} from './edge';
 import {ON_CIRCLE} from './meetingPoint';
 

@@ -1,4 +1,4 @@
-import {wrapDegrees} from '../../utils/sphere';
+import {wrapDegrees} from '../geometry/sphere';
 import type {Edge} from './edge';
 
 const WGS84_AREA_M2 = 510065621724088.44;

@@ -2,7 +2,7 @@ import type {Geometry, Position} from 'geojson';
 import type {LonLat} from '../../models/geo';
 import type {Shape} from '../../models/measurement';
 import {sumOf} from '../../utils/numbers';
-import {wrapDegrees} from '../../utils/sphere';
+import {wrapDegrees} from '../geometry/sphere';
 import {isSameSpot} from './edge';
 import {measureShape, type Figures, type Outline} from './outline';
 import {seamLength} from './seamLength';

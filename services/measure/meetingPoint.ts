@@ -1,4 +1,4 @@
-import {blend, dot, minus, unit, type Vector} from '../../utils/sphere';
+import {blend, dot, minus, unit, type Vector} from '../geometry/sphere';
 import type {Edge} from './edge';
 
 /** In earth radii: under a micrometre, and well above rounding error. */

@@ -1,12 +1,12 @@
 import type {Geometry, Position} from 'geojson';
 import type {LonLat} from '../../models/geo';
-import {groundScale} from '../../utils/camera';
+import {groundScale} from '../geometry/camera';
 import {
   RADIANS,
   SPHERE_RADIUS_M,
   angleBetween,
   toVector,
-} from '../../utils/sphere';
+} from '../geometry/sphere';
 import {SAME_SPOT_M, type Edge} from './edge';
 import type {Outline} from './outline';
 import {midpointOf} from './path';

@@ -1,7 +1,8 @@
 import type {Geometry} from 'geojson';
 import type {Extent, LonLat} from '../../models/geo';
-import {extentOfPositions, unionOfExtents} from '../../utils/extent';
-import {cutLine, cutRing} from './dateLine';
+import {extentOfPositions, unionOfExtents} from '../geometry/extent';
+import {cutRing} from '../geometry/cutRing';
+import {cutLine} from '../geometry/dateLine';
 import type {Outline} from './outline';
 import {pathOf} from './path';
 

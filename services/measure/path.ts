@@ -1,7 +1,7 @@
 import {Geodesic} from 'geographiclib-geodesic';
 import type {LonLat} from '../../models/geo';
 import type {ShapeType} from '../../models/measurement';
-import {RADIANS, toLonLat, wrapDegrees} from '../../utils/sphere';
+import {RADIANS, toLonLat, wrapDegrees} from '../geometry/sphere';
 import {alongGreatCircle, type Edge} from './edge';
 
 const STRAY_M = 0.25;

@@ -9,7 +9,7 @@ import {
   toLonLat,
   toVector,
   type Vector,
-} from '../../utils/sphere';
+} from '../geometry/sphere';
 import {alongGreatCircle, type Edge} from './edge';
 
 const STEP = 10_000 / SPHERE_RADIUS_M;

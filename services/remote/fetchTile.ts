@@ -1,7 +1,7 @@
 import type {TileAddress} from '../../models/geo';
 import type {TileOrigin} from '../../models/layer';
 import type {GridRecipe} from '../../models/tileRecipe';
-import {tileBox} from './tiles/grid';
+import {tileBox} from '../geometry/tiles';
 import {imageBytes, tileBytes} from './tiles/tileBytes';
 
 export type TemplateTiles = Extract<TileOrigin, {via: 'template'}>;

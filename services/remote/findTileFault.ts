@@ -4,7 +4,7 @@ import type {Viewpoint} from '../../models/mapState';
 import {messageOf} from '../../utils/errors';
 import {clamp} from '../../utils/numbers';
 import {fetchTile} from './fetchTile';
-import {tileAt} from './tiles/grid';
+import {tileAt} from '../geometry/tiles';
 
 type TiledContent = RasterContent | VectorTileContent;
 type View = Pick<Viewpoint, 'lon' | 'lat' | 'zoom'>;

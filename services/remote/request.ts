@@ -3,7 +3,7 @@ import type {RequestContext} from '../../models/service';
 import {CancelledError} from '../../utils/errors';
 import {http, throwIfRefusal} from '../../utils/http';
 import {hostOf} from '../../utils/url';
-import {MAX_FILE_BYTES} from '../formats/limits';
+import {MAX_FILE_BYTES} from '../../utils/limits';
 import {isWebAddress} from '../layers/isRemote';
 
 /** For a file, or a reply that holds a whole layer. */

@@ -8,7 +8,7 @@ import type {
 } from '../../models/measurement';
 import type {SceneEntry} from '../../models/scene';
 import {clamp} from '../../utils/numbers';
-import {RADIANS, wrapDegrees} from '../../utils/sphere';
+import {RADIANS, wrapDegrees} from '../geometry/sphere';
 import type {Edge} from '../measure/edge';
 import {handleZoom} from '../measure/nearest';
 import type {Outline} from '../measure/outline';

@@ -7,7 +7,7 @@ import type {
   SceneEntry,
   SceneLayer,
 } from '../../models/scene';
-import {MAX_ZOOM} from '../../utils/camera';
+import {MAX_ZOOM} from '../geometry/camera';
 
 type Part = Omit<SceneLayer, 'id'>;
 

@@ -1,6 +1,6 @@
 import type {CesiumWidget, PerspectiveFrustum} from 'cesium';
 import type {Viewpoint} from '../../models/mapState';
-import {RADIANS} from '../../utils/sphere';
+import {RADIANS} from '../../services/geometry/sphere';
 
 /** Both map engines hold the eye one and a half screen heights from the screen. */
 const EYE_HEIGHTS = 1.5;

@@ -1,7 +1,4 @@
-import {
-  MAX_FEATURE_BYTES,
-  MAX_FILE_BYTES,
-} from '../../../services/formats/limits';
+import {MAX_FEATURE_BYTES, MAX_FILE_BYTES} from '../../../utils/limits';
 import {readFile} from '../../../services/formats/readFile';
 import {databaseOf} from './databases';
 import {contextOf, load, zipOf} from './harness';

@@ -1,7 +1,7 @@
 import type {Map as MapLibre} from 'maplibre-gl';
 import type {MapHandle} from '../../../models/mapHandle';
 import type {Scene} from '../../../models/scene';
-import {wrapDegrees} from '../../../utils/sphere';
+import {wrapDegrees} from '../../../services/geometry/sphere';
 
 export const browserMapHandle = (
   map: MapLibre,

@@ -1,6 +1,6 @@
 import type {Map as MapLibre, MapMouseEvent, MapTouchEvent} from 'maplibre-gl';
 import type {MapPress} from '../../../models/mapHandle';
-import {wrapDegrees} from '../../../utils/sphere';
+import {wrapDegrees} from '../../../services/geometry/sphere';
 import type {MapCanvasProps} from '../mapCanvasProps';
 
 const LONG_PRESS_MS = 500;

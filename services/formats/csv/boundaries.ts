@@ -1,7 +1,7 @@
 import type {Geometry, MultiPolygon, Polygon, Position} from 'geojson';
 import {feature} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
-import {unwrap} from '../dateLine';
+import {unwrap} from '../../geometry/dateLine';
 
 export interface Boundary {
   id: string;

@@ -1,6 +1,6 @@
 import type {ByteSource} from '../../../models/bytes';
 import {openText} from '../../text/decodeText';
-import {assertFieldCount} from '../limits';
+import {assertFieldCount} from '../../../utils/limits';
 import {coordinateColumns, distinctNames} from './columnNames';
 import {parseRows} from './rows';
 import type {Row} from './rows';

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import type {ByteSource} from '../../../models/bytes';
 import {openText} from '../../text/decodeText';
-import {assertFeatureSize} from '../limits';
+import {assertFeatureSize} from '../../../utils/limits';
 
 export interface Row {
   /** Counts from 1, as in a spreadsheet. */

@@ -1,13 +1,13 @@
 import type {Position} from 'geojson';
 import type {ByteSource} from '../../../models/bytes';
 import type {LayerDraft} from '../../../models/layerDraft';
-import {emptyRange, widen} from '../../attributes/range';
+import {emptyRange, widen} from '../../../utils/range';
 import {htmlToText} from '../../text/htmlToText';
 import {featureDraft, oneLayer} from '../drafts';
 import type {FeatureFlow} from '../featureFlow';
 import {recordOf, stringOf} from '../json/values';
 import type {JsonObject} from '../json/values';
-import {assertNesting, MAX_DOCUMENT_BYTES} from '../limits';
+import {assertNesting, MAX_DOCUMENT_BYTES} from '../../../utils/limits';
 import type {FormatReader} from '../types';
 import {entityFeature, isBounded} from './entity';
 import {asList, spanOf} from './intervals';

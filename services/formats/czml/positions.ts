@@ -7,7 +7,7 @@ import {
 } from '../../crs/earthCentred';
 import {listOf} from '../json/values';
 import type {JsonObject} from '../json/values';
-import {assertTrackLength} from '../limits';
+import {assertTrackLength} from '../../../utils/limits';
 import {firstIndex, instantOf, overlap, spanOf} from './intervals';
 
 /** A value over a span of time. `times` are its samples; none if it is fixed. */

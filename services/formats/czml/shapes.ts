@@ -1,7 +1,7 @@
 import type {Geometry, Position} from 'geojson';
 import type {TimeSpan} from '../../../models/time';
 import {DEGREES_PER_RADIAN} from '../../crs/earthCentred';
-import {shortWay} from '../dateLine';
+import {shortWay} from '../../geometry/dateLine';
 import {listOf, numbersOf, recordOf} from '../json/values';
 import type {JsonObject} from '../json/values';
 import {asList, overlap, partsWithin, shownSpans, spanOf} from './intervals';

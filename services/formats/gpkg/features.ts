@@ -4,7 +4,7 @@ import type {SqlReader, SqlValue} from '../../../models/sql';
 import {isWkt} from '../../crs/crsCode';
 import {toWgs84} from '../../crs/toWgs84';
 import {createFeatureFlow} from '../featureFlow';
-import {assertFeatureSize} from '../limits';
+import {assertFeatureSize} from '../../../utils/limits';
 import type {Signal} from '../types';
 import {quoted} from './tables';
 import type {SpatialSystem} from './tables';

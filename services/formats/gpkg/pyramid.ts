@@ -1,12 +1,16 @@
 import type {Extent} from '../../../models/geo';
 import type {GeoPackageLevel} from '../../../models/layer';
 import type {SqlReader} from '../../../models/sql';
-import {EQUATOR_RADIUS_M} from '../../crs/earthCentred';
-import {blockExtent, MAX_ZOOM, tileSizeFor} from '../tileGrid';
-import type {TileBlock} from '../tileGrid';
+import {
+  blockExtent,
+  HALF_WORLD_M,
+  MAX_ZOOM,
+  tileSizeFor,
+} from '../../geometry/tiles';
+import type {TileBlock} from '../../geometry/tiles';
 import {quoted} from './tables';
 
-const WORLD_M = 2 * Math.PI * EQUATOR_RADIUS_M;
+const WORLD_M = 2 * HALF_WORLD_M;
 /** Half a pixel, as a share of a tile. */
 const TOLERANCE = 1 / 512;
 

@@ -1,6 +1,6 @@
 /* eslint-disable no-bitwise -- the header packs its flags into one byte */
 import type {Geometry, Position} from 'geojson';
-import {assertNesting} from '../limits';
+import {assertNesting} from '../../../utils/limits';
 import {viewOf} from '../memoryFile';
 import {arcsToLine} from './arc';
 

@@ -1,6 +1,6 @@
 import type {ByteSource} from '../../../models/bytes';
 import {openText} from '../../text/decodeText';
-import {assertFeatureSize} from '../limits';
+import {assertFeatureSize} from '../../../utils/limits';
 import {createEndFinder} from './valueEnd';
 import {listOf, parseJson, parseWithNonFinite} from './values';
 

@@ -1,4 +1,4 @@
-import {assertNesting} from '../limits';
+import {assertNesting} from '../../../utils/limits';
 
 const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, END_LIST, OPEN_OBJECT, END_OBJECT] =
   Array.from('"\\,[]{}', character => character.charCodeAt(0));

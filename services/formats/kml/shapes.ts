@@ -1,8 +1,8 @@
 import type {Geometry, Position} from 'geojson';
 import type {Attributes} from '../../../models/layerDraft';
-import {shortWay} from '../dateLine';
+import {shortWay} from '../../geometry/dateLine';
 import {combineGeometries} from '../geometry';
-import {assertTrackLength} from '../limits';
+import {assertTrackLength} from '../../../utils/limits';
 import {numberOrText} from '../numbers';
 import type {Omissions} from '../omissions';
 import {createVertexValues} from '../vertexValues';

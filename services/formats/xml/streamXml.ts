@@ -1,7 +1,7 @@
 import {Parser} from 'htmlparser2';
 import type {ByteSource} from '../../../models/bytes';
 import {openText} from '../../text/decodeText';
-import {assertFeatureSize, assertNesting} from '../limits';
+import {assertFeatureSize, assertNesting} from '../../../utils/limits';
 import {xmlNode} from './xmlNode';
 import type {XmlNode} from './xmlNode';
 

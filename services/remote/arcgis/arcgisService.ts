@@ -3,7 +3,7 @@ import type {Extent} from '../../../models/geo';
 import type {LayerDraft} from '../../../models/layerDraft';
 import type {RequestContext} from '../../../models/service';
 import {decodeUrlPart, withoutParameters, withQuery} from '../../../utils/url';
-import {projectedExtent} from '../extent';
+import {projectedExtent} from '../../crs/projectedExtent';
 import {fetchJson, loose, looseList, looseText} from '../json';
 import {plainText} from '../plainText';
 import {approved, optional} from '../request';

@@ -5,7 +5,7 @@ import {withPath, withQuery, type Query} from '../../../utils/url';
 import {isWebMercator} from '../../crs';
 import {fetchJson, looseText} from '../json';
 import {optional} from '../request';
-import {TILE_SIZE} from '../tiles/grid';
+import {TILE_SIZE} from '../../geometry/tiles';
 import {boxTemplate, drawnContent, gridContent} from '../tiles/gridContent';
 import type {ArcgisService} from './arcgisService';
 

@@ -4,7 +4,7 @@ import type {
 } from '../../../models/backend';
 import type {ByteSource} from '../../../models/bytes';
 import type {PickedFile} from '../../device/types';
-import {assertFileSize, MAX_FILE_BYTES} from '../../formats/limits';
+import {assertFileSize, MAX_FILE_BYTES} from '../../../utils/limits';
 import {memoryFile} from '../../formats/memoryFile';
 import {pause, waitingOutRateLimit, type Send} from './request';
 

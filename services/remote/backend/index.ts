@@ -1,7 +1,7 @@
 import type {Place, ShareLink} from '../../../models/backend';
 import type {LonLat} from '../../../models/geo';
 import type {Snapshot} from '../../../models/snapshot';
-import {wrapDegrees} from '../../../utils/sphere';
+import {wrapDegrees} from '../../geometry/sphere';
 import {convertFileWith} from './convertFile';
 import {sendTo, waitingOutRateLimit} from './request';
 

@@ -7,7 +7,7 @@ import {
   stringOf,
   type JsonObject,
 } from '../../formats/json/values';
-import {assertNesting} from '../../formats/limits';
+import {assertNesting} from '../../../utils/limits';
 import {plainText} from '../plainText';
 import {ckanFilter} from './ckanFilter';
 import {itemResource, urlFault, urlOf} from './itemResource';

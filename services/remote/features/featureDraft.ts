@@ -7,7 +7,7 @@ import type {
 import {grouped} from '../../../utils/numbers';
 import {createPacer} from '../../../utils/pacer';
 import {checkGeometry} from '../../formats/geometry';
-import {MAX_FILE_BYTES} from '../../formats/limits';
+import {MAX_FILE_BYTES} from '../../../utils/limits';
 
 export interface RawFeature {
   /** GeoJSON in the server's coordinates, not yet checked. */

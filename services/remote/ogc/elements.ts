@@ -7,7 +7,7 @@ import {
   textOf,
   type Element,
 } from '../../text/xml';
-import {extentOf} from '../extent';
+import {extentOf} from '../../geometry/extent';
 
 type Parent = Element | undefined;
 

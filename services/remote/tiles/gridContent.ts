@@ -1,7 +1,7 @@
 import type {RasterContent, TileOrigin} from '../../../models/layer';
 import type {GridLevel} from '../../../models/tileRecipe';
-import {MAX_ZOOM} from '../../../utils/camera';
-import {HALF_WORLD_M, TILE_SIZE} from './grid';
+import {MAX_ZOOM} from '../../geometry/camera';
+import {HALF_WORLD_M, TILE_SIZE} from '../../geometry/tiles';
 
 /** One level of a server's Web Mercator grid. */
 export interface Matrix {

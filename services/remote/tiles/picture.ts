@@ -4,7 +4,7 @@ import {PNG} from 'pngjs/browser';
 import type {Size, TileAddress} from '../../../models/geo';
 import type {Plane} from '../../../models/tileRecipe';
 import {unexpectedReply} from '../request';
-import {TILE_SIZE, tileCorner, type Box} from './grid';
+import {TILE_SIZE, tileCorner, type Box} from '../../geometry/tiles';
 
 export interface Picture extends Size {
   box: Box;

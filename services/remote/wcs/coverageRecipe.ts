@@ -3,7 +3,7 @@ import type {CoverageRecipe} from '../../../models/tileRecipe';
 import {withQuery} from '../../../utils/url';
 import {isNorthingFirst, isWebMercator} from '../../crs';
 import {crsCode, WGS84} from '../../crs/crsCode';
-import {projectedExtent} from '../extent';
+import {projectedExtent} from '../../crs/projectedExtent';
 import type {OgcService} from '../ogc/openService';
 import {textsUnder, type Coverage} from './coverages';
 

@@ -1,7 +1,7 @@
 import type {Size, TileAddress} from '../../../models/geo';
 import type {CoverageRecipe} from '../../../models/tileRecipe';
 import {withQuery} from '../../../utils/url';
-import {extentBox, TILE_SIZE, tileBox, type Box} from '../tiles/grid';
+import {extentBox, TILE_SIZE, tileBox, type Box} from '../../geometry/tiles';
 import {cutTile, decodePng, isPng} from '../tiles/picture';
 import {tileBytes} from '../tiles/tileBytes';
 import {paint, readGeoTiff} from './geoTiff';

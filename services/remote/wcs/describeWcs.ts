@@ -7,7 +7,7 @@ import {queryValue, withQuery} from '../../../utils/url';
 import {eachInTurn, offerOf, splitNames, type Describe} from '../offer';
 import {openService, parseXmlReply, type OgcService} from '../ogc/openService';
 import {fetchText, unexpectedReply} from '../request';
-import {extentBox, TILE_SIZE} from '../tiles/grid';
+import {extentBox, TILE_SIZE} from '../../geometry/tiles';
 import {drawnContent} from '../tiles/gridContent';
 import {isPng} from '../tiles/picture';
 import {imageBytes} from '../tiles/tileBytes';

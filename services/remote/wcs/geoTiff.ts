@@ -3,7 +3,7 @@ import type {Size} from '../../../models/geo';
 import type {CoverageRecipe, Plane} from '../../../models/tileRecipe';
 import {isWebMercator} from '../../crs';
 import {unexpectedReply} from '../request';
-import type {Box} from '../tiles/grid';
+import type {Box} from '../../geometry/tiles';
 import {assertPictureSize, type Picture} from '../tiles/picture';
 
 export interface Cells extends Size {

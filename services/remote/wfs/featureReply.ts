@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {Attributes} from '../../../models/layerDraft';
 import {recordOf} from '../../formats/json/values';
-import {assertNesting} from '../../formats/limits';
+import {assertNesting} from '../../../utils/limits';
 import {childElements, textOf, type Element} from '../../text/xml';
 import type {RawFeature} from '../features/featureDraft';
 import {numberOrText} from '../features/numberOrText';

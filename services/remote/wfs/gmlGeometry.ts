@@ -1,6 +1,6 @@
 import type {Geometry, Position} from 'geojson';
 import {combineGeometries} from '../../formats/geometry';
-import {assertNesting} from '../../formats/limits';
+import {assertNesting} from '../../../utils/limits';
 import {childElements, textOf, type Element} from '../../text/xml';
 import {attributeOf, numbersIn, wordsIn} from '../ogc/elements';
 

@@ -8,7 +8,7 @@ import {
   type Element,
 } from '../../text/xml';
 import {crsCode, WGS84} from '../../crs/crsCode';
-import {extentOf} from '../extent';
+import {extentOf} from '../../geometry/extent';
 import {
   attributeOf,
   childText,

@@ -6,7 +6,7 @@ import type {Describe} from '../offer';
 import {operationOf} from '../ogc/elements';
 import {legendOf, openService, type OgcService} from '../ogc/openService';
 import {approved} from '../request';
-import {TILE_SIZE} from '../tiles/grid';
+import {TILE_SIZE} from '../../geometry/tiles';
 import {boxTemplate, drawnContent} from '../tiles/gridContent';
 import {isLatitudeFirst, wmsLayers, type WmsLayer} from './wmsLayers';
 

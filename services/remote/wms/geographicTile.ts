@@ -1,7 +1,7 @@
 import type {TileAddress} from '../../../models/geo';
 import type {GeographicWmsRecipe} from '../../../models/tileRecipe';
 import {withQuery} from '../../../utils/url';
-import {tileBox} from '../tiles/grid';
+import {tileBox} from '../../geometry/tiles';
 import {cutTile, decodePng} from '../tiles/picture';
 import {imageBytes} from '../tiles/tileBytes';
 

@@ -1,8 +1,8 @@
 import type {Extent} from '../../../models/geo';
 import {crsCode, isCrs84, isWebMercator, WGS84} from '../../crs/crsCode';
 import {childNamed, childrenNamed, textOf, type Element} from '../../text/xml';
-import {assertNesting} from '../../formats/limits';
-import {extentOf} from '../extent';
+import {assertNesting} from '../../../utils/limits';
+import {extentOf} from '../../geometry/extent';
 import {
   attributeOf,
   childText,

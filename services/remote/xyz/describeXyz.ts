@@ -4,7 +4,7 @@ import {hostOf} from '../../../utils/url';
 import {fetchTile} from '../fetchTile';
 import {soleOffer, type Describe} from '../offer';
 import {unexpectedReply} from '../request';
-import {TILE_SIZE} from '../tiles/grid';
+import {TILE_SIZE} from '../../geometry/tiles';
 import {
   openTileSource,
   withNearbyTileJson,

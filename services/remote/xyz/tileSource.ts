@@ -2,12 +2,12 @@ import {z} from 'zod';
 import type {Extent, TileAddress} from '../../../models/geo';
 import type {RequestContext} from '../../../models/service';
 import {resolveUrl} from '../../../utils/url';
-import {extentOf} from '../extent';
+import {extentOf} from '../../geometry/extent';
 import {fetchJson, loose, looseList, looseText, parseReply} from '../json';
 import {eachInTurn} from '../offer';
 import {plainText} from '../plainText';
 import {approved, optional, unexpectedReply} from '../request';
-import {tileAt} from '../tiles/grid';
+import {tileAt} from '../../geometry/tiles';
 import {tileTemplate, type TileTemplate} from './tileTemplate';
 
 export interface TileSource extends TileTemplate {

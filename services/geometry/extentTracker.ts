@@ -1,6 +1,6 @@
 import type {Geometry, Position} from 'geojson';
 import type {Extent} from '../../models/geo';
-import {emptyRange, widen} from './range';
+import {emptyRange, widen} from '../../utils/range';
 
 // Data straddles the date line if, taken across it, it is narrow, or it fits a
 // hemisphere and comes close to the line from both sides.

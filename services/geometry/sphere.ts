@@ -1,8 +1,10 @@
-import type {LonLat} from '../models/geo';
+import type {LonLat} from '../../models/geo';
 
 /** The mean radius of the earth. */
 export const SPHERE_RADIUS_M = 6371008.8;
 export const SPHERE_AREA_M2 = 4 * Math.PI * SPHERE_RADIUS_M ** 2;
+/** WGS84's, which Web Mercator also uses. */
+export const EQUATOR_RADIUS_M = 6378137;
 export const RADIANS = Math.PI / 180;
 
 export interface Vector {

@@ -1,4 +1,5 @@
 import type {Position} from 'geojson';
+import type {LonLat} from '../../models/geo';
 
 /** Lets longitudes run past 180, so that every edge goes the short way. */
 export const unwrap = (line: Position[]): Position[] => {
@@ -27,4 +28,29 @@ export const shortWay = (line: Position[]): Position[] => {
     ([lon]) => Math.abs(lon) <= 360 && Math.abs(lon - line[0][0]) < 359.999,
   );
   return fits ? unwrapped : line;
+};
+
+/** The parts of a path, none of which crosses 180°. */
+export const cutLine = (path: LonLat[]): LonLat[][] => {
+  let part = path.slice(0, 1);
+  const parts = [part];
+  for (let index = 1; index < path.length; index++) {
+    const from = part[part.length - 1];
+    const to = path[index];
+    if (Math.abs(to[0] - from[0]) <= 180) {
+      part.push(to);
+    } else if (Math.abs(to[0]) === 180) {
+      part.push([-to[0], to[1]]);
+    } else {
+      const side = 180 * Math.sign(from[0]);
+      const share = (side - from[0]) / (to[0] + 2 * side - from[0]);
+      const lat = from[1] + share * (to[1] - from[1]);
+      if (share > 0) {
+        part.push([side, lat]);
+      }
+      part = [[-side, lat], to];
+      parts.push(part);
+    }
+  }
+  return parts.filter(({length}) => length > 1);
 };

@@ -1,11 +1,11 @@
-import type {Extent, Insets, Size} from '../models/geo';
-import type {Camera, Viewpoint} from '../models/mapState';
-import {clamp} from './numbers';
+import type {Extent, Insets, Size} from '../../models/geo';
+import type {Camera, Viewpoint} from '../../models/mapState';
+import {clamp} from '../../utils/numbers';
 import {RADIANS, SPHERE_RADIUS_M, wrapDegrees} from './sphere';
+import {MAX_LATITUDE, latitudeAt, mercatorY} from './tiles';
 
 export const MAX_PITCH = 85;
 export const MAX_ZOOM = 22;
-const MAX_LAT = 85.051129;
 const WORLD_POINTS = 512;
 const CLOSEST_FIT_ZOOM = 19;
 const FILLED_SHARE = 0.76;
@@ -18,7 +18,7 @@ export const groundScale = (lat: number, zoom: number): number =>
   (2 *
     Math.PI *
     SPHERE_RADIUS_M *
-    Math.cos(clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS)) /
+    Math.cos(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS)) /
   (WORLD_POINTS * 2 ** zoom);
 
 export const toCamera = ({zoom, ...rest}: Viewpoint): Camera => ({
@@ -31,17 +31,12 @@ export const toViewpoint = ({height, ...rest}: Camera): Viewpoint => ({
   zoom: Math.log2((groundScale(rest.lat, 0) * EYE_DISTANCE_POINTS) / height),
 });
 
-const mercatorY = (lat: number): number =>
-  Math.asinh(Math.tan(clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS));
-
 interface Frame {
   size: Size;
   /** Null centres the extent on the screen, with a margin for the usual controls. */
   covered: Insets | null;
   isGlobe: boolean;
 }
-
-const latitudeAt = (y: number): number => Math.atan(Math.sinh(y)) / RADIANS;
 
 /** Looks straight down on an extent, so that it fills the clear part of the map. */
 export const viewpointOver = (

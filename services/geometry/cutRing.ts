@@ -1,6 +1,7 @@
 import {area} from '@turf/area';
 import type {LonLat} from '../../models/geo';
-import {SPHERE_AREA_M2} from '../../utils/sphere';
+import {cutLine} from './dateLine';
+import {SPHERE_AREA_M2} from './sphere';
 
 type Path = LonLat[];
 
@@ -17,31 +18,6 @@ const WORLD = [...NORTH_CORNERS, ...SOUTH_CORNERS, NORTH_CORNERS[0]];
 const HALF_GLOBE_SQUARE_DEGREES = 360 * 60;
 
 const lastOf = (path: Path): LonLat => path[path.length - 1];
-
-/** The parts of a path, none of which crosses 180°. */
-export const cutLine = (path: Path): Path[] => {
-  let part = path.slice(0, 1);
-  const parts = [part];
-  for (let index = 1; index < path.length; index++) {
-    const from = part[part.length - 1];
-    const to = path[index];
-    if (Math.abs(to[0] - from[0]) <= 180) {
-      part.push(to);
-    } else if (Math.abs(to[0]) === 180) {
-      part.push([-to[0], to[1]]);
-    } else {
-      const side = 180 * Math.sign(from[0]);
-      const share = (side - from[0]) / (to[0] + 2 * side - from[0]);
-      const lat = from[1] + share * (to[1] - from[1]);
-      if (share > 0) {
-        part.push([side, lat]);
-      }
-      part = [[-side, lat], to];
-      parts.push(part);
-    }
-  }
-  return parts.filter(({length}) => length > 1);
-};
 
 /** Degrees anticlockwise round the map's border: up the east side, down the west. */
 const placeOnBorder = ([lon, lat]: LonLat): number =>
