@@ -8,7 +8,8 @@ import NoticeSheet from './components/feedback/NoticeSheet';
 import StartUp from './components/feedback/StartUp';
 import TaskCard from './components/feedback/TaskCard';
 import Toast from './components/feedback/Toast';
-import {LiveProvider} from './context/LiveContext';
+import {CameraProvider} from './context/CameraContext';
+import {SensorProvider} from './context/SensorContext';
 import RootStack from './navigation/RootStack';
 import {connectDevice} from './redux/actions/restore';
 import type {AppStore} from './redux/store/createStore';
@@ -40,12 +41,14 @@ const App = ({sharedViewId}: Props) => {
         <StatusBar barStyle="light-content" />
         {store ? (
           <Provider store={store}>
-            <LiveProvider>
-              <RootStack />
+            <CameraProvider>
+              <SensorProvider>
+                <RootStack />
+              </SensorProvider>
               <TaskCard />
               <NoticeSheet />
               <Toast />
-            </LiveProvider>
+            </CameraProvider>
           </Provider>
         ) : (
           <StartUp

@@ -5,7 +5,7 @@ import Segmented from '../components/common/Segmented';
 import TextField from '../components/common/TextField';
 import ExportButtons from '../components/export/ExportButtons';
 import PagePreview from '../components/export/PagePreview';
-import {useLive} from '../context/LiveContext';
+import {useCamera} from '../context/CameraContext';
 import pageSizes from '../fixtures/pageSizes.json';
 
 const FORMATS = [
@@ -16,7 +16,7 @@ const PAPERS = pageSizes.map(paper => ({value: paper, label: paper.name}));
 const LONGEST_TITLE = 80;
 
 const ExportScreen = () => {
-  const picture = useLive().picture.get();
+  const picture = useCamera().picture.get();
   const [title, setTitle] = useState('My map');
   const [isPdf, setIsPdf] = useState(false);
   const [paper, setPaper] = useState(pageSizes[0]);

@@ -6,37 +6,33 @@ import {useBackButton} from '../components/common/useBackButton';
 import BrowseTool from '../components/globe/BrowseTool';
 import FeatureSheet from '../components/globe/FeatureSheet';
 import GlobeMap from '../components/globe/GlobeMap';
-import {useLocation} from '../components/globe/useLocation';
 import {useMapPresses} from '../components/globe/useMapPresses';
 import MeasureTool from '../components/measure/MeasureTool';
 import Scene3d from '../components/scene3d/Scene3d';
 import SensorTool from '../components/sensor/SensorTool';
 import SwipeTool from '../components/swipe/SwipeTool';
 import TimeTool from '../components/time/TimeTool';
+import {leaveMode} from '../redux/actions/leaveMode';
 import {useAppDispatch, useAppSelector} from '../redux/hooks/storeHooks';
-import {selectTool} from '../redux/selectors/scene';
-import {viewChanged} from '../redux/slices/mapSlice';
+import {selectTool} from '../redux/selectors/mode';
 
 const GlobeScreen = () => {
   const dispatch = useAppDispatch();
   const tool = useAppSelector(selectTool);
   const {top} = useSafeAreaInsets();
-  const locator = useLocation();
   const {onTap, onLongPress, placeAtCrosshair, tapped, forgetTapped} =
     useMapPresses();
   useBackButton(useIsFocused() && tool !== 'browse', () =>
-    dispatch(viewChanged({tool: 'browse'})),
+    dispatch(leaveMode()),
   );
 
   return (
     <View style={styles.screen}>
       <GlobeMap onTap={onTap} onLongPress={onLongPress} />
       <Scene3d side="left" />
-      {tool === 'browse' && <BrowseTool locator={locator} />}
-      {tool === 'measure' && (
-        <MeasureTool locator={locator} onAdd={placeAtCrosshair} />
-      )}
-      {tool === 'sensor' && <SensorTool locator={locator} />}
+      {tool === 'browse' && <BrowseTool />}
+      {tool === 'measure' && <MeasureTool onAdd={placeAtCrosshair} />}
+      {tool === 'sensor' && <SensorTool />}
       {tool === 'swipe' && <SwipeTool />}
       {tool === 'time' && <TimeTool />}
       <View style={[styles.statusBar, {height: top}]} />

@@ -5,7 +5,7 @@ import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
 import Page from '../components/common/Page';
 import TextField from '../components/common/TextField';
-import {useLive} from '../context/LiveContext';
+import {useCamera} from '../context/CameraContext';
 import {placeModel} from '../redux/actions/addFiles';
 import {formatLatLon} from '../services/coordinates/format';
 import {positionIn} from '../services/coordinates/parse';
@@ -13,7 +13,7 @@ import {positionIn} from '../services/coordinates/parse';
 const PlaceModelScreen = () => {
   const follow = useAddFlow();
   const {draft} = useAddQuestion<'placeModel'>();
-  const [text, setText] = useState(formatLatLon(useLive().centre().position));
+  const [text, setText] = useState(formatLatLon(useCamera().centre().position));
   const position = positionIn(text);
   return (
     <Page>

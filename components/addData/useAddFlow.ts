@@ -1,8 +1,12 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {useLive} from '../../context/LiveContext';
-import type {AddQuestion, AddStep} from '../../redux/actions/addSteps';
+import {
+  holdQuestion,
+  heldQuestion,
+  type AddQuestion,
+  type AddStep,
+} from '../../redux/actions/addSteps';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import type {AsyncThunk} from '../../redux/store/createStore';
 
@@ -16,7 +20,6 @@ const QUESTION_SCREENS = {
 export const useAddFlow = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const {addQuestion} = useLive();
   return async (work: AsyncThunk<AddStep | undefined>): Promise<void> => {
     Keyboard.dismiss();
     const step = await dispatch(work);
@@ -31,7 +34,7 @@ export const useAddFlow = () => {
     } else if (step?.next === 'catalog') {
       navigation.navigate('Catalog', {catalogId: step.catalogId});
     } else if (step) {
-      addQuestion.set(step);
+      dispatch(holdQuestion(step));
       navigation.navigate(QUESTION_SCREENS[step.next]);
     }
   };
@@ -39,16 +42,16 @@ export const useAddFlow = () => {
 
 /** The question that opened this screen. Its file is freed when the screen closes. */
 export const useAddQuestion = <Next extends AddQuestion['next']>() => {
-  const {addQuestion} = useLive();
+  const dispatch = useAppDispatch();
   const [question] = useState(
-    () => addQuestion.get() as Extract<AddQuestion, {next: Next}>,
+    () => dispatch(heldQuestion) as Extract<AddQuestion, {next: Next}>,
   );
   useEffect(
     () => () => {
-      addQuestion.set(null);
+      dispatch(holdQuestion(null));
       question.release?.();
     },
-    [addQuestion, question],
+    [dispatch, question],
   );
   return question;
 };

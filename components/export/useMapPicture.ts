@@ -1,4 +1,4 @@
-import {useLive} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
 import {reporting} from '../../redux/actions/notices';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {selectCredits} from '../../redux/selectors/scene';
@@ -6,17 +6,17 @@ import {selectCredits} from '../../redux/selectors/scene';
 /** Pictures the map while it is still on screen. Gives true if that worked. */
 export const useMapPicture = (): (() => Promise<boolean | undefined>) => {
   const dispatch = useAppDispatch();
-  const live = useLive();
+  const camera = useCamera();
   return () =>
     dispatch(
       reporting('Could not picture the map', async (_dispatch, getState) => {
-        const map = live.map.get();
-        const scale = live.scale.get();
+        const map = camera.map.get();
+        const scale = camera.scale.get();
         if (!map || !scale) {
           throw new Error('The map has not been drawn yet.');
         }
         const divider = getState().map.view.swipe.pos;
-        const {left3d, rightMap, right3d} = live.panes;
+        const {left3d, rightMap, right3d} = camera.panes;
         const images = [];
         for (const [pane, from] of [
           [map, 0],
@@ -28,10 +28,10 @@ export const useMapPicture = (): (() => Promise<boolean | undefined>) => {
             images.push({uri: await pane.snapshot(), from});
           }
         }
-        live.picture.set({
+        camera.picture.set({
           images,
           scale,
-          size: live.mapSize.get(),
+          size: camera.mapSize.get(),
           credits: selectCredits(getState()),
         });
         return true;

@@ -9,11 +9,7 @@ import Segmented from '../common/Segmented';
 import {colors, layout, pressable} from '../common/theme';
 import Dock from './Dock';
 import MapChrome from './MapChrome';
-import type {Locator} from './useLocation';
-
-interface Props {
-  locator: Locator;
-}
+import {useSensors} from '../../context/SensorContext';
 
 const STREET_ZOOM = 15;
 
@@ -23,12 +19,13 @@ const VIEW_MODES = [
   {value: '3dTerrain', label: '3D terrain', unavailable: 'coming later'},
 ] as const;
 
-const BrowseTool = ({locator}: Props) => {
+const BrowseTool = () => {
+  const sensors = useSensors();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const viewMode = useAppSelector(state => state.map.view.mode);
   const showMyLocation = () =>
-    locator.locate(({lon, lat}) =>
+    sensors.locate(({lon, lat}) =>
       dispatch(flightRequested({position: [lon, lat], minZoom: STREET_ZOOM})),
     );
   return (

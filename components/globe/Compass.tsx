@@ -1,12 +1,13 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {useLive, useLivePart} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
+import {useLivePart} from '../../context/useLiveValue';
 import Icon from '../common/Icon';
 import {TARGET, colors, layout, pressable} from '../common/theme';
 
 const TURN_MS = 300;
 
 const Compass = () => {
-  const {viewpoint, map} = useLive();
+  const {viewpoint, map} = useCamera();
   const heading = useLivePart(viewpoint, view => Math.round(view.heading));
   return (
     <Pressable

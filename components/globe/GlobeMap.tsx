@@ -1,7 +1,8 @@
 import {View, type LayoutChangeEvent} from 'react-native';
-import {useLive} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
-import {selectScene, selectTool} from '../../redux/selectors/scene';
+import {selectMode} from '../../redux/selectors/mode';
+import {selectScene} from '../../redux/selectors/scene';
 import {layout} from '../common/theme';
 import MapCanvas from '../map/MapCanvas';
 import type {MapCanvasProps} from '../map/mapCanvasProps';
@@ -14,9 +15,9 @@ import {useTileChecks} from './useTileChecks';
 type Props = Pick<MapCanvasProps, 'onTap' | 'onLongPress'>;
 
 const GlobeMap = (presses: Props) => {
-  const live = useLive();
+  const camera = useCamera();
   const scene = useAppSelector(selectScene);
-  const tool = useAppSelector(selectTool);
+  const {editsDraft} = useAppSelector(selectMode);
   const settings = useCanvasSettings();
   const rememberCamera = useRememberedCamera();
   const checkTiles = useTileChecks();
@@ -27,7 +28,7 @@ const GlobeMap = (presses: Props) => {
     nativeEvent: {
       layout: {width, height},
     },
-  }: LayoutChangeEvent) => width > 0 && live.mapSize.set({width, height});
+  }: LayoutChangeEvent) => width > 0 && camera.mapSize.set({width, height});
 
   return (
     <View style={layout.cover} onLayout={keepSize}>
@@ -36,9 +37,9 @@ const GlobeMap = (presses: Props) => {
           {...settings}
           {...presses}
           scene={scene}
-          wantsEveryTap={tool === 'measure'}
-          onReady={live.map.set}
-          onMove={live.viewpoint.set}
+          wantsEveryTap={editsDraft}
+          onReady={camera.map.set}
+          onMove={camera.viewpoint.set}
           onRest={rememberCamera}
           onTileError={checkTiles}
         />

@@ -6,7 +6,7 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useLive} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
 import {GUTTER, layout} from '../common/theme';
 import Compass from './Compass';
 import MapFooter from './MapFooter';
@@ -37,7 +37,7 @@ const MapChrome = ({
   hasLowBars,
   hasFooter = true,
 }: Props) => {
-  const live = useLive();
+  const camera = useCamera();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const side = useSidePanel();
@@ -54,7 +54,7 @@ const MapChrome = ({
     },
   }: LayoutChangeEvent) =>
     width > 0 &&
-    live.covered.set({
+    camera.covered.set({
       top: y,
       left: x,
       right: window.width - x - width,

@@ -1,5 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {useLive, useLivePart, useLiveValue} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
+import {useLivePart, useLiveValue} from '../../context/useLiveValue';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectCredits} from '../../redux/selectors/scene';
 import {settingsChanged} from '../../redux/slices/settingsSlice';
@@ -11,11 +12,11 @@ import ScaleBar from './ScaleBar';
 /** The centre's coordinates, the scale bar and the credits. */
 const MapFooter = () => {
   const dispatch = useAppDispatch();
-  const live = useLive();
+  const camera = useCamera();
   const credits = useAppSelector(selectCredits);
   const isUtm = useAppSelector(state => state.settings.coordFormat === 'utm');
-  const scale = useLiveValue(live.scale);
-  const readout = useLivePart(live.viewpoint, ({lon, lat}) =>
+  const scale = useLiveValue(camera.scale);
+  const readout = useLivePart(camera.viewpoint, ({lon, lat}) =>
     (isUtm ? formatUtm : formatLatLon)([lon, lat]),
   );
   return (

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {leaveMode} from '../../redux/actions/leaveMode';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
-import {viewChanged} from '../../redux/slices/mapSlice';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
@@ -24,7 +24,7 @@ const ToolCard = ({name, heading, action, children}: Props) => {
         <IconButton
           icon="back"
           label={`Exit ${name}`}
-          onPress={() => dispatch(viewChanged({tool: 'browse'}))}
+          onPress={() => dispatch(leaveMode())}
         />
         {heading ?? (
           <AppText

@@ -1,5 +1,6 @@
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useLive, useLivePart} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
+import {useLivePart} from '../../context/useLiveValue';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
 import type {MapCanvasProps} from '../map/mapCanvasProps';
 
@@ -10,16 +11,16 @@ type Settings = Pick<
 
 /** What the main map and the swipe's second map have in common. */
 export const useCanvasSettings = (): Settings => {
-  const live = useLive();
+  const camera = useCamera();
   return {
-    overlays: live.overlays,
-    start: live.viewpoint.get(),
+    overlays: camera.overlays,
+    start: camera.viewpoint.get(),
     projection: useAppSelector(state =>
       state.map.view.mode === '2d' ? 'mercator' : 'globe',
     ),
     localOrigin: useAppSelector(state => state.device.localOrigin),
     logoOffset: {
-      bottom: useLivePart(live.covered, ({bottom}) => bottom),
+      bottom: useLivePart(camera.covered, ({bottom}) => bottom),
       right: useSafeAreaInsets().right + 8,
     },
   };

@@ -1,8 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useDeferredValue, useEffect} from 'react';
-import {useLive, useLiveValue} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
+import {useLiveValue} from '../../context/useLiveValue';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
-import {selectTool} from '../../redux/selectors/scene';
+import {selectMode} from '../../redux/selectors/mode';
 import {flightStarted} from '../../redux/slices/mapSlice';
 import {toCamera, viewpointOver} from '../../services/geometry/camera';
 
@@ -11,11 +12,11 @@ const FLIGHT_MS = 500;
 /** Takes the camera wherever the store asks. */
 export const useFlights = (): void => {
   const dispatch = useAppDispatch();
-  const live = useLive();
-  const map = useLiveValue(live.map);
+  const camera = useCamera();
+  const map = useLiveValue(camera.map);
   const flight = useAppSelector(state => state.map.flight);
   const isGlobe = useAppSelector(state => state.map.view.mode !== '2d');
-  const isMeasuring = useAppSelector(selectTool) === 'measure';
+  const {editsDraft} = useAppSelector(selectMode);
   // Late on purpose: iOS drops a flight that starts before the map is back on screen.
   const isSeen = useDeferredValue(useIsFocused());
 
@@ -24,15 +25,15 @@ export const useFlights = (): void => {
       return;
     }
     const frame = {
-      size: live.mapSize.get(),
-      covered: isMeasuring ? live.covered.get() : null,
+      size: camera.mapSize.get(),
+      covered: editsDraft ? camera.covered.get() : null,
       isGlobe,
     };
     const goal =
       'extent' in flight
         ? viewpointOver(flight.extent, frame)
         : {
-            ...live.viewpoint.get(),
+            ...camera.viewpoint.get(),
             lon: flight.position[0],
             lat: flight.position[1],
           };
@@ -40,5 +41,5 @@ export const useFlights = (): void => {
     // A phone's map that is off screen may never come to rest, so the goal is stored now.
     dispatch(flightStarted(toCamera(goal)));
     map.moveTo(goal, isSeen ? FLIGHT_MS : 0);
-  }, [dispatch, live, map, flight, isGlobe, isMeasuring, isSeen]);
+  }, [dispatch, camera, map, flight, isGlobe, editsDraft, isSeen]);
 };

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {useLive} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
 import type {MapHandle, MapPress} from '../../models/mapHandle';
 import type {SceneHit} from '../../models/scene';
 import {placeVertex, pressHandle} from '../../redux/actions/draft';
@@ -7,7 +7,7 @@ import {featureAt, findSnap} from '../../redux/actions/features';
 import {reporting} from '../../redux/actions/notices';
 import {showSpotMenu} from '../../redux/actions/places';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
-import {selectTool} from '../../redux/selectors/scene';
+import {selectMode} from '../../redux/selectors/mode';
 import {scaleAt} from '../../services/measure/scaleBar';
 import {snapEntry} from '../../services/scene/liveEntries';
 
@@ -23,8 +23,8 @@ const isOnGlobe = async (
 /** What a press on the map does under each tool. */
 export const useMapPresses = () => {
   const dispatch = useAppDispatch();
-  const live = useLive();
-  const isMeasuring = useAppSelector(selectTool) === 'measure';
+  const camera = useCamera();
+  const {editsDraft} = useAppSelector(selectMode);
   const isFlat = useAppSelector(state => state.map.view.mode === '2d');
   const [tapped, setTapped] = useState<SceneHit>();
   const turn = useRef<Promise<unknown>>(Promise.resolve());
@@ -34,7 +34,7 @@ export const useMapPresses = () => {
     (work: (map: MapHandle, press: MapPress) => Promise<void>) =>
     (press: MapPress) => {
       const handle = reporting('Could not read the map there', async () => {
-        const map = live.map.get();
+        const map = camera.map.get();
         if (map && (isFlat || (await isOnGlobe(map, press)))) {
           await work(map, press);
         }
@@ -45,7 +45,7 @@ export const useMapPresses = () => {
   const place = async (map: MapHandle, press: MapPress) => {
     const snapped = await dispatch(findSnap(map, press));
     dispatch(placeVertex(snapped ?? press.position));
-    live.showOverlay(snapEntry(snapped));
+    camera.showOverlay(snapEntry(snapped));
   };
 
   const measure = async (map: MapHandle, press: MapPress) => {
@@ -55,7 +55,7 @@ export const useMapPresses = () => {
         pressHandle({
           ...press,
           metresPerPoint,
-          zoom: live.viewpoint.get().zoom,
+          zoom: camera.viewpoint.get().zoom,
         }),
       )
     ) {
@@ -71,9 +71,9 @@ export const useMapPresses = () => {
   };
 
   return {
-    onTap: inTurn(isMeasuring ? measure : identify),
-    onLongPress: isMeasuring ? undefined : inTurn(offerSpot),
-    placeAtCrosshair: () => inTurn(place)(live.centre()),
+    onTap: inTurn(editsDraft ? measure : identify),
+    onLongPress: editsDraft ? undefined : inTurn(offerSpot),
+    placeAtCrosshair: () => inTurn(place)(camera.centre()),
     tapped,
     forgetTapped: () => setTapped(undefined),
   };

@@ -1,22 +1,23 @@
 import {useEffect} from 'react';
-import {useLive, useLiveValue} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
+import {useLiveValue} from '../../context/useLiveValue';
 import {scaleAt} from '../../services/measure/scaleBar';
 import {coalesce} from '../../utils/coalesce';
 
 /** Asks the engine, since a zoom level means different scales on the two globes. */
 export const useMapScale = (): void => {
-  const live = useLive();
-  const map = useLiveValue(live.map);
-  const {width, height} = useLiveValue(live.mapSize);
+  const camera = useCamera();
+  const map = useLiveValue(camera.map);
+  const {width, height} = useLiveValue(camera.mapSize);
   useEffect(() => {
     if (map) {
       const measure = coalesce(async () =>
-        live.scale.set(
+        camera.scale.set(
           await scaleAt(map, [width / 2, height / 2]).catch(() => null),
         ),
       );
       measure();
-      return live.viewpoint.subscribe(measure);
+      return camera.viewpoint.subscribe(measure);
     }
-  }, [live, map, width, height]);
+  }, [camera, map, width, height]);
 };

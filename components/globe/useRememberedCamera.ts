@@ -1,11 +1,11 @@
 import {useCallback, useEffect, useRef} from 'react';
-import {useLive} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectDraft} from '../../redux/selectors/draft';
-import {selectTool} from '../../redux/selectors/scene';
+import {selectMode} from '../../redux/selectors/mode';
 import {viewChanged} from '../../redux/slices/mapSlice';
 import {toCamera} from '../../services/geometry/camera';
-import {useIsForeground} from '../common/useIsForeground';
+import {useIsForeground} from '../../context/useIsForeground';
 
 /**
  * Gives what to call when the map comes to rest. Aiming and the sensors move it
@@ -13,8 +13,8 @@ import {useIsForeground} from '../common/useIsForeground';
  */
 export const useRememberedCamera = (): (() => void) | undefined => {
   const dispatch = useAppDispatch();
-  const {viewpoint} = useLive();
-  const tool = useAppSelector(selectTool);
+  const {viewpoint} = useCamera();
+  const mode = useAppSelector(selectMode);
   const draft = useAppSelector(selectDraft);
   const isForeground = useIsForeground();
   const remembered = useRef(viewpoint.get());
@@ -25,7 +25,7 @@ export const useRememberedCamera = (): (() => void) | undefined => {
       dispatch(viewChanged({camera: toCamera(viewpoint.get())}));
     }
   }, [dispatch, viewpoint]);
-  useEffect(remember, [remember, tool, draft, isForeground]);
+  useEffect(remember, [remember, mode, draft, isForeground]);
 
-  return tool === 'measure' || tool === 'sensor' ? undefined : remember;
+  return mode.isRestless ? undefined : remember;
 };

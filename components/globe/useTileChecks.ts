@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
-import {useLive} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
 import {checkOnlineTiles} from '../../redux/actions/tileFaults';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {needsNetwork} from '../../services/layers/layerFiles';
-import {useIsForeground} from '../common/useIsForeground';
+import {useIsForeground} from '../../context/useIsForeground';
 
 /** Errors come a screenful at a time. */
 const SETTLE_MS = 500;
@@ -12,7 +12,7 @@ const RECHECK_MS = 10_000;
 /** Gives what to call when a tile fails. A failing source is tried until it recovers. */
 export const useTileChecks = (): (() => void) => {
   const dispatch = useAppDispatch();
-  const {viewpoint} = useLive();
+  const {viewpoint} = useCamera();
   const isForeground = useIsForeground();
   const [hasFailed, setHasFailed] = useState(false);
   const [checks, setChecks] = useState(0);

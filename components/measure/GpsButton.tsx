@@ -1,4 +1,4 @@
-import {useLive, useLivePart} from '../../context/LiveContext';
+import {useLivePart} from '../../context/useLiveValue';
 import {placeVertex} from '../../redux/actions/draft';
 import {
   useAppDispatch,
@@ -6,31 +6,28 @@ import {
   useAppStore,
 } from '../../redux/hooks/storeHooks';
 import {selectUnits} from '../../redux/selectors/draft';
-import {selectTool} from '../../redux/selectors/scene';
+import {selectMode} from '../../redux/selectors/mode';
 import {toastShown} from '../../redux/slices/feedbackSlice';
 import {flightRequested} from '../../redux/slices/mapSlice';
 import type {Fix} from '../../services/device/types';
 import {formatAccuracy} from '../../services/measure/units';
 import IconButton from '../common/IconButton';
-import type {Locator} from '../globe/useLocation';
-
-interface Props {
-  locator: Locator;
-}
+import {useSensors} from '../../context/SensorContext';
 
 const WALKING_ZOOM = 16;
 
-const GpsButton = ({locator}: Props) => {
+const GpsButton = () => {
+  const sensors = useSensors();
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const units = useAppSelector(selectUnits);
   const accuracy = useLivePart(
-    useLive().fix,
+    sensors.fix,
     fix => fix && formatAccuracy(fix.accuracyM, units),
   );
   const place = ({lon, lat, accuracyM}: Fix) => {
     // A slow first fix can arrive after the user has left.
-    if (selectTool(store.getState()) === 'measure') {
+    if (selectMode(store.getState()).editsDraft) {
       dispatch(placeVertex([lon, lat]));
       dispatch(flightRequested({position: [lon, lat], minZoom: WALKING_ZOOM}));
       dispatch(
@@ -49,7 +46,7 @@ const GpsButton = ({locator}: Props) => {
           : 'Add at my GPS position'
       }
       caption={accuracy ?? 'GPS'}
-      onPress={() => locator.locate(place)}
+      onPress={() => sensors.locate(place)}
     />
   );
 };

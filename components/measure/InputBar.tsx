@@ -7,16 +7,14 @@ import {
 } from '../../redux/slices/settingsSlice';
 import IconButton from '../common/IconButton';
 import {layout} from '../common/theme';
-import type {Locator} from '../globe/useLocation';
 import GpsButton from './GpsButton';
 
 interface Props {
-  locator: Locator;
   isExpanded: boolean;
   onToggleDetails(): void;
 }
 
-const InputBar = ({locator, isExpanded, onToggleDetails}: Props) => {
+const InputBar = ({isExpanded, onToggleDetails}: Props) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const {snaps, units} = useAppSelector(state => state.settings);
@@ -25,7 +23,7 @@ const InputBar = ({locator, isExpanded, onToggleDetails}: Props) => {
   const systemName = isMetric ? 'Metric' : 'Imperial';
   return (
     <View style={layout.bar}>
-      <GpsButton locator={locator} />
+      <GpsButton />
       <IconButton
         icon="keyboard"
         label="Type coordinates"

@@ -3,7 +3,6 @@ import {useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
 import {colors, layout} from '../common/theme';
-import type {Locator} from '../globe/useLocation';
 import EditBar from './EditBar';
 import InputBar from './InputBar';
 import SegmentList from './SegmentList';
@@ -12,7 +11,6 @@ import VertexBar from './VertexBar';
 interface Props {
   lowHeight: number;
   highHeight: number;
-  locator: Locator;
   isExpanded: boolean;
   onExpand(isExpanded: boolean): void;
   onAdd(): void;
@@ -25,7 +23,6 @@ const HANDLE_HEIGHT = 18;
 const MeasureSheet = ({
   lowHeight,
   highHeight,
-  locator,
   isExpanded,
   onExpand,
   onAdd,
@@ -58,10 +55,9 @@ const MeasureSheet = ({
         ]}>
         <EditBar onAdd={onAdd} />
         {selection && selection.part !== 'segment' ? (
-          <VertexBar selection={selection} locator={locator} />
+          <VertexBar selection={selection} />
         ) : (
           <InputBar
-            locator={locator}
             isExpanded={isExpanded}
             onToggleDetails={() =>
               sheet.current?.snapToIndex(isExpanded ? 0 : 1)

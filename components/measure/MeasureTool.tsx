@@ -3,14 +3,12 @@ import {View, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, layout} from '../common/theme';
 import MapChrome from '../globe/MapChrome';
-import type {Locator} from '../globe/useLocation';
 import {CENTRE_CLEARANCE, useSidePanel} from '../globe/useSidePanel';
 import Crosshair from './Crosshair';
 import FigureCard from './FigureCard';
 import MeasureSheet, {CONTROLS_HEIGHT} from './MeasureSheet';
 
 interface Props {
-  locator: Locator;
   onAdd(): void;
 }
 

@@ -7,15 +7,13 @@ import {deleteVertex} from '../../services/measure/edits';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import {colors, layout} from '../common/theme';
-import type {Locator} from '../globe/useLocation';
 import GpsButton from './GpsButton';
 
 interface Props {
   selection: DraftSelection;
-  locator: Locator;
 }
 
-const VertexBar = ({selection: {part, index}, locator}: Props) => {
+const VertexBar = ({selection: {part, index}}: Props) => {
   const dispatch = useAppDispatch();
   const leave = part === 'moving' ? 'Cancel' : 'Done';
   return (
@@ -29,7 +27,7 @@ const VertexBar = ({selection: {part, index}, locator}: Props) => {
         Point {index + 1}
       </AppText>
       {part === 'moving' ? (
-        <GpsButton locator={locator} />
+        <GpsButton />
       ) : (
         <>
           <IconButton

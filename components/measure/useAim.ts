@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
-import {useLive, useLiveValue} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
+import {useLiveValue} from '../../context/useLiveValue';
 import {findSnap} from '../../redux/actions/features';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectMovingVertex, selectOutline} from '../../redux/selectors/draft';
@@ -14,8 +15,8 @@ import {coalesce} from '../../utils/coalesce';
  */
 export const useAim = (): (AimPreview & {isSnapped: boolean}) | null => {
   const dispatch = useAppDispatch();
-  const live = useLive();
-  const map = useLiveValue(live.map);
+  const camera = useCamera();
+  const map = useLiveValue(camera.map);
   const outline = useAppSelector(selectOutline);
   const moving = useAppSelector(selectMovingVertex);
   const isInspecting =
@@ -27,31 +28,31 @@ export const useAim = (): (AimPreview & {isSnapped: boolean}) | null => {
     if (!map || isInspecting) {
       return;
     }
-    const resting = live.centre().position;
+    const resting = camera.centre().position;
     let isCurrent = true;
     let hasAimed = false;
     const follow = coalesce(async () => {
-      const centre = live.centre();
+      const centre = camera.centre();
       hasAimed ||= moving !== null || !isSameSpot(centre.position, resting);
       const snapped = hasAimed
         ? await dispatch(findSnap(map, centre)).catch(() => null)
         : null;
       if (hasAimed && isCurrent) {
         const preview = previewAim(outline, snapped ?? centre.position, moving);
-        live.showOverlay(bandEntry(preview.legs, outline.type));
-        live.showOverlay(snapEntry(snapped));
+        camera.showOverlay(bandEntry(preview.legs, outline.type));
+        camera.showOverlay(snapEntry(snapped));
         setAim({...preview, isSnapped: snapped !== null});
       }
     });
-    const stop = live.viewpoint.subscribe(follow);
+    const stop = camera.viewpoint.subscribe(follow);
     return () => {
       isCurrent = false;
       stop();
-      live.hideOverlay('band');
-      live.hideOverlay('snap');
+      camera.hideOverlay('band');
+      camera.hideOverlay('snap');
       setAim(null);
     };
-  }, [dispatch, live, map, outline, moving, isInspecting, snaps]);
+  }, [dispatch, camera, map, outline, moving, isInspecting, snaps]);
 
   return aim;
 };

@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {useLive, type PaneName} from '../../context/LiveContext';
+import {useCamera, type PaneName} from '../../context/CameraContext';
 import type {Command3d, Item3d, Report3d} from '../../models/scene3d';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectMoment3d} from '../../redux/selectors/scene';
@@ -17,7 +17,7 @@ interface Props {
 
 const CesiumFrame = ({pane, items, localOrigin}: Props) => {
   const dispatch = useAppDispatch();
-  const live = useLive();
+  const camera = useCamera();
   const moment = useAppSelector(selectMoment3d);
   const frame = useRef<WebFrameHandle>(null);
   const takeSnapshot = useRef<(uri: string) => void>(null);
@@ -41,18 +41,18 @@ const CesiumFrame = ({pane, items, localOrigin}: Props) => {
 
   useEffect(() => {
     const look = () => {
-      const metresPerPoint = live.scale.get();
+      const metresPerPoint = camera.scale.get();
       if (metresPerPoint) {
         page?.send({
           type: 'look',
-          viewpoint: live.viewpoint.get(),
+          viewpoint: camera.viewpoint.get(),
           metresPerPoint,
         });
       }
     };
     look();
-    return live.scale.subscribe(look);
-  }, [live, page]);
+    return camera.scale.subscribe(look);
+  }, [camera, page]);
 
   useEffect(() => {
     let isCurrent = true;
@@ -73,8 +73,8 @@ const CesiumFrame = ({pane, items, localOrigin}: Props) => {
         takeSnapshot.current = resolve;
         page?.send({type: 'snapshot'});
       });
-    return page && live.addPane(pane, {snapshot});
-  }, [live, page, pane]);
+    return page && camera.addPane(pane, {snapshot});
+  }, [camera, page, pane]);
 
   return (
     <WebFrame

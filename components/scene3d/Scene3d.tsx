@@ -1,7 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import {View} from 'react-native';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
-import {selectItems3d, selectTool} from '../../redux/selectors/scene';
+import {selectMode} from '../../redux/selectors/mode';
+import {selectItems3d} from '../../redux/selectors/scene';
 import {layout} from '../common/theme';
 import CesiumFrame from './CesiumFrame';
 
@@ -15,8 +16,7 @@ const WHILE_MEASURING = 0.35;
 const Scene3d = ({side}: Props) => {
   const items = useAppSelector(state => selectItems3d(state, side), isEqual);
   const localOrigin = useAppSelector(state => state.device.localOrigin);
-  const opacity =
-    useAppSelector(selectTool) === 'measure' ? WHILE_MEASURING : 1;
+  const opacity = useAppSelector(selectMode).editsDraft ? WHILE_MEASURING : 1;
   return (
     items.length > 0 &&
     localOrigin !== '' && (

@@ -1,17 +1,18 @@
 import {StyleSheet, View} from 'react-native';
-import {useLive, useLivePart} from '../../context/LiveContext';
+import {useSensors} from '../../context/SensorContext';
+import {useLivePart} from '../../context/useLiveValue';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectUnits} from '../../redux/selectors/draft';
 import {formatAccuracy} from '../../services/measure/units';
 import FactRow from '../common/FactRow';
-import {useIsForeground} from '../common/useIsForeground';
+import {useIsForeground} from '../../context/useIsForeground';
 import {useSensorCamera} from './useSensorCamera';
 
 const SensorReadings = () => {
   const heading = useSensorCamera(useIsForeground());
   const units = useAppSelector(selectUnits);
   const accuracy = useLivePart(
-    useLive().fix,
+    useSensors().fix,
     fix => fix && formatAccuracy(fix.accuracyM, units),
   );
   const withoutHeading =

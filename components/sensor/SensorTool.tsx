@@ -5,19 +5,16 @@ import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import type {Access} from '../../services/device/types';
 import IconButton from '../common/IconButton';
 import {layout} from '../common/theme';
-import {useIsForeground} from '../common/useIsForeground';
+import {useIsForeground} from '../../context/useIsForeground';
 import MapChrome from '../globe/MapChrome';
 import ToolCard from '../globe/ToolCard';
-import type {Locator} from '../globe/useLocation';
+import {useSensors} from '../../context/SensorContext';
 import AccessCard from './AccessCard';
 import CameraFeed from './CameraFeed';
 import SensorReadings from './SensorReadings';
 
-interface Props {
-  locator: Locator;
-}
-
-const SensorTool = ({locator: {access, start, stop}}: Props) => {
+const SensorTool = () => {
+  const {access, start, stop} = useSensors();
   const dispatch = useAppDispatch();
   const isForeground = useIsForeground();
   const [hasFeed, setHasFeed] = useState(false);

@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
-import {useLive} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
+import {useSensors} from '../../context/SensorContext';
 import {keepAwake} from '../../services/device/keepAwake';
 import {watchPose} from '../../services/device/orientation';
 import {createPoseSmoother} from '../../services/pose/smoother';
@@ -11,7 +12,8 @@ const EYE_LEVEL_ZOOM = 17;
 
 /** Steers the map by position and pose while `isOn`. Gives the heading to show. */
 export const useSensorCamera = (isOn: boolean): number | 'noCompass' | null => {
-  const live = useLive();
+  const camera = useCamera();
+  const position = useSensors().fix;
   const [heading, setHeading] =
     useState<ReturnType<typeof useSensorCamera>>(null);
 
@@ -22,9 +24,9 @@ export const useSensorCamera = (isOn: boolean): number | 'noCompass' | null => {
     const smooth = createPoseSmoother();
     let pose = {heading: 0, pitch: 0};
     const steer = () => {
-      const fix = live.fix.get();
+      const fix = position.get();
       if (fix) {
-        live.map
+        camera.map
           .get()
           ?.moveTo(
             {lon: fix.lon, lat: fix.lat, zoom: EYE_LEVEL_ZOOM, ...pose},
@@ -34,10 +36,10 @@ export const useSensorCamera = (isOn: boolean): number | 'noCompass' | null => {
     };
     const stops = [
       keepAwake(),
-      live.fix.subscribe(steer),
+      position.subscribe(steer),
       watchPose(
         ({magneticHeading, pitch}) => {
-          const fix = live.fix.get();
+          const fix = position.get();
           if (fix) {
             pose = smooth({
               heading: trueHeading(
@@ -56,7 +58,7 @@ export const useSensorCamera = (isOn: boolean): number | 'noCompass' | null => {
     ];
     steer();
     return () => stops.forEach(stop => stop());
-  }, [live, isOn]);
+  }, [camera, position, isOn]);
 
   return heading;
 };

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useLive, useLiveValue} from '../../context/LiveContext';
+import {useCamera} from '../../context/CameraContext';
+import {useLiveValue} from '../../context/useLiveValue';
 import type {MapHandle} from '../../models/mapHandle';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectRightScene} from '../../redux/selectors/scene';
@@ -16,16 +17,16 @@ interface Props {
 
 /** A second map over the first, cut off at the divider. Touches pass through it. */
 const RightPane = ({from}: Props) => {
-  const live = useLive();
-  const left = from * useLiveValue(live.mapSize).width;
+  const camera = useCamera();
+  const left = from * useLiveValue(camera.mapSize).width;
   const [map, setMap] = useState<MapHandle>();
 
   useEffect(() => {
-    const follow = () => map?.moveTo(live.viewpoint.get(), 0);
+    const follow = () => map?.moveTo(camera.viewpoint.get(), 0);
     follow();
-    return live.viewpoint.subscribe(follow);
-  }, [live, map]);
-  useEffect(() => map && live.addPane('rightMap', map), [live, map]);
+    return camera.viewpoint.subscribe(follow);
+  }, [camera, map]);
+  useEffect(() => map && camera.addPane('rightMap', map), [camera, map]);
 
   return (
     <View

@@ -1,3 +1,4 @@
+import {GLOBE_MODES} from '../../models/globeModes';
 import {serveLocally} from '../../services/device/localServer';
 import {watchConnection} from '../../services/device/network';
 import {readSettings} from '../../services/device/settings';
@@ -18,9 +19,6 @@ import {markersPut} from '../slices/markersSlice';
 import {settingsChanged} from '../slices/settingsSlice';
 import type {AppThunk, AsyncThunk} from '../store/createStore';
 
-/** Sensors and playback wait to be asked for again. */
-const RESUMED_TOOLS = ['measure', 'swipe'];
-
 export const restoreSavedState =
   (): AsyncThunk =>
   async (dispatch, _getState, {db}) => {
@@ -40,7 +38,7 @@ export const restoreSavedState =
     dispatch(draftRestored(history));
     dispatch(settingsChanged(JSON.parse(settings ?? '{}')));
     if (view) {
-      const tool = RESUMED_TOOLS.includes(view.tool) ? view.tool : 'browse';
+      const tool = GLOBE_MODES[view.tool].isResumed ? view.tool : 'browse';
       dispatch(viewChanged({...view, tool}));
     }
   };

@@ -1,5 +1,4 @@
 import {createSelector, createStructuredSelector} from 'reselect';
-import type {Tool} from '../../models/mapState';
 import type {Item3d} from '../../models/scene3d';
 import {basemapStack} from '../../services/scene/basemaps';
 import {buildScene} from '../../services/scene/buildScene';
@@ -9,11 +8,11 @@ import type {RootState} from '../store/createStore';
 import {selectMarkers} from './collections';
 import {selectDraft, selectDraftEntry, selectUnits} from './draft';
 import {selectBasemap, selectLayer, selectLayers} from './layers';
-
-export const selectTool = (state: RootState): Tool => state.map.view.tool;
+import {selectMode} from './mode';
 
 const selectTimeFilter = createSelector(
-  (state: RootState) => (selectTool(state) === 'time' ? state.map.time : null),
+  (state: RootState) =>
+    selectMode(state).filtersByTime ? state.map.time : null,
   (state: RootState) =>
     selectLayer(state, state.map.time?.layerId)?.timing.step,
   (time, step) =>
@@ -27,9 +26,9 @@ const layersOnSide = (side: 'left' | 'right') =>
   createSelector(
     selectLayers,
     (state: RootState) =>
-      selectTool(state) === 'swipe' ? state.map.view.swipe[side] : undefined,
+      selectMode(state).comparesLayers ? state.map.view.swipe[side] : undefined,
     (state: RootState) =>
-      selectTool(state) === 'measure' ? selectDraft(state).layerId : null,
+      selectMode(state).editsDraft ? selectDraft(state).layerId : null,
     (layers, swiped, edited) =>
       layers.filter(({id, visible}) =>
         swiped === undefined ? visible && id !== edited : id === swiped,
@@ -64,7 +63,7 @@ const sceneOf = (layers: typeof selectLeftLayers) =>
 export const selectScene = createSelector(
   sceneOf(selectLeftLayers),
   (state: RootState) =>
-    selectTool(state) === 'measure' ? selectDraftEntry(state) : null,
+    selectMode(state).editsDraft ? selectDraftEntry(state) : null,
   (scene, draft) => (draft ? [...scene, draft] : scene),
 );
 
@@ -80,7 +79,7 @@ export const selectItems3d = (
 
 /** The time slider's moment, or else the start of the topmost CZML layer. */
 export const selectMoment3d = (state: RootState): number =>
-  (selectTool(state) === 'time' ? state.map.time?.moment : undefined) ??
+  (selectMode(state).filtersByTime ? state.map.time?.moment : undefined) ??
   selectShownLayers(state)
     .filter(({kind}) => kind === 'czml')
     .at(-1)?.timing.range?.[0] ??

@@ -8,6 +8,7 @@ import type {SqlDatabase} from '../../models/sql';
 import {backendUrl} from '../../services/device/config';
 import type {createBackend} from '../../services/remote/backend';
 import {createTileRoute, type TileRoute} from '../../services/tiles/tileRoute';
+import type {AddQuestion} from '../actions/addSteps';
 import catalogs from '../slices/catalogsSlice';
 import device from '../slices/deviceSlice';
 import draft from '../slices/draftSlice';
@@ -35,6 +36,7 @@ interface Resources {
   backend(): Promise<ReturnType<typeof createBackend>>;
   /** By notice id: takes the index of the chosen option, or null. */
   awaitedAnswers: Map<string, (index: number | null) => void>;
+  addQuestion: AddQuestion | null;
   task: AbortController | null;
   confirmedHttpHosts: Set<string>;
 }
@@ -48,6 +50,7 @@ export const createStore = (db: SqlDatabase) => {
     backend: async () =>
       (await import('../../services/remote/backend')).createBackend(backendUrl),
     awaitedAnswers: new Map(),
+    addQuestion: null,
     task: null,
     confirmedHttpHosts: new Set(),
   };

@@ -1,4 +1,4 @@
-import {useLiveValue} from '../../../context/LiveContext';
+import {useLiveValue} from '../../../context/useLiveValue';
 import type {MapCanvasProps} from '../mapCanvasProps';
 import SceneSource from './SceneSource';
 

@@ -1,18 +1,20 @@
 import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useLive} from '../../context/LiveContext';
-import {explainAccess, obtainAccess} from '../../redux/actions/access';
-import {tell} from '../../redux/actions/notices';
-import {useAppDispatch} from '../../redux/hooks/storeHooks';
-import {toastShown} from '../../redux/slices/feedbackSlice';
-import {checkAccess} from '../../services/device/permissions';
-import {watchPosition} from '../../services/device/position';
-import type {Access, Fix, PositionProblem} from '../../services/device/types';
-import {positionEntry} from '../../services/scene/liveEntries';
-import {useIsForeground} from '../common/useIsForeground';
+import {useCamera} from './CameraContext';
+import {explainAccess, obtainAccess} from '../redux/actions/access';
+import {tell} from '../redux/actions/notices';
+import {useAppDispatch} from '../redux/hooks/storeHooks';
+import {toastShown} from '../redux/slices/feedbackSlice';
+import {checkAccess} from '../services/device/permissions';
+import {watchPosition} from '../services/device/position';
+import type {Access, Fix, PositionProblem} from '../services/device/types';
+import {positionEntry} from '../services/scene/liveEntries';
+import {createLiveValue, type LiveValue} from '../utils/liveValue';
+import {useIsForeground} from './useIsForeground';
 
 const PATIENCE_MS = 30_000;
 
 export interface Locator {
+  fix: LiveValue<Fix | null>;
   /** Null until the user first asks for their position. */
   access: Access | null;
   /** Asks for access, and follows the position from then on. */
@@ -23,23 +25,24 @@ export interface Locator {
 }
 
 /** Shows the user's position on the map while the app is in the foreground. */
-export const useLocation = (): Locator => {
+export const useLocator = (): Locator => {
   const dispatch = useAppDispatch();
-  const live = useLive();
+  const camera = useCamera();
   const isForeground = useIsForeground();
   const [access, setAccess] = useState<Access | null>(null);
   const [waiting, setWaiting] = useState<{take(fix: Fix): void} | null>(null);
+  const [latest] = useState(() => createLiveValue<Fix | null>(null));
   const wasAsked = useRef(false);
 
   const onFix = useEffectEvent((fix: Fix) => {
-    live.fix.set(fix);
-    live.showOverlay(positionEntry(fix));
+    latest.set(fix);
+    camera.showOverlay(positionEntry(fix));
     waiting?.take(fix);
     setWaiting(null);
   });
   const forgetFix = useEffectEvent(() => {
-    live.fix.set(null);
-    live.hideOverlay('position');
+    latest.set(null);
+    camera.hideOverlay('position');
   });
   const onProblem = useEffectEvent((problem: PositionProblem) => {
     forgetFix();
@@ -101,7 +104,7 @@ export const useLocation = (): Locator => {
 
   const locate = async (take: (fix: Fix) => void) => {
     const answer = await start();
-    const fix = live.fix.get();
+    const fix = latest.get();
     if (answer !== 'granted') {
       await dispatch(explainAccess('location', answer));
     } else if (fix) {
@@ -112,5 +115,5 @@ export const useLocation = (): Locator => {
     }
   };
 
-  return {access, start, stop, locate};
+  return {fix: latest, access, start, stop, locate};
 };

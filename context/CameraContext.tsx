@@ -1,25 +1,17 @@
-import {
-  createContext,
-  useContext,
-  useState,
-  useSyncExternalStore,
-  type ReactNode,
-} from 'react';
+import {createContext, useContext, useState, type ReactNode} from 'react';
 import {Dimensions} from 'react-native';
 import type {Insets, Size} from '../models/geo';
 import type {MapHandle, MapPicture, MapPress} from '../models/mapHandle';
 import type {Viewpoint} from '../models/mapState';
 import type {Scene, SceneEntry} from '../models/scene';
-import type {AddQuestion} from '../redux/actions/addSteps';
 import {useAppStore} from '../redux/hooks/storeHooks';
-import type {Fix} from '../services/device/types';
 import {toViewpoint} from '../services/geometry/camera';
-import {createLiveValue, type LiveValue} from '../utils/liveValue';
+import {createLiveValue} from '../utils/liveValue';
 
 export type PaneName = 'left3d' | 'rightMap' | 'right3d';
 type Pane = Pick<MapHandle, 'snapshot'>;
 
-const createLive = (start: Viewpoint) => {
+const createCamera = (start: Viewpoint) => {
   const panes: Partial<Record<PaneName, Pane>> = {};
   const overlays = createLiveValue<Scene>([]);
   const viewpoint = createLiveValue(start);
@@ -38,7 +30,6 @@ const createLive = (start: Viewpoint) => {
     covered: createLiveValue<Insets>({top: 0, right: 0, bottom: 0, left: 0}),
     /** Metres per point at the centre of the map. */
     scale: createLiveValue<number | null>(null),
-    fix: createLiveValue<Fix | null>(null),
     /** What lies over the main map and belongs in an export. */
     panes,
     addPane: (name: PaneName, pane: Pane) => {
@@ -48,7 +39,6 @@ const createLive = (start: Viewpoint) => {
       };
     },
     picture: createLiveValue<MapPicture | null>(null),
-    addQuestion: createLiveValue<AddQuestion | null>(null),
     /** Drawn above the scene, and changed without rendering a screen. */
     overlays,
     showOverlay: (entry: SceneEntry) => {
@@ -64,34 +54,23 @@ const createLive = (start: Viewpoint) => {
   };
 };
 
-type Live = ReturnType<typeof createLive>;
+type LiveCamera = ReturnType<typeof createCamera>;
 
-const LiveContext = createContext<Live | null>(null);
+const CameraContext = createContext<LiveCamera | null>(null);
 
-/** Holds what changes every frame or cannot be serialised, outside the store. */
-export const LiveProvider = ({children}: {children: ReactNode}) => {
+/** Holds the map and its view, which changes every frame, outside the store. */
+export const CameraProvider = ({children}: {children: ReactNode}) => {
   const store = useAppStore();
-  const [live] = useState(() =>
-    createLive(toViewpoint(store.getState().map.view.camera)),
+  const [camera] = useState(() =>
+    createCamera(toViewpoint(store.getState().map.view.camera)),
   );
-  return <LiveContext value={live}>{children}</LiveContext>;
+  return <CameraContext value={camera}>{children}</CameraContext>;
 };
 
-export const useLive = (): Live => {
-  const live = useContext(LiveContext);
-  if (!live) {
-    throw new Error('useLive needs a LiveProvider above it.');
+export const useCamera = (): LiveCamera => {
+  const camera = useContext(CameraContext);
+  if (!camera) {
+    throw new Error('useCamera needs a CameraProvider above it.');
   }
-  return live;
+  return camera;
 };
-
-export const useLiveValue = <Value,>({
-  subscribe,
-  get,
-}: LiveValue<Value>): Value => useSyncExternalStore(subscribe, get);
-
-/** Renders again only when what `pick` gives changes, so it must give a primitive. */
-export const useLivePart = <Value, Part>(
-  live: LiveValue<Value>,
-  pick: (value: Value) => Part,
-): Part => useSyncExternalStore(live.subscribe, () => pick(live.get()));
