@@ -3,6 +3,19 @@ import type {UnitSystem} from './mapState';
 
 export type ShapeType = 'line' | 'area';
 
+export interface Vertex {
+  position: LonLat;
+  /** From GPS: the radius that the device gave, which holds about 68% of its errors. */
+  accuracyM?: number;
+  /** From GPS: milliseconds since 1970. */
+  time?: number;
+  /**
+   * Set where a walk recorded it, and says how the side that ends here came
+   * about: walked along, or joined straight at a start or across a gap in fixes.
+   */
+  walked?: 'along' | 'start' | 'gap';
+}
+
 /** An area's last vertex joins its first; it is not repeated. */
 export interface Shape {
   type: ShapeType;
