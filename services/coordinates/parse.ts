@@ -1,6 +1,6 @@
 import type {LonLat} from '../../models/geo';
 import {messageOf} from '../../utils/errors';
-import {parseDegrees} from './parseDegrees';
+import {parseDegrees, readAngle} from './parseDegrees';
 import {parseUtm} from './parseUtm';
 
 const LONGEST_LINE = 120;
@@ -55,4 +55,23 @@ export const positionIn = (text: string): LonLat | null => {
   } catch {
     return null;
   }
+};
+
+/** A sentence on what is wrong, where the text is plainly meant as a position. */
+export const positionFault = (text: string): string | null => {
+  try {
+    parseDegrees(tidy(text.slice(0, LONGEST_LINE)), false);
+    return null;
+  } catch (error) {
+    return error instanceof RangeError ? `T${error.message.slice(1)}.` : null;
+  }
+};
+
+/** One cell's latitude or longitude, with its range unchecked; NaN for anything else. */
+export const degreesIn = (cell: string, axis: 'lat' | 'lon'): number => {
+  const angle =
+    cell.length > LONGEST_LINE ? null : readAngle(tidy(cell).replace(',', '.'));
+  return angle && (axis === 'lat' ? 'NS' : 'EW').includes(angle.letter ?? '')
+    ? angle.degrees
+    : NaN;
 };

@@ -16,7 +16,7 @@ interface Angle {
   style: string;
 }
 
-const readAngle = (text: string): Angle | null => {
+export const readAngle = (text: string): Angle | null => {
   const match = ANGLE.exec(text.trim());
   if (!match) {
     return null;
@@ -81,10 +81,10 @@ export const parseDegrees = (text: string, isLonFirst: boolean): LonLat => {
     angle => angle.degrees,
   );
   if (Math.abs(lat) > 90) {
-    throw new Error('the latitude lies beyond 90°');
+    throw new RangeError('the latitude is out of range: it lies beyond 90°');
   }
   if (Math.abs(lon) > 180) {
-    throw new Error('the longitude lies beyond 180°');
+    throw new RangeError('the longitude is out of range: it lies beyond 180°');
   }
   return [lon, lat];
 };

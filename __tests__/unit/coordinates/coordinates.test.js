@@ -59,8 +59,8 @@ test.each([
 );
 
 test.each([
-  ['1, 2\n\n95, 3', /^Line 3 \("95, 3"\): the latitude lies beyond 90°/],
-  ['1, 200', /longitude lies beyond 180°/],
+  ['1, 2\n\n95, 3', /^Line 3 \("95, 3"\): the latitude is out of range/],
+  ['1, 200', /longitude is out of range/],
   ['48.1372', /expected a latitude and a longitude/],
   ['48,1,11,5', /expected a latitude and a longitude/],
   ["48°61'N 11°00'E", /expected a latitude and a longitude/],
