@@ -1,4 +1,8 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  createNavigationContainerRef,
+} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackHeaderProps,
@@ -29,20 +33,25 @@ import StackHeader from './StackHeader';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+export const navigation = createNavigationContainerRef<RouteParams>();
+
 const theme = {
   ...DefaultTheme,
   colors: {...DefaultTheme.colors, background: colors.page},
 };
 
-const header = ({route, navigation}: NativeStackHeaderProps) => (
+const header = ({route, navigation: {goBack}}: NativeStackHeaderProps) => (
   <StackHeader
     heading={HEADINGS[route.name as keyof typeof HEADINGS]}
-    onBack={navigation.goBack}
+    onBack={goBack}
   />
 );
 
 const RootStack = () => (
-  <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+  <NavigationContainer
+    ref={navigation}
+    theme={theme}
+    documentTitle={{enabled: false}}>
     <Stack.Navigator screenOptions={{header}}>
       <Stack.Screen
         name={Route.Globe}

@@ -1,9 +1,18 @@
 import {createRoot} from 'react-dom/client';
-import {BackHandler} from 'react-native';
 import App from '../App';
+import {navigation} from '../navigation/RootStack';
+import {catchBrowserBack} from '../services/device/backButton.web';
 
-// A browser has no Back key, and react-native-web logs an error at each listener.
-BackHandler.addEventListener = () => ({remove: () => {}});
+// React Navigation listens to BackHandler only on phones.
+const hasEarlierScreen = () => navigation.isReady() && navigation.canGoBack();
+const expectBack = catchBrowserBack(() => {
+  const canGoBack = hasEarlierScreen();
+  if (canGoBack) {
+    navigation.goBack();
+  }
+  return canGoBack;
+});
+navigation.addListener('state', () => hasEarlierScreen() && expectBack());
 
 const [, sharedViewId] = /^\/s\/([\w-]+)/.exec(location.pathname) ?? [];
 
