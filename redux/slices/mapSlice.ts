@@ -7,6 +7,7 @@ import {layerRemoved} from './layersSlice';
 /** Where the camera is asked to go. A position keeps the zoom, tilt and heading. */
 export type Flight = ({extent: Extent} | {position: LonLat}) & {
   minZoom?: number;
+  maxZoom?: number;
 };
 
 interface MapSliceState {

@@ -1,9 +1,7 @@
 import type {CesiumWidget, PerspectiveFrustum} from 'cesium';
 import type {Viewpoint} from '../../models/mapState';
+import {EYE_HEIGHTS} from '../../services/geometry/camera';
 import {RADIANS} from '../../services/geometry/sphere';
-
-/** Both map engines hold the eye one and a half screen heights from the screen. */
-const EYE_HEIGHTS = 1.5;
 
 /** Draws content only: no imagery, terrain or sky, and so no request to Cesium's services. */
 export const createWidget = (): CesiumWidget => {
