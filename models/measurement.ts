@@ -16,10 +16,19 @@ export interface Vertex {
   walked?: 'along' | 'start' | 'gap';
 }
 
-/** An area's last vertex joins its first; it is not repeated. */
+/**
+ * The first ring is the line or the outline, and the others are cut-outs. In an
+ * area each ring's last vertex joins its first; it is not repeated.
+ */
 export interface Shape {
   type: ShapeType;
-  vertices: LonLat[];
+  rings: Vertex[][];
+}
+
+/** How far from its start a deed's traverse of `traverseM` ended. */
+export interface Closure {
+  misclosureM: number;
+  traverseM: number;
 }
 
 /** Has the id of its layer. An area's `lengthM` is its perimeter. */
@@ -27,23 +36,36 @@ export interface Measurement extends Shape {
   id: string;
   lengthM: number;
   areaM2: number | null;
+  areaMarginM2: number | null;
+  closure: Closure | null;
 }
 
 export interface DraftSettings {
   type: ShapeType;
   /** The saved measurement that the draft was opened from. */
   layerId: string | null;
+  /** Takes new vertices. No other cut-out has fewer than three. */
+  openRing: number;
+  /** Kept until the outline is changed. */
+  closure: Closure | null;
 }
 
 export interface Draft extends Shape, DraftSettings {}
 
-/** One undoable step: a splice of the vertices, with the settings around it. */
-export interface DraftEdit {
+export interface Splice {
+  ring: number;
   at: number;
-  removed: LonLat[];
-  inserted: LonLat[];
+  removed: Vertex[];
+  inserted: Vertex[];
+}
+
+/** One undoable step: a splice of each ring that changed, with the settings around it. */
+export interface DraftEdit {
+  splices: Splice[];
   before: DraftSettings;
   after: DraftSettings;
+  /** The stretches of one walk, between its pauses, make one step. */
+  isWalk?: true;
 }
 
 /** `draft` is what the first `applied` edits make of an empty draft. */
@@ -53,10 +75,15 @@ export interface DraftHistory {
   applied: number;
 }
 
-/** A `moving` vertex follows the crosshair until it is placed. */
-export interface DraftSelection {
-  part: 'vertex' | 'moving' | 'segment';
+/** A vertex, or the segment that leaves it. */
+export interface Place {
+  ring: number;
   index: number;
+}
+
+/** A `moving` vertex follows the crosshair until it is placed. */
+export interface DraftSelection extends Place {
+  part: 'vertex' | 'moving' | 'segment';
 }
 
 export type Quantity = 'length' | 'area';

@@ -15,7 +15,7 @@ import {useAim} from './useAim';
 const AimFigures = () => {
   const aim = useAim();
   const units = useAppSelector(selectUnits);
-  const {vertices} = useAppSelector(selectDraft);
+  const [vertices] = useAppSelector(selectDraft).rings;
   const isMoving = useAppSelector(selectMovingVertex) !== null;
   const edited = useAppSelector(selectEditedLayer)?.name;
 

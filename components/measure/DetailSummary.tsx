@@ -10,7 +10,7 @@ import SegmentRow, {SEGMENT_COLUMNS} from './SegmentRow';
 const DetailSummary = () => {
   const dispatch = useAppDispatch();
   const outline = useAppSelector(selectOutline);
-  if (outline.edges.length === 0) {
+  if (outline.parts[0].edges.length === 0) {
     return (
       <AppText size="small" tone="muted" style={[layout.ruled, styles.hint]}>
         Each segment is listed here with its length, true bearing and running

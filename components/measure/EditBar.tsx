@@ -56,7 +56,7 @@ const EditBar = ({onAdd}: Props) => {
         icon="clear"
         label="Clear"
         caption="Clear"
-        isDisabled={outline.vertices.length === 0}
+        isDisabled={outline.rings[0].length === 0}
         onPress={() => dispatch(editDraft(clearDraft))}
       />
       <IconButton

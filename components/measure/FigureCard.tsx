@@ -23,7 +23,7 @@ const FigureCard = () => {
   const dispatch = useAppDispatch();
   const outline = useAppSelector(selectOutline);
   const units = useAppSelector(selectUnits);
-  const {type, lengthM, areaM2, crossings} = outline;
+  const {type, lengthM, areaM2, flaws} = outline;
   const missing = whatIsMissing(outline);
   const isLine = type === 'line';
   return (
@@ -55,7 +55,7 @@ const FigureCard = () => {
         {areaM2 !== null && (
           <FigureButton name="Area" quantity="area" value={areaM2} isHeadline />
         )}
-        {crossings.length > 0 && (
+        {flaws.length > 0 && (
           <View role="alert" style={[layout.row, layout.fill]}>
             <Icon name="warning" tone="danger" />
             <AppText

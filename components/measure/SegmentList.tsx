@@ -24,12 +24,12 @@ const SegmentList = () => {
   const units = useAppSelector(selectUnits);
   const name = useAppSelector(selectDraftName);
   const selection = useAppSelector(state => state.draft.selection);
-  const totals = useMemo(() => runningTotals(outline), [outline]);
+  const totals = useMemo(() => runningTotals(outline.parts[0]), [outline]);
 
   const renderSegment = ({item: edge, index}: ListRenderItemInfo<Edge>) => (
     <SegmentRow
       cells={[
-        `${index + 1}–${((index + 1) % outline.vertices.length) + 1}`,
+        `${index + 1}–${((index + 1) % outline.rings[0].length) + 1}`,
         formatFigure('length', edge.lengthM, units),
         formatBearing(edge.bearing),
         formatFigure('length', totals[index], units),
@@ -41,7 +41,7 @@ const SegmentList = () => {
 
   return (
     <BottomSheetFlatList
-      data={outline.edges}
+      data={outline.parts[0].edges}
       renderItem={renderSegment}
       windowSize={5}
       contentContainerStyle={{paddingBottom: bottom}}

@@ -41,7 +41,7 @@ const VertexBar = ({selection: {part, index}}: Props) => {
             label="Delete point"
             caption="Delete"
             tone="danger"
-            onPress={() => dispatch(editDraft(deleteVertex(index)))}
+            onPress={() => dispatch(editDraft(deleteVertex({ring: 0, index})))}
           />
         </>
       )}

@@ -10,7 +10,12 @@ import {
   type DraftChange,
 } from '../../services/measure/edits';
 import {handleAt, type Tap} from '../../services/measure/nearest';
-import {outlineExtent} from '../../services/measure/outlineGeometry';
+import {
+  edgesExtent,
+  outlineExtent,
+} from '../../services/measure/outlineGeometry';
+import {midpointOf} from '../../services/measure/path';
+import {vertexAt} from '../../services/measure/vertices';
 import {UNITS, formatIn} from '../../services/measure/units';
 import {
   selectDraft,
@@ -51,8 +56,8 @@ export const placeVertex =
     dispatch(
       editDraft(
         moving === null
-          ? appendVertices([position])
-          : moveVertex(moving, position),
+          ? appendVertices([vertexAt(position)])
+          : moveVertex({ring: 0, index: moving}, vertexAt(position)),
       ),
     );
   };
@@ -62,11 +67,29 @@ export const pressHandle =
   (tap: Tap): AppThunk<boolean> =>
   (dispatch, getState) => {
     const isMoving = selectMovingVertex(getState()) !== null;
-    const handle = isMoving ? null : handleAt(selectOutline(getState()), tap);
+    const outline = selectOutline(getState());
+    const handle = isMoving ? null : handleAt(outline, tap);
     if (handle?.part === 'vertex') {
-      dispatch(partSelected({part: 'vertex', index: handle.index}));
-    } else if (handle && dispatch(editDraft(splitSegment(handle.index)))) {
-      dispatch(partSelected({part: 'vertex', index: handle.index + 1}));
+      dispatch(partSelected({part: 'vertex', ring: 0, index: handle.index}));
+    } else if (
+      handle &&
+      dispatch(
+        editDraft(
+          splitSegment(
+            {ring: 0, index: handle.index},
+            {
+              position: midpointOf(
+                outline.parts[0].edges[handle.index],
+                outline.type,
+              ),
+            },
+          ),
+        ),
+      )
+    ) {
+      dispatch(
+        partSelected({part: 'vertex', ring: 0, index: handle.index + 1}),
+      );
     }
     return handle !== null;
   };
@@ -75,19 +98,22 @@ export const startMoving =
   (index: number): AppThunk =>
   (dispatch, getState) => {
     dispatch(
-      flightRequested({position: selectDraft(getState()).vertices[index]}),
+      flightRequested({
+        position: selectDraft(getState()).rings[0][index].position,
+      }),
     );
-    dispatch(partSelected({part: 'moving', index}));
+    dispatch(partSelected({part: 'moving', ring: 0, index}));
   };
 
 export const showSegment =
   (index: number): AppThunk =>
   (dispatch, getState) => {
-    const {edges, type} = selectOutline(getState());
-    dispatch(partSelected({part: 'segment', index}));
-    dispatch(
-      flightRequested({extent: outlineExtent({type, edges: [edges[index]]})}),
-    );
+    const {
+      parts: [{edges}],
+      type,
+    } = selectOutline(getState());
+    dispatch(partSelected({part: 'segment', ring: 0, index}));
+    dispatch(flightRequested({extent: edgesExtent([[edges[index]]], type)}));
   };
 
 /** Labels stand outside the shape, and are wide. */
@@ -100,9 +126,9 @@ const showDraft = (): AppThunk => (dispatch, getState) => {
   const outline = selectOutline(getState());
   dispatch(
     flightRequested(
-      outline.edges.length > 0
+      outline.parts[0].edges.length > 0
         ? {extent: withLabelRoom(outlineExtent(outline))}
-        : {position: outline.vertices[0]},
+        : {position: outline.rings[0][0].position},
     ),
   );
 };
@@ -111,17 +137,17 @@ const showDraft = (): AppThunk => (dispatch, getState) => {
 export const addTypedVertices = (): AppThunk => (dispatch, getState) => {
   const {typedText} = getState().draft;
   const lineCount = typedText.match(/\d.*/g)?.length ?? 0;
-  assertVertexCount(selectDraft(getState()).vertices.length + lineCount);
-  dispatch(editDraft(appendVertices(parsePositions(typedText))));
+  assertVertexCount(selectDraft(getState()).rings[0].length + lineCount);
+  dispatch(editDraft(appendVertices(parsePositions(typedText).map(vertexAt))));
   dispatch(coordinatesTyped(''));
   dispatch(showDraft());
 };
 
 /** An edit like any other, so Undo brings back what it replaced. */
 export const openAsDraft =
-  (draft: Draft): AppThunk =>
+  (draft: Partial<Draft>): AppThunk =>
   (dispatch, getState) => {
-    const replaces = selectDraft(getState()).vertices.length > 0;
+    const replaces = selectDraft(getState()).rings[0].length > 0;
     if (dispatch(editDraft(replaceDraft(draft)))) {
       dispatch(viewChanged({tool: 'measure'}));
       dispatch(showDraft());

@@ -18,7 +18,8 @@ export const loadFeature =
   async (_dispatch, getState, {db}) => {
     const measurement = getState().layers.measurements[layerId];
     if (measurement) {
-      const {type, vertices} = measurement;
+      const {type, rings} = measurement;
+      const vertices = rings[0].map(({position}) => position);
       return {
         properties: {},
         geometry:

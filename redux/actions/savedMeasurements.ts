@@ -62,10 +62,10 @@ export const saveDraft = (
 
 export const editSavedMeasurement =
   (layerId: string): AppThunk =>
-  (dispatch, getState) =>
-    dispatch(
-      openAsDraft({...getState().layers.measurements[layerId], layerId}),
-    );
+  (dispatch, getState) => {
+    const {type, rings, closure} = getState().layers.measurements[layerId];
+    dispatch(openAsDraft({type, rings, closure, layerId}));
+  };
 
 export const shareShape =
   (name: string, shape: Shape): AsyncThunk =>

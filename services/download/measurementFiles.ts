@@ -9,6 +9,19 @@ import {BYTE_ORDER_MARK, csvText} from './csvText';
 const rounded = (value: number | null): number | null =>
   value === null ? null : Number(fixed(value, 3));
 
+export const measurementAttributes = (
+  name: string,
+  outline: Outline,
+): Attributes =>
+  outline.type === 'line'
+    ? {name, length_m: rounded(outline.lengthM)}
+    : {
+        name,
+        perimeter_m: rounded(outline.lengthM),
+        area_m2: rounded(outline.areaM2),
+        ellipsoid_area_m2: rounded(outline.ellipsoidAreaM2),
+      };
+
 /** An area that crosses itself is no valid polygon, so it leaves as its outline. */
 export const measurementFeature = (
   name: string,
@@ -18,15 +31,7 @@ export const measurementFeature = (
   return {
     type: 'Feature',
     geometry: fill ?? line,
-    properties:
-      outline.type === 'line'
-        ? {name, length_m: rounded(outline.lengthM)}
-        : {
-            name,
-            perimeter_m: rounded(outline.lengthM),
-            area_m2: rounded(outline.areaM2),
-            ellipsoid_area_m2: rounded(outline.ellipsoidAreaM2),
-          },
+    properties: measurementAttributes(name, outline),
   };
 };
 
@@ -38,8 +43,8 @@ export const measurementGeoJson = (name: string, outline: Outline): string =>
 
 /** A row per vertex, with the segment that leaves it and the total at its end. */
 export const measurementCsv = (name: string, outline: Outline): string => {
-  const {vertices, edges} = outline;
-  const totals = runningTotals(outline);
+  const {vertices, edges} = outline.parts[0];
+  const totals = runningTotals(outline.parts[0]);
   const segmentCells = (index: number): unknown[] =>
     index < edges.length
       ? [
@@ -51,7 +56,7 @@ export const measurementCsv = (name: string, outline: Outline): string => {
       : ['', '', '', ''];
   const header =
     'name,vertex,latitude,longitude,to_vertex,segment_m,bearing_deg,total_m';
-  const rows = vertices.map(([lon, lat], index) => [
+  const rows = vertices.map(({position: [lon, lat]}, index) => [
     name,
     index + 1,
     fixed(lat, 9),

@@ -1,10 +1,9 @@
 import type {Layer} from '../../models/layer';
 import type {Measurement} from '../../models/measurement';
 import type {SqlDatabase} from '../../models/sql';
-import {measurementFeature} from '../download/measurementFiles';
+import {measurementAttributes} from '../download/measurementFiles';
 import type {Outline} from '../measure/outline';
 import {outlineExtent} from '../measure/outlineGeometry';
-import {putFeatures, toFeatureRow} from '../storage/features';
 import {layerTable, measurementTable} from '../storage/tables';
 import {assertRoomFor, newLayer} from './newLayer';
 
@@ -37,7 +36,7 @@ export const storeMeasurement = async (
   layers: Layer[],
 ): Promise<{layer: Layer; measurement: Measurement}> => {
   const base = layers.find(({id}) => id === layerId) ?? blankLayer(layers);
-  const feature = measurementFeature(name, outline);
+  const attributes = measurementAttributes(name, outline);
   const layer: Layer = {
     ...base,
     name,
@@ -47,18 +46,25 @@ export const storeMeasurement = async (
     style: {color, legend: []},
     facts: {
       ...base.facts,
-      fields: Object.keys(feature.properties).map(key => ({
+      fields: Object.keys(attributes).map(key => ({
         name: key,
         type: key === 'name' ? 'text' : 'number',
       })),
     },
   };
-  const {type, vertices, lengthM, areaM2} = outline;
-  const measurement = {id: layer.id, type, vertices, lengthM, areaM2};
+  const {type, rings, lengthM, areaM2, areaMarginM2} = outline;
+  const measurement = {
+    id: layer.id,
+    type,
+    rings,
+    lengthM,
+    areaM2,
+    areaMarginM2,
+    closure: null,
+  };
   await db.write([
     layerTable.put([layer]),
     measurementTable.put([measurement]),
-    putFeatures(layer.id, [toFeatureRow(feature, 1)]),
   ]);
   return {layer, measurement};
 };

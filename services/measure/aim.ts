@@ -20,22 +20,23 @@ export const previewAim = (
   aim: LonLat,
   moving: number | null,
 ): AimPreview => {
-  const {type, vertices, edges} = outline;
+  const {type} = outline;
+  const {vertices, edges} = outline.parts[0];
   const index = moving ?? vertices.length;
   const count = Math.max(vertices.length, index + 1);
   const closes = type === 'area' && count >= 3;
   const before = closes ? (index + count - 1) % count : index - 1;
   const after = closes ? (index + 1) % count : index + 1;
   const legs = [
-    ...(vertices[before] ? [createEdge(vertices[before], aim)] : []),
-    ...(vertices[after] ? [createEdge(aim, vertices[after])] : []),
+    ...(vertices[before] ? [createEdge(vertices[before].position, aim)] : []),
+    ...(vertices[after] ? [createEdge(aim, vertices[after].position)] : []),
   ];
   const replaced = [edges[before], edges[index]].filter(Boolean);
   const lengthOf = (list: Edge[]) => sumOf(list, edge => edge.lengthM);
   const areaWithAim = () => {
     const placed = vertices.slice();
-    placed[index] = aim;
-    return measureShape({type, vertices: placed}, outline).areaM2;
+    placed[index] = {position: aim};
+    return measureShape({type, rings: [placed]}, outline).areaM2;
   };
   return {
     legs,

@@ -69,5 +69,7 @@ export const alongGreatCircle = (edge: Edge, fraction: number): Vector =>
 
 export const SAME_SPOT_M = 1e-4;
 
+export const hasLength = (edge: Edge): boolean => edge.lengthM >= SAME_SPOT_M;
+
 export const isSameSpot = (a: LonLat, b: LonLat): boolean =>
   Math.abs(a[1] - b[1]) < 1e-8 && createEdge(a, b).lengthM < SAME_SPOT_M;

@@ -1,14 +1,15 @@
-import type {LonLat} from '../../models/geo';
+import isEqual from 'fast-deep-equal';
 import type {
   Draft,
   DraftEdit,
-  DraftSettings,
+  Place,
   ShapeType,
+  Vertex,
 } from '../../models/measurement';
 import {grouped} from '../../utils/numbers';
-import {createEdge, isSameSpot} from './edge';
-import {distinctVertices} from './geometryFigures';
-import {midpointOf} from './path';
+import {EMPTY_DRAFT, editBetween} from './history';
+import {pointCount} from './outline';
+import {coincide, withoutRepeats} from './vertices';
 
 const MAX_VERTICES = 100_000;
 
@@ -23,67 +24,66 @@ export const assertVertexCount = (count: number): void => {
   }
 };
 
-const splice = (
-  {vertices, ...before}: Draft,
-  {at = 0, remove = 0, insert = [] as LonLat[]},
-  settings?: Partial<DraftSettings>,
-): DraftEdit => {
-  assertVertexCount(vertices.length - remove + insert.length);
-  return {
-    at,
-    removed: vertices.slice(at, at + remove),
-    inserted: insert,
-    before,
-    after: {...before, ...settings},
-  };
-};
-
-export const appendVertices =
-  (positions: LonLat[]): DraftChange =>
+export const changing =
+  (change: (draft: Draft) => Partial<Draft>): DraftChange =>
   draft => {
-    const last = draft.vertices.slice(-1);
-    const insert = distinctVertices(last.concat(positions)).slice(last.length);
-    return insert.length > 0
-      ? splice(draft, {at: draft.vertices.length, insert})
+    const next = {...draft, ...change(draft)};
+    assertVertexCount(pointCount(next));
+    const edit = editBetween(draft, next);
+    return edit.splices.length > 0 || !isEqual(edit.before, edit.after)
+      ? edit
       : null;
   };
 
-export const moveVertex =
-  (at: number, position: LonLat): DraftChange =>
-  draft =>
-    isSameSpot(draft.vertices[at], position)
-      ? null
-      : splice(draft, {at, remove: 1, insert: distinctVertices([position])});
+export const withRing = (
+  {rings}: Draft,
+  ring: number,
+  vertices: Vertex[],
+): Vertex[][] => rings.map((old, at) => (at === ring ? vertices : old));
 
-export const deleteVertex =
-  (at: number): DraftChange =>
-  draft =>
-    splice(draft, {at, remove: 1});
+const spliced = (
+  draft: Draft,
+  {ring, index}: Place,
+  count: number,
+  ...inserted: Vertex[]
+): Vertex[][] => {
+  const vertices = draft.rings[ring].slice();
+  vertices.splice(index, count, ...inserted);
+  return withRing(draft, ring, vertices);
+};
 
-export const splitSegment =
-  (index: number): DraftChange =>
-  draft => {
-    const {vertices, type} = draft;
-    const next = vertices[(index + 1) % vertices.length];
-    const middle = midpointOf(createEdge(vertices[index], next), type);
-    return splice(draft, {at: index + 1, insert: [middle]});
-  };
+export const appendVertices = (added: Vertex[]): DraftChange =>
+  changing(draft => {
+    const ring = draft.rings[draft.openRing];
+    const tail = withoutRepeats(ring.slice(-1).concat(added));
+    return {
+      rings: withRing(draft, draft.openRing, ring.slice(0, -1).concat(tail)),
+    };
+  });
 
-export const switchType =
-  (type: ShapeType): DraftChange =>
-  draft =>
-    draft.type === type ? null : splice(draft, {}, {type});
+export const moveVertex = (place: Place, vertex: Vertex): DraftChange =>
+  changing(draft =>
+    coincide(draft.rings[place.ring][place.index], vertex)
+      ? {}
+      : {rings: spliced(draft, place, 1, vertex)},
+  );
 
-export const replaceDraft =
-  ({vertices, type, layerId}: Draft): DraftChange =>
-  draft =>
-    splice(
-      draft,
-      {remove: draft.vertices.length, insert: vertices},
-      {type, layerId},
-    );
+export const deleteVertex = (place: Place): DraftChange =>
+  changing(draft => ({rings: spliced(draft, place, 1)}));
 
-export const clearDraft: DraftChange = draft =>
-  draft.vertices.length === 0
-    ? null
-    : splice(draft, {remove: draft.vertices.length}, {layerId: null});
+export const splitSegment = (
+  {ring, index}: Place,
+  vertex: Vertex,
+): DraftChange =>
+  changing(draft => ({
+    rings: spliced(draft, {ring, index: index + 1}, 0, vertex),
+  }));
+
+export const switchType = (type: ShapeType): DraftChange =>
+  changing(() => ({type}));
+
+/** What is left out is as in an empty draft, but for the type. */
+export const replaceDraft = (next: Partial<Draft>): DraftChange =>
+  changing(({type}) => ({...EMPTY_DRAFT, type, ...next}));
+
+export const clearDraft: DraftChange = replaceDraft({});

@@ -1,11 +1,10 @@
 import type {Geometry, Position} from 'geojson';
-import type {LonLat} from '../../models/geo';
-import type {Shape} from '../../models/measurement';
+import type {Shape, Vertex} from '../../models/measurement';
 import {sumOf} from '../../utils/numbers';
-import {wrapDegrees} from '../geometry/sphere';
-import {isSameSpot} from './edge';
-import {measureShape, type Figures, type Outline} from './outline';
+import type {Figures} from './outline';
+import {measureRing, type MeasuredRing} from './ring';
 import {seamLength} from './seamLength';
+import {coincide, vertexAt, withoutRepeats} from './vertices';
 
 interface GeometryFigures extends Figures {
   /** Set where the geometry is one line, or one ring without holes. */
@@ -13,23 +12,21 @@ interface GeometryFigures extends Figures {
 }
 
 interface Part {
-  outline: Outline;
+  type: Shape['type'];
+  outline: MeasuredRing;
   isHole: boolean;
 }
-
-export const distinctVertices = (positions: Position[]): LonLat[] =>
-  positions
-    .map((position): LonLat => [wrapDegrees(position[0]), position[1]])
-    .filter((vertex, at, all) => at === 0 || !isSameSpot(vertex, all[at - 1]));
 
 /**
  * Drops the closing vertex and any run out and back, such as the seam to the
  * pole by which a flat file draws Antarctica.
  */
-const ringVertices = (positions: Position[]): LonLat[] => {
-  const ring: LonLat[] = [];
-  for (const vertex of distinctVertices([...positions, positions[0]])) {
-    if (ring.length > 1 && isSameSpot(vertex, ring[ring.length - 2])) {
+const ringVertices = (positions: Position[]): Vertex[] => {
+  const ring: Vertex[] = [];
+  for (const vertex of withoutRepeats(
+    [...positions, positions[0]].map(vertexAt),
+  )) {
+    if (ring.length > 1 && coincide(vertex, ring[ring.length - 2])) {
       ring.pop();
     } else {
       ring.push(vertex);
@@ -37,7 +34,7 @@ const ringVertices = (positions: Position[]): LonLat[] => {
   }
   let start = 0;
   let end = ring.length - 1;
-  while (end - start > 2 && isSameSpot(ring[start + 1], ring[end - 1])) {
+  while (end - start > 2 && coincide(ring[start + 1], ring[end - 1])) {
     start++;
     end--;
   }
@@ -45,13 +42,15 @@ const ringVertices = (positions: Position[]): LonLat[] => {
 };
 
 const linePart = (positions: Position[]): Part => ({
-  outline: measureShape({type: 'line', vertices: distinctVertices(positions)}),
+  type: 'line',
+  outline: measureRing(withoutRepeats(positions.map(vertexAt)), 'line'),
   isHole: false,
 });
 
 const polygonParts = (rings: Position[][]): Part[] =>
   rings.map((ring, index) => ({
-    outline: measureShape({type: 'area', vertices: ringVertices(ring)}),
+    type: 'area',
+    outline: measureRing(ringVertices(ring), 'area'),
     isHole: index > 0,
   }));
 
@@ -78,8 +77,10 @@ export const measureGeometry = (geometry: Geometry): GeometryFigures | null => {
   if (parts.length === 0) {
     return null;
   }
-  const rings = parts.filter(({outline}) => outline.type === 'area');
-  const selfIntersects = rings.some(({outline}) => outline.selfIntersects);
+  const rings = parts.filter(({type}) => type === 'area');
+  const selfIntersects = rings.some(
+    ({outline}) => outline.crossings.length > 0,
+  );
   const netArea = (figure: 'areaM2' | 'ellipsoidAreaM2'): number | null =>
     rings.length === 0 || selfIntersects
       ? null
@@ -95,8 +96,12 @@ export const measureGeometry = (geometry: Geometry): GeometryFigures | null => {
       seamLength(rings.flatMap(({outline}) => outline.edges)),
     areaM2: netArea('areaM2'),
     ellipsoidAreaM2: netArea('ellipsoidAreaM2'),
+    areaMarginM2: null,
     isArea: rings.length === parts.length,
     selfIntersects,
-    simpleShape: parts.length === 1 ? parts[0].outline : null,
+    simpleShape:
+      parts.length === 1
+        ? {type: parts[0].type, rings: [parts[0].outline.vertices]}
+        : null,
   };
 };

@@ -1,22 +1,81 @@
-import type {Draft, DraftEdit, DraftHistory} from '../../models/measurement';
+import type {
+  Draft,
+  DraftEdit,
+  DraftHistory,
+  Splice,
+  Vertex,
+} from '../../models/measurement';
 
 const KEPT_STEPS = 250;
 
-const EMPTY_DRAFT: Draft = {type: 'line', layerId: null, vertices: []};
+export const EMPTY_DRAFT: Draft = {
+  type: 'line',
+  layerId: null,
+  openRing: 0,
+  closure: null,
+  rings: [[]],
+};
 
-const applyEdit = ({vertices}: Draft, edit: DraftEdit): Draft => ({
-  ...edit.after,
-  vertices: vertices
-    .slice(0, edit.at)
-    .concat(edit.inserted, vertices.slice(edit.at + edit.removed.length)),
+const spliceBetween = (
+  ring: number,
+  from: Vertex[] = [],
+  to: Vertex[] = [],
+): Splice => {
+  const shortest = Math.min(from.length, to.length);
+  let at = from === to ? shortest : 0;
+  while (at < shortest && from[at] === to[at]) {
+    at++;
+  }
+  let [fromEnd, toEnd] = [from.length, to.length];
+  while (fromEnd > at && toEnd > at && from[fromEnd - 1] === to[toEnd - 1]) {
+    fromEnd--;
+    toEnd--;
+  }
+  return {
+    ring,
+    at,
+    removed: from.slice(at, fromEnd),
+    inserted: to.slice(at, toEnd),
+  };
+};
+
+/** Holds only the vertices that the two drafts do not share. */
+export const editBetween = (
+  {rings: from, ...before}: Draft,
+  {rings: to, ...after}: Draft,
+): DraftEdit => ({
+  splices: (from.length > to.length ? from : to)
+    .map((_, ring) => spliceBetween(ring, from[ring], to[ring]))
+    .filter(({removed, inserted}) => removed.length + inserted.length > 0),
+  before,
+  after,
 });
 
-const inverseOf = (edit: DraftEdit): DraftEdit => ({
-  at: edit.at,
-  removed: edit.inserted,
-  inserted: edit.removed,
-  before: edit.after,
-  after: edit.before,
+export const applyEdit = (draft: Draft, {splices, after}: DraftEdit): Draft => {
+  const rings = draft.rings.slice();
+  for (const {ring, at, removed, inserted} of splices) {
+    const vertices = rings[ring] ?? [];
+    rings[ring] = vertices
+      .slice(0, at)
+      .concat(inserted, vertices.slice(at + removed.length));
+  }
+  rings[after.openRing] ??= [];
+  return {
+    ...after,
+    rings: rings.filter(
+      ({length}, ring) => length > 0 || ring <= after.openRing,
+    ),
+  };
+};
+
+const inverseOf = ({splices, before, after}: DraftEdit): DraftEdit => ({
+  splices: splices.map(splice => ({
+    ...splice,
+    removed: splice.inserted,
+    inserted: splice.removed,
+  })),
+  before: after,
+  after: before,
 });
 
 export const replay = (edits: DraftEdit[], applied: number): DraftHistory => ({
@@ -26,13 +85,10 @@ export const replay = (edits: DraftEdit[], applied: number): DraftHistory => ({
 });
 
 /** The oldest steps become one, so undoing everything still ends at nothing. */
-const foldOldest = (edits: DraftEdit[]): DraftEdit[] => {
-  const {vertices, ...after} = replay(edits, edits.length - KEPT_STEPS).draft;
-  return [
-    {at: 0, removed: [], inserted: vertices, before: edits[0].before, after},
-    ...edits.slice(-KEPT_STEPS),
-  ];
-};
+const foldOldest = (edits: DraftEdit[]): DraftEdit[] => [
+  editBetween(EMPTY_DRAFT, replay(edits, edits.length - KEPT_STEPS).draft),
+  ...edits.slice(-KEPT_STEPS),
+];
 
 export const record = (
   history: DraftHistory,

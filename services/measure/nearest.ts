@@ -68,11 +68,15 @@ export const handleZoom = ({from, to, lengthM}: Edge): number => {
 
 /** The handle under a tap. A vertex wins over a midpoint. */
 export const handleAt = (
-  {vertices, edges, type}: Outline,
+  {parts: [{vertices, edges}], type}: Outline,
   tap: Tap,
 ): {part: 'vertex' | 'midpoint'; index: number} | null => {
   const reachM = THUMB_REACH * tap.metresPerPoint;
-  const vertex = nearestIndex(vertices, tap.position, reachM);
+  const vertex = nearestIndex(
+    vertices.map(({position}) => position),
+    tap.position,
+    reachM,
+  );
   if (vertex >= 0) {
     return {part: 'vertex', index: vertex};
   }

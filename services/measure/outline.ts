@@ -1,72 +1,74 @@
-import type {Shape} from '../../models/measurement';
+import type {LonLat} from '../../models/geo';
+import type {Place, Shape} from '../../models/measurement';
 import {sumOf} from '../../utils/numbers';
-import {findCrossings, type Crossing} from './crossings';
-import {SAME_SPOT_M, createEdge, type Edge} from './edge';
-import {ellipsoidArea} from './ellipsoidArea';
-import {sphericalArea} from './sphericalArea';
+import {measureRing, type MeasuredRing} from './ring';
 
 export interface Figures {
   isArea: boolean;
+  /** Also where a cut-out leaves the outline or overlaps another. */
   selfIntersects: boolean;
-  /** For an area, the perimeter. */
+  /** For an area, the perimeter, with that of its cut-outs. */
   lengthM: number;
-  /** Null for a line, under three vertices, and where the ring crosses itself. */
+  /** Net. Null for a line, under three vertices, and where it intersects itself. */
   areaM2: number | null;
   ellipsoidAreaM2: number | null;
+  /** The 95% margin of an area from GPS. */
+  areaMarginM2: number | null;
 }
 
-/** A measured shape. Edge `i` leaves vertex `i`. */
+/** Why a shape has no area, and where. */
+export interface Flaw {
+  kind: 'crossing' | 'crossedCutOut' | 'outside' | 'overlap';
+  position: LonLat;
+}
+
+/** A measured shape, with a part for each ring. */
 export interface Outline extends Shape, Figures {
-  edges: Edge[];
-  crossings: Crossing[];
+  parts: MeasuredRing[];
+  flaws: Flaw[];
 }
 
-const isRing = ({type, vertices}: Shape): boolean =>
-  type === 'area' && vertices.length >= 3;
+const flawsOf = (parts: MeasuredRing[]): Flaw[] =>
+  parts.flatMap(({crossings}, ring) =>
+    crossings.map(({position}): Flaw => ({
+      kind: ring === 0 ? 'crossing' : 'crossedCutOut',
+      position,
+    })),
+  );
 
-const hasLength = (edge: Edge): boolean => edge.lengthM >= SAME_SPOT_M;
-
-const edgesOf = (shape: Shape, previous?: Outline) => {
-  const {vertices} = shape;
-  const known = previous?.edges ?? [];
-  const shift = vertices.length - (previous?.vertices.length ?? 0);
-  const count = isRing(shape) ? vertices.length : vertices.length - 1;
-  const edges: Edge[] = [];
-  const fresh: Edge[] = [];
-  for (let index = 0; index < count; index++) {
-    const from = vertices[index];
-    const to = vertices[(index + 1) % vertices.length];
-    let edge =
-      known[index]?.from === from ? known[index] : known[index - shift];
-    if (edge?.from !== from || edge.to !== to) {
-      edge = createEdge(from, to);
-      fresh.push(edge);
-    }
-    edges.push(edge);
-  }
-  return {edges, fresh};
-};
-
-/** `previous` only saves work: the edges that it shares are not solved again. */
+/** `previous` only saves work. A line has no cut-outs. */
 export const measureShape = (shape: Shape, previous?: Outline): Outline => {
-  const {edges, fresh} = edgesOf(shape, previous);
-  const ring = isRing(shape) ? edges.filter(hasLength) : [];
-  // A repeated vertex makes neighbours of edges that an edit may part again.
-  const suspects =
-    previous?.isArea && previous.edges.every(hasLength)
-      ? new Set(fresh.concat(...previous.crossings.map(met => met.edges)))
-      : undefined;
-  const crossings = findCrossings(ring, suspects);
-  const hasArea = ring.length >= 3 && crossings.length === 0;
+  const {type} = shape;
+  const rings = type === 'line' ? shape.rings.slice(0, 1) : shape.rings;
+  const parts = rings.map((vertices, ring) =>
+    measureRing(vertices, type, previous?.parts[ring]),
+  );
+  const flaws = flawsOf(parts);
+  const net = (figure: 'areaM2' | 'ellipsoidAreaM2'): number | null => {
+    const gross = parts[0][figure];
+    return gross === null || flaws.length > 0
+      ? null
+      : gross - sumOf(parts.slice(1), cutOut => cutOut[figure] ?? 0);
+  };
   return {
-    type: shape.type,
-    vertices: shape.vertices,
-    edges,
-    crossings,
-    isArea: isRing(shape),
-    selfIntersects: crossings.length > 0,
-    lengthM: sumOf(edges, edge => edge.lengthM),
-    areaM2: hasArea ? sphericalArea(ring) : null,
-    ellipsoidAreaM2: hasArea ? ellipsoidArea(ring) : null,
+    type,
+    rings,
+    parts,
+    flaws,
+    isArea: parts[0].isClosed,
+    selfIntersects: flaws.length > 0,
+    lengthM: sumOf(parts, part => part.lengthM),
+    areaM2: net('areaM2'),
+    ellipsoidAreaM2: net('ellipsoidAreaM2'),
+    areaMarginM2: null,
   };
 };
+
+/** Points count from 1 along the outline, and on through the cut-outs. */
+export const pointNumber = ({rings}: Shape, {ring, index}: Place): number =>
+  sumOf(rings.slice(0, ring), ({length}) => length) +
+  (index % rings[ring].length) +
+  1;
+
+export const pointCount = ({rings}: Shape): number =>
+  sumOf(rings, ({length}) => length);

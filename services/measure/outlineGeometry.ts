@@ -1,8 +1,10 @@
 import type {Geometry} from 'geojson';
 import type {Extent, LonLat} from '../../models/geo';
+import type {ShapeType} from '../../models/measurement';
 import {extentOfPositions, unionOfExtents} from '../geometry/extent';
 import {cutRing} from '../geometry/cutRing';
 import {cutLine} from '../geometry/dateLine';
+import type {Edge} from './edge';
 import type {Outline} from './outline';
 import {pathOf} from './path';
 
@@ -24,15 +26,20 @@ export const fillGeometry = (ring: LonLat[]): Geometry => {
 export const outlineGeometry = (
   outline: Outline,
 ): {line: Geometry; fill: Geometry | null} => {
-  const path = pathOf(outline.edges, outline.type);
+  const path = pathOf(outline.parts[0].edges, outline.type);
   return {
     line: lineGeometry(path),
     fill: outline.areaM2 === null ? null : fillGeometry(path),
   };
 };
 
-export const outlineExtent = ({
-  edges,
-  type,
-}: Pick<Outline, 'edges' | 'type'>): Extent =>
-  unionOfExtents(cutLine(pathOf(edges, type)).map(extentOfPositions));
+export const edgesExtent = (runs: Edge[][], type: ShapeType): Extent =>
+  unionOfExtents(
+    runs.flatMap(edges => cutLine(pathOf(edges, type))).map(extentOfPositions),
+  );
+
+export const outlineExtent = ({parts, type}: Outline): Extent =>
+  edgesExtent(
+    parts.map(({edges}) => edges),
+    type,
+  );

@@ -117,19 +117,22 @@ const midpointMaker = lruMemoize(
 );
 
 const selectionFeature = (
-  {edges, vertices, type}: Outline,
+  {parts: [{edges, vertices}], type}: Outline,
   {part, index}: DraftSelection,
 ): Feature =>
   part === 'segment'
     ? feature(lineGeometry(pathOf([edges[index]], type)), {role: 'segment'})
-    : point(vertices[index], {role: 'selected'});
+    : point(vertices[index].position, {role: 'selected'});
 
 export const draftEntry = (
   outline: Outline,
   selection: DraftSelection | null,
   units: UnitChoice,
 ): SceneEntry => {
-  const {type, vertices, edges, crossings} = outline;
+  const {
+    type,
+    parts: [{vertices, edges, crossings}],
+  } = outline;
   const focus = selection?.index ?? vertices.length;
   const first = clamp(
     focus - MOST_HANDLES / 2,
@@ -140,7 +143,9 @@ export const draftEntry = (
     .slice(first, first + MOST_HANDLES)
     .map(midpointMaker(type, units, bendsLeft(edges)));
   if (vertices.length > 0) {
-    const coordinates = vertices.slice(first, first + MOST_HANDLES);
+    const coordinates = vertices
+      .slice(first, first + MOST_HANDLES)
+      .map(({position}) => position);
     features.push(
       feature({type: 'MultiPoint', coordinates}, {role: 'vertices'}),
     );

@@ -20,7 +20,7 @@ import {
 } from './parts';
 
 /** On the outline, since the middle of a concave area may lie outside it. */
-const labelPosition = ({edges, type}: Outline): LonLat =>
+const labelPosition = ({parts: [{edges}], type}: Outline): LonLat =>
   midpointOf(
     edges.reduce((a, b) => (b.lengthM > a.lengthM ? b : a)),
     type,

@@ -1,9 +1,14 @@
-import type {SqlDatabase} from '../../models/sql';
+import type {SqlDatabase, SqlReader, SqlStatement} from '../../models/sql';
+import {addFeatureExtras} from './migrations/featureExtras';
+import {vertexRings} from './migrations/vertexRings';
+
+/** A function reads the database as the version before left it, and gives what to write. */
+type Step = string | ((db: SqlReader) => Promise<SqlStatement[]>);
 
 const OF_LAYER = 'REFERENCES layers (id) ON DELETE CASCADE';
 
 /** Entry n takes a database from version n to n + 1. Released entries never change. */
-const MIGRATIONS: string[][] = [
+const MIGRATIONS: Step[][] = [
   [
     `CREATE TABLE layers (
       id TEXT PRIMARY KEY, name TEXT NOT NULL, kind TEXT NOT NULL,
@@ -36,6 +41,7 @@ const MIGRATIONS: string[][] = [
     'CREATE TABLE draftEdits (step INTEGER PRIMARY KEY, edit TEXT NOT NULL)',
     'CREATE TABLE appState (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
+  [vertexRings, addFeatureExtras],
 ];
 
 export const migrate = async (db: SqlDatabase): Promise<void> => {
@@ -47,12 +53,15 @@ export const migrate = async (db: SqlDatabase): Promise<void> => {
       'Your data was saved by a newer FieldGlobe. Update the app to open it; nothing has been changed.',
     );
   }
-  if (version < MIGRATIONS.length) {
-    const steps = MIGRATIONS.slice(version).flat();
-    await db.write(
-      [...steps, `PRAGMA user_version = ${MIGRATIONS.length}`].map(sql => ({
-        sql,
-      })),
+  for (let from = version; from < MIGRATIONS.length; from++) {
+    const statements = await Promise.all(
+      MIGRATIONS[from].map(step =>
+        typeof step === 'string' ? {sql: step} : step(db),
+      ),
     );
+    await db.write([
+      ...statements.flat(),
+      {sql: `PRAGMA user_version = ${from + 1}`},
+    ]);
   }
 };

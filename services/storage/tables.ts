@@ -38,9 +38,11 @@ export const readLayerFolders = (
 export const measurementTable = defineTable<Measurement>('measurements', {
   id: 'plain',
   type: 'plain',
-  vertices: 'json',
+  rings: 'json',
   lengthM: 'plain',
   areaM2: 'plain',
+  areaMarginM2: 'plain',
+  closure: 'json',
 });
 
 export const csvMappingTable = defineTable<CsvMapping>('csvMappings', {

@@ -11,6 +11,7 @@ import {
 import {measureGeometry} from '../../../services/measure/geometryFigures';
 import {measureShape} from '../../../services/measure/outline';
 import {outlineExtent} from '../../../services/measure/outlineGeometry';
+import {measured} from './shapes';
 
 const cases = JSON.parse(
   readFileSync('__tests__/data/measure-cases.geojson', 'utf8'),
@@ -19,7 +20,7 @@ const exported = cases.map(({geometry, properties}) => ({
   ...properties,
   feature: measurementFeature(
     properties.name,
-    measureGeometry(geometry).simpleShape,
+    measureShape(measureGeometry(geometry).simpleShape),
   ),
 }));
 const areas = exported.filter(shape => shape.expect.areaM2);
@@ -54,13 +55,10 @@ test('a program that joins the points with straight lines finds the measured are
 });
 
 test('the extent of a line across 180° is the short way round', () => {
-  const line = measureShape({
-    type: 'line',
-    vertices: [
-      [179, 0],
-      [-179, 0],
-    ],
-  });
+  const line = measured('line', [
+    [179, 0],
+    [-179, 0],
+  ]);
   expect(outlineExtent(line).map(Math.abs)).toEqual([179, 0, 181, 0]);
 });
 
@@ -100,13 +98,10 @@ describeWithGdal('GDAL', () => {
   });
 
   test('reads the CSV as points with their segments, and finds no formula', () => {
-    const outline = measureShape({
-      type: 'line',
-      vertices: [
-        [179, -16],
-        [-179, -16],
-      ],
-    });
+    const outline = measured('line', [
+      [179, -16],
+      [-179, -16],
+    ]);
     const options =
       '-oo X_POSSIBLE_NAMES=longitude -oo Y_POSSIBLE_NAMES=latitude -lco GEOMETRY=AS_WKT';
     // Length and bearing are from GeodSolve.

@@ -5,17 +5,27 @@ import * as edits from '../../../services/measure/edits';
 import {
   canRedo,
   canUndo,
-  record,
   redo,
   replay,
   undo,
 } from '../../../services/measure/history';
 import {measureShape} from '../../../services/measure/outline';
-import {between, expectArea, holds, rings, turns} from './shapes';
+import {
+  between,
+  change,
+  expectArea,
+  holds,
+  measured,
+  rings,
+  turns,
+  verticesAt,
+} from './shapes';
 
 const RADIUS_M = 6371008.8;
 const anyRings = fc.oneof(rings(), rings(1.2));
-const area = vertices => measureShape({type: 'area', vertices});
+const area = positions => measured('area', positions);
+const append = positions => edits.appendVertices(verticesAt(positions));
+const onOutline = index => ({ring: 0, index});
 
 const expectSameFigures = (actual, expected) => {
   expect(actual.lengthM).toBeCloseTo(expected.lengthM, 4);
@@ -76,15 +86,19 @@ const places = fc.oneof(
   fc.tuple(between(175, 180), between(-5, 5)),
 );
 const CHANGES = [
-  (_draft, place) => edits.appendVertices([place]),
-  (_draft, place) =>
-    edits.appendVertices([place, [place[0] - 1, place[1] + 2]]),
-  ({vertices}, place, pick) =>
-    vertices.length > 0 && edits.moveVertex(pick % vertices.length, place),
-  ({vertices}, _place, pick) =>
-    vertices.length > 0 && edits.deleteVertex(pick % vertices.length),
-  ({vertices}, _place, pick) =>
-    vertices.length > 1 && edits.splitSegment(pick % (vertices.length - 1)),
+  (_draft, place) => append([place]),
+  (_draft, place) => append([place, [place[0] - 1, place[1] + 2]]),
+  ({rings: [vertices]}, place, pick) =>
+    vertices.length > 0 &&
+    edits.moveVertex(onOutline(pick % vertices.length), {position: place}),
+  ({rings: [vertices]}, _place, pick) =>
+    vertices.length > 0 &&
+    edits.deleteVertex(onOutline(pick % vertices.length)),
+  ({rings: [vertices]}, place, pick) =>
+    vertices.length > 1 &&
+    edits.splitSegment(onOutline(pick % (vertices.length - 1)), {
+      position: place,
+    }),
   (_draft, _place, pick) => edits.switchType(pick % 4 ? 'area' : 'line'),
   (_draft, _place, pick) => pick % 5 === 0 && edits.clearDraft,
 ];
@@ -92,11 +106,6 @@ const sessions = fc.array(
   fc.tuple(fc.constantFrom(...CHANGES), places, fc.nat()),
   {maxLength: 40, size: 'max'},
 );
-
-const change = (history, draftChange) => {
-  const edit = draftChange && draftChange(history.draft);
-  return edit ? record(history, edit) : history;
-};
 
 const historiesOf = session => {
   const histories = [replay([], 0)];
@@ -140,7 +149,7 @@ test('the figures under the crosshair are those that placing the vertex gives', 
     fc.option(fc.nat()),
     (session, lon, pick) => {
       const history = historiesOf(session).at(-1);
-      const {length} = history.draft.vertices;
+      const {length} = history.draft.rings[0];
       const moving = pick === null || length === 0 ? null : pick % length;
       const aim = [lon, 0.5];
       const preview = previewAim(measureShape(history.draft), aim, moving);
@@ -148,8 +157,8 @@ test('the figures under the crosshair are those that placing the vertex gives', 
         change(
           history,
           moving === null
-            ? edits.appendVertices([aim])
-            : edits.moveVertex(moving, aim),
+            ? append([aim])
+            : edits.moveVertex(onOutline(moving), {position: aim}),
         ).draft,
       );
       expect(preview.lengthM).toBeCloseTo(placed.lengthM, 4);
@@ -162,24 +171,24 @@ test.each([200, 501, 1300])(
   count => {
     let history = replay([], 0);
     for (let step = 0; step < count; step++) {
-      history = change(history, edits.appendVertices([[step / 100, 0]]));
+      history = change(history, append([[step / 100, 0]]));
     }
     for (let undone = 1; undone <= 200; undone++) {
       history = undo(history);
-      expect(history.draft.vertices).toHaveLength(count - undone);
+      expect(history.draft.rings[0]).toHaveLength(count - undone);
     }
     while (canUndo(history)) {
       history = undo(history);
     }
-    expect(history.draft.vertices).toEqual([]);
+    expect(history.draft.rings[0]).toEqual([]);
   },
 );
 
 test('a draft holds 100,000 vertices and no more', () => {
   const vertices = Array.from({length: 100_000}, (_, at) => [at / 1000, 0]);
-  const full = change(replay([], 0), edits.appendVertices(vertices));
-  expect(full.draft.vertices).toHaveLength(100_000);
-  expect(() => change(full, edits.appendVertices([[0, 1]]))).toThrow(
+  const full = change(replay([], 0), append(vertices));
+  expect(full.draft.rings[0]).toHaveLength(100_000);
+  expect(() => change(full, append([[0, 1]]))).toThrow(
     'can hold 100,000 vertices',
   );
 });

@@ -1,5 +1,17 @@
 import {geoRotation} from 'd3-geo';
 import fc from 'fast-check';
+import {record} from '../../../services/measure/history';
+import {measureShape} from '../../../services/measure/outline';
+
+export const verticesAt = positions => positions.map(position => ({position}));
+
+export const measured = (type, ...parts) =>
+  measureShape({type, rings: parts.map(verticesAt)});
+
+export const change = (history, draftChange) => {
+  const edit = draftChange && draftChange(history.draft);
+  return edit ? record(history, edit) : history;
+};
 
 export const between = (min, max) =>
   fc.integer({min: 0, max: 1e6}).map(step => min + ((max - min) * step) / 1e6);
