@@ -11,6 +11,7 @@ import {goToPlace, searchPlaces} from '../redux/actions/places';
 import {useAppDispatch} from '../redux/hooks/storeHooks';
 import {useLoaded} from '../redux/hooks/useLoaded';
 import {formatLatLon} from '../services/coordinates/format';
+import {positionFault} from '../services/coordinates/parse';
 
 const LONGEST_QUERY = 200;
 const TYPING_PAUSE_MS = 250;
@@ -19,17 +20,19 @@ const SearchScreen = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [text, setText] = useState('');
-  const query = text.trim();
+  const fault = positionFault(text);
+  const query = fault ? '' : text.trim();
   const found = useLoaded(
     useCallback((signal: AbortSignal) => searchPlaces(query, signal), [query]),
     TYPING_PAUSE_MS,
   );
-  const places = found.value ?? [];
+  const places = (!found.isLoading && found.value) || [];
   return (
     <Page>
       <TextField
         label="Place or coordinates"
         placeholder="Paris, Texas or 48.137, 11.576"
+        error={fault ?? undefined}
         value={text}
         onChangeText={setText}
         maxLength={LONGEST_QUERY}
@@ -57,7 +60,7 @@ const SearchScreen = () => {
       {query !== '' && !found.isLoading && found.value?.length === 0 && (
         <EmptyState
           title="Nothing found"
-          hint="Try a town, a country, a US state or zip code, or coordinates."
+          hint="Try a town, a province, a country, a US zip code, or coordinates."
         />
       )}
       <AppText size="caption" tone="muted">

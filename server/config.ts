@@ -14,11 +14,20 @@ const settings = z.object({
   WEB_DIR: z.string().default(path.join(__dirname, '../dist/web')),
   PUBLIC_URL: z.url({protocol: /^https?$/}).optional(),
   TRUST_PROXY: z.string().optional(),
+  MAPBOX_TOKEN: z.string().trim().optional(),
   READS_PER_MINUTE: amount(6000),
   MAX_FILE_MB: amount(MAX_FILE_BYTES / MB),
   CONVERT_TIMEOUT_S: amount(300),
   RESULT_LIFETIME_S: amount(3600),
 });
+
+/** Every visitor gets the token, so a secret one ("sk.") must stay here. */
+const publicToken = (token?: string): string | undefined => {
+  if (!token || token.startsWith('pk.')) {
+    return token;
+  }
+  console.warn('MAPBOX_TOKEN is not used: a public token starts with "pk.".');
+};
 
 export const readConfig = (env: NodeJS.ProcessEnv) => {
   const given = Object.entries(env).filter(([, value]) => value);
@@ -30,6 +39,7 @@ export const readConfig = (env: NodeJS.ProcessEnv) => {
     webDir: path.resolve(values.WEB_DIR),
     publicUrl: values.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: values.TRUST_PROXY,
+    mapboxToken: publicToken(values.MAPBOX_TOKEN),
     readsPerMinute: values.READS_PER_MINUTE,
     maxFileBytes: values.MAX_FILE_MB * MB,
     convertTimeoutS: values.CONVERT_TIMEOUT_S,

@@ -44,12 +44,12 @@ test('a late reply replaces no newer one, and offline the text is kept', async (
   await field.fill('Oslo');
   const slow = await held;
   await field.fill('Nairobi');
-  await expect(app.text('Nairobi, Kenya')).toBeVisible();
+  await expect(app.text('Nairobi, Nairobi County, Kenya')).toBeVisible();
   await slow.fulfill({
     json: [{name: 'Oslo', lat: 60, lon: 11, bbox: [11, 60, 11, 60]}],
   });
   await page.waitForTimeout(300);
-  await expect(app.text('Nairobi, Kenya')).toBeVisible();
+  await expect(app.text('Nairobi, Nairobi County, Kenya')).toBeVisible();
 
   await context.setOffline(true);
   await field.fill('Lima');

@@ -26,7 +26,7 @@ describe.each([
 
   test('finds a place by the start of its name, inside its box', async () => {
     const [{name, lat, lon, bbox}] = await client.searchPlaces('PARI', signal);
-    expect(name).toBe('Paris, France');
+    expect(name).toBe('Paris, Île-de-France, France');
     expect([lon, lat]).toEqual([
       expect.closeTo(2.35, 1),
       expect.closeTo(48.86, 1),
@@ -49,10 +49,10 @@ describe.each([
 
   test('says what is at a point, on any turn of the map', async () => {
     expect(await client.placeAt([2.349, 48.853], signal)).toMatchObject({
-      name: 'Paris, France',
+      name: 'Paris, Île-de-France, France',
     });
     expect(await client.placeAt([362.349, 48.853], signal)).toMatchObject({
-      name: 'Paris, France',
+      name: 'Paris, Île-de-France, France',
     });
     expect(await client.placeAt([-120, -50], signal)).toBeNull();
   });

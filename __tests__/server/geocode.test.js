@@ -11,24 +11,25 @@ afterAll(() => server.stop());
 
 const get = async path => (await fetch(server.url + path)).json();
 const search = query => get(`/geocode?q=${encodeURIComponent(query)}`);
+const namesFor = async query => (await search(query)).map(({name}) => name);
 
 test.each([
-  ['london', 'London, United Kingdom'],
-  ['London, Canada', 'London, Canada'],
-  ['London, Ontario, Canada', 'London, Canada'],
-  ['Toronto, Ontario', 'Toronto, Canada'],
-  ['cambridge uk', 'Cambridge, United Kingdom'],
+  ['london', 'London, England, United Kingdom'],
+  ['London, Canada', 'London, Ontario, Canada'],
+  ['London, Ontario, Canada', 'London, Ontario, Canada'],
+  ['Toronto, Ontario', 'Toronto, Ontario, Canada'],
+  ['cambridge uk', 'Cambridge, England, United Kingdom'],
   ['paris tx', 'Paris, Texas, United States'],
   ['Paris, Tenn', 'Paris, Tennessee, United States'],
   ['Jackson, MI', 'Jackson, Michigan, United States'],
   ['Portland, Maine, USA', 'Portland, Maine, United States'],
-  ['washington dc', 'Washington, D.C., District of Columbia, United States'],
+  ['washington dc', 'Washington, District of Columbia, United States'],
   ['new york', 'New York City, New York, United States'],
-  ['york', 'York, United Kingdom'],
+  ['york', 'York, England, United Kingdom'],
   ['san fran', 'San Francisco, California, United States'],
   ['  SAO   PAULO ', 'São Paulo, Brazil'],
-  ['lodz', 'Łódź, Poland'],
-  ['tromso', 'Tromsø, Norway'],
+  ['lodz', 'Łódź, Łódź Voivodeship, Poland'],
+  ['tromso', 'Tromsø, Troms, Norway'],
   ['Zu\u0308rich', 'Zürich, Switzerland'],
   ['saint louis', 'St. Louis, Missouri, United States'],
   ['Ivory Coast', 'Côte d’Ivoire'],
@@ -38,10 +39,43 @@ test.each([
   ['Wyoming', 'Wyoming, United States'],
   ['Montana', 'Montana, United States'],
   ['Vermont', 'Vermont, United States'],
+  ['München', 'Munich, Bavaria, Germany'],
+  ['Münch', 'Munich, Bavaria, Germany'],
+  ['Wien', 'Vienna, Austria'],
+  ['Praha', 'Prague, Czechia'],
+  ['Roma', 'Rome, Lazio, Italy'],
+  ['Kiev', 'Kyiv, Kyiv City, Ukraine'],
+  ['Bangalore', 'Bengaluru, Karnataka, India'],
+  ['Москва', 'Moscow, Russia'],
+  ['東京', 'Tokyo, Japan'],
+  ['मुंबई', 'Mumbai, Maharashtra, India'],
+  ['القاهرة', 'Cairo, Egypt'],
+  ['Monaco', 'Monaco'],
+  ['Deutschland', 'Germany'],
+  ['London, Ontario', 'London, Ontario, Canada'],
+  ['Perth, Scotland', 'Perth, Scotland, United Kingdom'],
+  ['newcastle nsw', 'Newcastle, New South Wales, Australia'],
+  ['München, Bayern', 'Munich, Bavaria, Germany'],
+  ['Canterbury, Kent', 'Canterbury, England, United Kingdom'],
+  ['53100 Siena, Toscana', 'Siena, Tuscany, Italy'],
+  ['Scotland', 'Scotland, United Kingdom'],
   ['02110-1234', '02110-1234'],
 ])('%j finds %s first', async (query, name) => {
   expect((await search(query))[0].name).toBe(name);
 });
+
+test('the start of a large name is listed among small whole ones', async () => {
+  expect(await namesFor('spring')).toContain(
+    'Springfield, Missouri, United States',
+  );
+});
+
+test.each(['Newport', 'Lisbon', 'Springfield'])(
+  'the places called %s can be told apart',
+  async query => {
+    expect(new Set(await namesFor(query)).size).toBe(10);
+  },
+);
 
 test('a place is not offered from the wrong country', async () => {
   expect(await search('Paris, Germany')).toEqual([]);

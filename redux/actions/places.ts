@@ -3,6 +3,7 @@ import type {LonLat} from '../../models/geo';
 import {formatLatLon} from '../../services/coordinates/format';
 import {positionIn} from '../../services/coordinates/parse';
 import {flightRequested} from '../slices/mapSlice';
+import {placePinned} from '../slices/markersSlice';
 import type {AsyncThunk} from '../store/createStore';
 import {dropMarker} from './markers';
 import {confirm, copy, showMenu} from './notices';
@@ -24,27 +25,31 @@ export const searchPlaces =
     return (await backend()).searchPlaces(query, signal);
   };
 
+/** Gives true if the user took the offer. */
 const offerMarker =
-  (position: LonLat, name?: string): AsyncThunk =>
+  (position: LonLat, name?: string): AsyncThunk<boolean> =>
   async dispatch => {
     const title = name ?? 'No named place nearby';
-    if (
-      await dispatch(
-        confirm(title, formatLatLon(position), {
-          label: 'Drop marker',
-          icon: 'pin',
-        }),
-      )
-    ) {
+    const isWanted = await dispatch(
+      confirm(title, formatLatLon(position), {
+        label: 'Drop marker',
+        icon: 'pin',
+      }),
+    );
+    if (isWanted) {
       await dispatch(dropMarker(position, name));
     }
+    return isWanted;
   };
 
 export const goToPlace =
-  ({name, lon, lat, bbox}: Place): AsyncThunk =>
-  dispatch => {
-    dispatch(flightRequested({extent: bbox}));
-    return dispatch(offerMarker([lon, lat], name));
+  (place: Place): AsyncThunk =>
+  async dispatch => {
+    dispatch(placePinned(place));
+    dispatch(flightRequested({extent: place.bbox}));
+    if (await dispatch(offerMarker([place.lon, place.lat], place.name))) {
+      dispatch(placePinned(null));
+    }
   };
 
 const nameThePlace =

@@ -3,7 +3,8 @@ import {around} from 'geokdbush';
 import KDBush from 'kdbush';
 import type {Place} from '../../models/backend';
 import type {LonLat} from '../../models/geo';
-import {countries, toPlace, towns, type Region} from './entries';
+import {countries, toPlace, type Region} from './entries';
+import {towns} from './towns';
 
 const NEAR_KM = 30;
 
@@ -11,7 +12,7 @@ const townIndex = new KDBush(towns.length);
 towns.forEach(({position}) => townIndex.add(...position));
 townIndex.finish();
 
-const borders = [...countries.values()].flatMap(country =>
+const borders = countries.flatMap(country =>
   country.outlines.map(outline => ({
     country,
     outline,

@@ -15,7 +15,7 @@ export const searchKey = (text: string): string => {
   const words = deburr(text.normalize('NFD'))
     .toLowerCase()
     .replace(/['‘’ʻ`]|(?<=\b[a-z])\./g, '')
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
     .trim()
     .replace(/\b(ste?|mt|ft)(?= )/g, short => SHORT_FORMS[short]);
   return ` ${words} `;

@@ -12,7 +12,7 @@ const place = (name, lon, lat) => ({
 });
 
 const TOWNS = [
-  place('Paris, France', 2.3488, 48.85341),
+  place('Paris, Île-de-France, France', 2.3488, 48.85341),
   place('Boston, Massachusetts, United States', -71.05977, 42.35843),
   place('Paris, Texas, United States', -95.55551, 33.66094),
 ];
