@@ -81,7 +81,9 @@ export const searchByName = (query: string): Place[] => {
   }
   // Postcodes, and what names no country or province, are passed over:
   // "53100 Siena, Toscana".
-  const [name, ...qualifiers] = query.replace(/(?<![^\s,])\d{4,}/g, '').split(',');
+  const [name, ...qualifiers] = query
+    .replace(/(?<![^\s,])\d{4,}/g, '')
+    .split(',');
   const known = qualifiers.filter(text => regionKeys.has(searchKey(text)));
   return bestMatches([name, ...known].flatMap(wordsOf)).map(toPlace);
 };
