@@ -58,6 +58,7 @@ const mapState = z.object({
 const tiled = {
   minZoom: zoom,
   maxZoom: zoom,
+  knownTile: z.object({z: zoom, x: z.int(), y: z.int()}).optional(),
   tiles: z.discriminatedUnion('via', [
     z.object({
       via: z.literal('template'),

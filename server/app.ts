@@ -3,6 +3,7 @@ import fastify, {type FastifyInstance} from 'fastify';
 import type {Config} from './config';
 import {openDatabase} from './database';
 import {Refusal, sendError} from './refusal';
+import {basemapRoutes} from './routes/basemaps';
 import {convertRoutes} from './routes/convert';
 import {geocodeRoutes} from './routes/geocode';
 import {shareRoutes} from './routes/share';
@@ -26,6 +27,7 @@ export const createApp = async (config: Config): Promise<FastifyInstance> => {
   });
 
   await app.register(webAppRoutes, config);
+  await app.register(basemapRoutes, config);
   await app.register(async api => {
     await api.register(rateLimit, {
       max: config.readsPerMinute,

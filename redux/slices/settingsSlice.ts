@@ -6,6 +6,7 @@ interface Settings {
   coordFormat: CoordFormat;
   units: UnitChoice;
   snaps: boolean;
+  isAtlasHintDismissed: boolean;
 }
 
 const NOTHING_PINNED = {length: null, area: null};
@@ -14,6 +15,7 @@ const initialState: Settings = {
   coordFormat: 'latlon',
   units: {system: 'metric', pinned: NOTHING_PINNED},
   snaps: true,
+  isAtlasHintDismissed: false,
 };
 
 const settingsSlice = createSlice({

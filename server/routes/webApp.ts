@@ -15,7 +15,7 @@ export const webAppRoutes = async (
       .send(`globalThis.fieldglobeConfig = ${JSON.stringify({mapboxToken})};`),
   );
   if (existsSync(webDir)) {
-    await app.register(fastifyStatic, {root: webDir});
+    await app.register(fastifyStatic, {root: webDir, preCompressed: true});
     app.get('/s/:id', (_request, reply) => reply.sendFile('index.html'));
   }
 };
