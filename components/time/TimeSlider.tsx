@@ -4,7 +4,13 @@ import type {TimeSpan, TimeStep} from '../../models/time';
 import {changeLayers} from '../../redux/actions/layers';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {momentChosen} from '../../redux/slices/mapSlice';
-import {TIME_STEPS, formatMoment, stepNumber} from '../../services/time/steps';
+import {
+  FINEST_FIRST,
+  TIME_STEPS,
+  formatMoment,
+  stepCount,
+  stepNumber,
+} from '../../services/time/steps';
 import AppSlider from '../common/AppSlider';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -20,7 +26,7 @@ interface Props {
 }
 
 const FRAME_MS = 700;
-const STEP_OPTIONS = (Object.keys(TIME_STEPS) as TimeStep[]).map(value => ({
+const STEP_OPTIONS = FINEST_FIRST.map(value => ({
   value,
   label: TIME_STEPS[value].label,
 }));
@@ -29,7 +35,7 @@ const TimeSlider = ({layerId, moment, range, step}: Props) => {
   const dispatch = useAppDispatch();
   const [isPlaying, setIsPlaying] = useState(false);
   const first = stepNumber(range[0], step);
-  const count = stepNumber(range[1], step) - first + 1;
+  const count = stepCount(range, step);
   const position = stepNumber(moment, step) - first;
   const goTo = (target: number) =>
     dispatch(

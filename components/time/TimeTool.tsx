@@ -1,7 +1,13 @@
 import {StyleSheet} from 'react-native';
-import {openTimeSlider} from '../../redux/actions/time';
+import {
+  DATE_ORDERS,
+  chooseDateOrder,
+  openTimeSlider,
+  timeFieldOf,
+} from '../../redux/actions/time';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectLayer} from '../../redux/selectors/layers';
+import Segmented from '../common/Segmented';
 import SelectField from '../common/SelectField';
 import MapChrome from '../globe/MapChrome';
 import ToolCard from '../globe/ToolCard';
@@ -16,8 +22,10 @@ const TimeTool = () => {
     return null;
   }
   const timeFields = layer.facts.fields
-    .filter(field => field.time)
+    .filter(candidate => candidate.time)
     .map(({name}) => ({value: name, label: name}));
+  const field = timeFieldOf(layer);
+  const order = DATE_ORDERS.find(({value}) => value === field?.time?.order);
   return (
     <MapChrome
       top={
@@ -28,6 +36,15 @@ const TimeTool = () => {
               options={timeFields}
               value={layer.timeField}
               onChange={name => dispatch(openTimeSlider(layer, name))}
+              style={styles.field}
+            />
+          )}
+          {field && order && (
+            <Segmented
+              label="Date order"
+              options={DATE_ORDERS}
+              value={order.value}
+              onChange={value => dispatch(chooseDateOrder(layer, field, value))}
               style={styles.field}
             />
           )}
@@ -45,7 +62,7 @@ const TimeTool = () => {
 };
 
 const styles = StyleSheet.create({
-  field: {paddingHorizontal: 8, paddingBottom: 8},
+  field: {marginHorizontal: 8, marginBottom: 8},
 });
 
 export default TimeTool;

@@ -1,20 +1,30 @@
+import isEqual from 'fast-deep-equal';
 import type {Field, Layer} from '../../models/layer';
+import type {DateOrder, TimeStep} from '../../models/time';
 import {removePath} from '../../services/device/files';
+import {assertOrderCanChange} from '../../services/layers/dateOrder';
 import {redraw} from '../../services/layers/drawnFile';
 import {drawnPath} from '../../services/layers/layerFiles';
 import {openLayers} from '../../services/layers/openLayers';
 import {layerTable} from '../../services/storage/tables';
-import {stepFor} from '../../services/time/steps';
+import {clamp} from '../../utils/numbers';
+import {selectLayer} from '../selectors/layers';
 import {layersPut} from '../slices/layersSlice';
 import {momentChosen, viewChanged} from '../slices/mapSlice';
 import type {AsyncThunk} from '../store/createStore';
+import {changeLayers} from './layers';
 import {showMenu} from './notices';
 import {runTask} from './tasks';
 
-const DATE_ORDERS = [
-  {order: 'dayFirst', label: 'Day first', detail: '3 April 2020'},
-  {order: 'monthFirst', label: 'Month first', detail: 'March 4, 2020'},
+export const DATE_ORDERS = [
+  {value: 'dayFirst', label: 'Day first', detail: '3 April 2020'},
+  {value: 'monthFirst', label: 'Month first', detail: 'March 4, 2020'},
 ] as const;
+
+export const timeFieldOf = (
+  {facts, timeField}: Layer,
+  fieldName = timeField,
+): Field | undefined => facts.fields.find(({name}) => name === fieldName);
 
 /** Times go into the drawn file only when the slider needs them, which keeps imports quick. */
 const applyTimeField = (
@@ -25,8 +35,12 @@ const applyTimeField = (
     {label: 'Reading the times', failure: 'Could not read the times'},
     () =>
       async (dispatch, _getState, {db}) => {
+        const before = timeFieldOf(layer, field.name);
+        if (before && before.time?.order !== field.time?.order) {
+          await assertOrderCanChange(db, layer.id, before, field);
+        }
         const fields = layer.facts.fields.map(known =>
-          known.name === field.name ? field : known,
+          known === before ? field : known,
         );
         const next = {
           ...layer,
@@ -34,12 +48,11 @@ const applyTimeField = (
           revision: layer.revision + 1,
           facts: {...layer.facts, fields},
         };
-        const range = await redraw(db, next);
-        if (!range) {
+        const timed = {...next, timing: await redraw(db, next)};
+        if (!timed.timing.range) {
           await removePath(drawnPath(next));
           throw new Error(`No value of "${field.name}" reads as a time.`);
         }
-        const timed = {...next, timing: {range, step: stepFor(range)}};
         await db.write([layerTable.put([timed])]);
         dispatch(layersPut(await openLayers(db, [timed])));
         await removePath(drawnPath(layer));
@@ -47,33 +60,62 @@ const applyTimeField = (
       },
   );
 
-const showSlider =
-  (layer?: Layer): AsyncThunk =>
+/** Opens the slider on a field, or with none on a CZML layer's own times. */
+const slideBy =
+  (
+    layer: Layer,
+    field: Field | undefined,
+    place?: {moment: number; step: TimeStep},
+  ): AsyncThunk =>
   async dispatch => {
-    if (layer?.timing.range) {
-      dispatch(
-        momentChosen({layerId: layer.id, moment: layer.timing.range[0]}),
-      );
+    const isRead = layer.timing.range && isEqual(field, timeFieldOf(layer));
+    const timed =
+      !field || isRead ? layer : await dispatch(applyTimeField(layer, field));
+    if (timed?.timing.range) {
+      const {id, opacity} = timed;
+      const {range} = timed.timing;
+      const {moment, step} = place ?? {...timed.timing, moment: range[0]};
+      dispatch(momentChosen({layerId: id, moment: clamp(moment, ...range)}));
       dispatch(viewChanged({tool: 'time'}));
+      await dispatch(
+        changeLayers({
+          id,
+          visible: true,
+          opacity: opacity || 1,
+          timing: {range, step},
+        }),
+      );
     }
   };
 
+export const chooseDateOrder = (
+  layer: Layer,
+  field: Field,
+  order: DateOrder,
+): AsyncThunk => slideBy(layer, {...field, time: {...field.time, order}});
+
 export const openTimeSlider =
   (layer: Layer, fieldName = layer.timeField): AsyncThunk =>
-  async dispatch => {
-    const field = layer.facts.fields.find(({name}) => name === fieldName);
-    const slideBy = async (chosen: Field) =>
-      dispatch(showSlider(await dispatch(applyTimeField(layer, chosen))));
-    if (!field || (layer.timing.range && fieldName === layer.timeField)) {
-      await dispatch(showSlider(layer));
-    } else if (field.time?.order === 'ambiguous') {
-      const items = DATE_ORDERS.map(({order, ...option}) => ({
-        ...option,
-        run: () => slideBy({...field, time: {...field.time, order}}),
-      }));
-      const question = `Every date in "${field.name}" can be read two ways. What does 03/04/2020 mean there?`;
-      await dispatch(showMenu('Day or month first?', items, question));
-    } else {
-      await slideBy(field);
+  dispatch => {
+    const field = timeFieldOf(layer, fieldName);
+    if (field?.time?.order !== 'ambiguous') {
+      return dispatch(slideBy(layer, field));
+    }
+    const items = DATE_ORDERS.map(({value, ...option}) => ({
+      ...option,
+      run: () => dispatch(chooseDateOrder(layer, field, value)),
+    }));
+    const question = `Every date in "${field.name}" can be read two ways. What does 03/04/2020 mean there?`;
+    return dispatch(showMenu('Day or month first?', items, question));
+  };
+
+/** Opens the slider as the maker of a link had it, on the visitor's own copy of the layer. */
+export const resumeTimeSlider =
+  (shared: Layer, moment: number): AsyncThunk =>
+  async (dispatch, getState) => {
+    const layer = selectLayer(getState(), shared.id);
+    if (layer) {
+      const place = {moment, step: shared.timing.step};
+      await dispatch(slideBy(layer, timeFieldOf(shared), place));
     }
   };

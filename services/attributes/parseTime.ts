@@ -1,10 +1,9 @@
-import type {DateOrder, TimeSpan, TimeUnit} from '../../models/time';
+import type {DateOrder, TimeSpan, TimeStep, TimeUnit} from '../../models/time';
+import {DAY_MS, windowAt} from '../time/steps';
 
-/** The limits of Date, which stand for open ends. */
-export const ALL_TIME: TimeSpan = [-8.64e15, 8.64e15];
+export const NO_PERIOD: TimeSpan = [NaN, NaN];
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const DAYS_IN_400_YEARS = 146_097;
 const SPREADSHEET_DAY_OF_1970 = 25_569;
 const LONGEST_SPELLING = 64;
@@ -19,6 +18,7 @@ const STANDARD_UTC =
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(.*)$/;
 const ISO_BASIC = /^(\d{4})(\d\d)(\d\d)(T.*)$/;
 const YEAR_OR_MONTH = /^(\d{4})(?:-(\d\d))?$/;
+const MONTH_THEN_YEAR = /^(?:(\d\d?)\/|([a-z]{3,9})[-/ .,]+)(\d{4})$/i;
 const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)(.*)$/;
 const VERSION_NUMBER = /^(\d\.\d\d?|\d\d\.\d)\.\d\d$/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
@@ -40,11 +40,7 @@ const dayMs = (year: number, month: number, day: number): number => {
   return exists ? time - DAYS_IN_400_YEARS * DAY_MS : NaN;
 };
 
-const clockMs = (text: string): number => {
-  const parts = CLOCK.exec(text);
-  if (!parts) {
-    return NaN;
-  }
+const clockMs = (parts: RegExpExecArray): number => {
   const hour = Number(parts[1] ?? 0);
   const minutes = Number(parts[2] ?? 0);
   const seconds = Number(parts[3] ?? 0);
@@ -58,18 +54,28 @@ const clockMs = (text: string): number => {
     : NaN;
 };
 
+const instant = (time: number): TimeSpan => [time, time];
+
+const whole = (step: TimeStep, year: number, month = 1, day = 1): TimeSpan =>
+  windowAt(dayMs(year, month, day), step);
+
 const compose = (
   year: string,
   month: string | number,
-  day: string | number,
-  clock?: string,
-): number => {
+  day: string,
+  rest: string,
+): TimeSpan => {
   // Two-digit years run from 1969 to 2068, as in POSIX.
   const century = Number(year) < 69 ? 2000 : 1900;
   const fullYear = Number(year) + (year.length === 2 ? century : 0);
-  return (
-    dayMs(fullYear, Number(month), Number(day)) + (clock ? clockMs(clock) : 0)
-  );
+  const midnight = dayMs(fullYear, Number(month), Number(day));
+  const clock = CLOCK.exec(rest);
+  if (!clock) {
+    return NO_PERIOD;
+  }
+  return clock[1]
+    ? instant(midnight + clockMs(clock))
+    : [midnight, midnight + DAY_MS];
 };
 
 const monthNamed = (name: string): number =>
@@ -79,25 +85,32 @@ const monthNamed = (name: string): number =>
 export const needsOrder = (text: string): boolean =>
   YEAR_LAST.test(text) && !VERSION_NUMBER.test(text);
 
-/** True for 2012 and 2012-05, which may as well be codes. */
+/** True for 2012, 2012-05 and 05/2012, which may as well be codes. */
 export const isYearOrMonth = (text: string): boolean =>
-  YEAR_OR_MONTH.test(text);
+  YEAR_OR_MONTH.test(text) || MONTH_THEN_YEAR.exec(text)?.[1] !== undefined;
 
 /**
- * Milliseconds, or NaN. A time with no zone is UTC, and a year, month or day is
- * its first instant. Date.parse alone would differ by engine and time zone.
+ * The year, month, day or instant that a text names, or NO_PERIOD. A time with
+ * no zone is UTC. Date.parse alone would differ by engine and time zone.
  */
-export const parseTime = (text: string, order?: DateOrder): number => {
+export const parsePeriod = (text: string, order?: DateOrder): TimeSpan => {
   if (STANDARD_UTC.test(text)) {
-    return Date.parse(text);
+    return instant(Date.parse(text));
   }
   if (text.length > LONGEST_SPELLING) {
-    return NaN;
+    return NO_PERIOD;
   }
-  const iso =
-    YEAR_FIRST.exec(text) ?? YEAR_OR_MONTH.exec(text) ?? ISO_BASIC.exec(text);
+  const iso = YEAR_FIRST.exec(text) ?? ISO_BASIC.exec(text);
   if (iso) {
-    return compose(iso[1], iso[2] ?? 1, iso[3] ?? 1, iso[4]);
+    return compose(iso[1], iso[2], iso[3], iso[4]);
+  }
+  const [, year, month] = YEAR_OR_MONTH.exec(text) ?? [];
+  if (year) {
+    return whole(month ? 'month' : 'year', Number(year), Number(month ?? 1));
+  }
+  const [, number, name, ofYear] = MONTH_THEN_YEAR.exec(text) ?? [];
+  if (ofYear) {
+    return whole('month', Number(ofYear), Number(number ?? monthNamed(name)));
   }
   const local = order && YEAR_LAST.exec(text);
   if (local) {
@@ -113,24 +126,35 @@ export const parseTime = (text: string, order?: DateOrder): number => {
   const american = NAME_THEN_DAY.exec(date);
   return american
     ? compose(american[3], monthNamed(american[1]), american[2], american[4])
-    : NaN;
+    : NO_PERIOD;
 };
 
-export const numberToTime = (value: number, unit: TimeUnit): number => {
+export const numberToPeriod = (value: number, unit: TimeUnit): TimeSpan => {
   switch (unit) {
     case 'year':
-      return dayMs(value, 1, 1);
+      return whole('year', value);
     case 'yyyymmdd':
-      return dayMs(
+      return whole(
+        'day',
         Math.floor(value / 1e4),
         Math.floor(value / 100) % 100,
         value % 100,
       );
-    case 'spreadsheetDay':
-      return Math.round((value - SPREADSHEET_DAY_OF_1970) * 86_400) * 1000;
+    case 'spreadsheetDay': {
+      const time =
+        Math.round((value - SPREADSHEET_DAY_OF_1970) * 86_400) * 1000;
+      return Number.isInteger(value) ? windowAt(time, 'day') : instant(time);
+    }
     case 'second':
-      return Math.round(value * 1000);
+      return instant(Math.round(value * 1000));
     case 'ms':
-      return value;
+      return instant(value);
   }
 };
+
+/** The first instant of the period, or NaN. */
+export const parseTime = (text: string, order?: DateOrder): number =>
+  parsePeriod(text, order)[0];
+
+export const numberToTime = (value: number, unit: TimeUnit): number =>
+  numberToPeriod(value, unit)[0];

@@ -1,16 +1,17 @@
 import type {Field, TimeReading} from '../../models/layer';
 import type {Attributes} from '../../models/layerDraft';
 import type {TimeSpan} from '../../models/time';
-import {ALL_TIME, numberToTime, parseTime} from './parseTime';
+import {ALL_TIME} from '../time/spans';
+import {NO_PERIOD, numberToPeriod, parsePeriod} from './parseTime';
 
-const timeOf = (value: unknown, {order, unit}: TimeReading): number => {
+const periodOf = (value: unknown, {order, unit}: TimeReading): TimeSpan => {
   if (typeof value !== 'string' && typeof value !== 'number') {
-    return NaN;
+    return NO_PERIOD;
   }
   // Zero is how many tables say "unknown".
   return unit && Number(value)
-    ? numberToTime(Number(value), unit)
-    : parseTime(
+    ? numberToPeriod(Number(value), unit)
+    : parsePeriod(
         String(value).trim(),
         order === 'ambiguous' ? undefined : order,
       );
@@ -21,14 +22,18 @@ export const timeSpanOf = (
   properties: Attributes,
   {name, time = {}}: Field,
 ): TimeSpan | null => {
-  const start = timeOf(properties[name], time);
-  // A blank end is open; a feature with no such attribute is an instant.
-  const end =
+  const period = periodOf(properties[name], time);
+  const [start, ownEnd] = period;
+  // A blank end is open; a feature with no such attribute has its start's period.
+  const [, end] =
     time.endField && time.endField in properties
-      ? timeOf(properties[time.endField], time)
-      : start;
+      ? periodOf(properties[time.endField], time)
+      : period;
   if (Number.isNaN(start)) {
     return Number.isNaN(end) ? null : [ALL_TIME[0], end];
   }
-  return [start, Number.isNaN(end) ? ALL_TIME[1] : Math.max(start, end)];
+  if (Number.isNaN(end)) {
+    return [start, ALL_TIME[1]];
+  }
+  return [start, end > start ? end : ownEnd];
 };

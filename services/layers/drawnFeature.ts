@@ -1,6 +1,10 @@
-import type {Attributes, IncomingFeature} from '../../models/layerDraft';
-import type {TimeSpan} from '../../models/time';
+import type {Geometry} from 'geojson';
+import type {LonLat} from '../../models/geo';
+import type {Attributes} from '../../models/layerDraft';
+import type {Appearance, TimeSpan} from '../../models/time';
+import {cutLine} from '../geometry/dateLine';
 import type {FeatureRow} from '../storage/features';
+import {lastMoment} from '../time/spans';
 
 const COLOR_KEYS = ['marker-color', 'stroke', 'fill'];
 const OTHER_KEYS = [
@@ -11,6 +15,7 @@ const OTHER_KEYS = [
   'icon',
 ];
 const BARE_HEX = /^([\da-f]{3}){1,2}$/i;
+const EDGE_OF_SPACE_M = 100_000;
 
 /** The simplestyle keys alone: the map needs no other attribute. */
 const lookOf = (attributes: Attributes): Attributes => {
@@ -29,11 +34,29 @@ const lookOf = (attributes: Attributes): Attributes => {
   return look;
 };
 
-/** A span ends just before its last moment, so that its successor replaces it. */
-const timesOf = ([start, end]: TimeSpan) => ({
-  start,
-  end: Math.max(start, end - 1),
-});
+const timesOf = (span: TimeSpan) => ({start: span[0], end: lastMoment(span)});
+
+const reachesSpace = (geometry: Geometry): boolean =>
+  geometry.type === 'Point'
+    ? geometry.coordinates[2] > EDGE_OF_SPACE_M
+    : geometry.type === 'LineString' &&
+      geometry.coordinates.some(position => position[2] > EDGE_OF_SPACE_M);
+
+/** An orbit crosses 180° time and again. */
+const drawnGeometry = ({geometry, isPath}: Appearance): Geometry =>
+  isPath && geometry.type === 'LineString'
+    ? {
+        type: 'MultiLineString',
+        coordinates: cutLine(geometry.coordinates as LonLat[]),
+      }
+    : geometry;
+
+/** The pictures of one shape are listed together, in order of time. */
+const follows = (next: Appearance, previous?: Appearance): boolean =>
+  previous?.geometry.type === next.geometry.type &&
+  !previous.isPath &&
+  !next.isPath &&
+  previous.span[1] <= next.span[0];
 
 const featureText = (id: number, look: Attributes, geometry: string): string =>
   `{"type":"Feature","id":${id},"properties":${JSON.stringify(look)},"geometry":${geometry}}`;
@@ -54,18 +77,26 @@ export const drawnFeatureText = (
           row.geometry,
         );
   }
-  const appearances: IncomingFeature['appearances'] = JSON.parse(
-    row.appearances,
-  );
-  // Lets the time filter show a moving point once, where the range begins.
-  let previousEnd: number | undefined;
-  return (appearances ?? [])
-    .map(({geometry, span: shown}) => {
-      const times = timesOf(shown);
-      const isPoint = geometry.type === 'Point';
-      const timed = {...look, ...times, ...(isPoint && {previousEnd})};
-      previousEnd = isPoint ? times.end : previousEnd;
-      return featureText(row.featureId, timed, JSON.stringify(geometry));
+  const appearances: Appearance[] = JSON.parse(row.appearances);
+  return appearances
+    .map((appearance, index) => {
+      const {geometry, isPath} = appearance;
+      const previous = appearances[index - 1];
+      const properties = {
+        ...look,
+        ...timesOf(appearance.span),
+        ...(isPath && {stroke: look['marker-color'], 'stroke-width': 1}),
+        // Lets the time filter show a shape once, as it is when the step begins.
+        ...(follows(appearance, previous) && {
+          previousEnd: lastMoment(previous.span),
+        }),
+        ...(reachesSpace(geometry) && {inSpace: true}),
+      };
+      return featureText(
+        row.featureId,
+        properties,
+        JSON.stringify(drawnGeometry(appearance)),
+      );
     })
     .join(',');
 };

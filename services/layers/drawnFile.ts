@@ -1,6 +1,5 @@
-import type {Layer} from '../../models/layer';
+import type {Layer, LayerTiming} from '../../models/layer';
 import type {SqlReader} from '../../models/sql';
-import type {TimeSpan} from '../../models/time';
 import {timeSpanOf} from '../attributes/timeSpanOf';
 import {createFile} from '../device/files';
 import {
@@ -9,12 +8,10 @@ import {
   type FeatureRow,
 } from '../storage/features';
 import {writeCollection, type AddFeatures} from '../download/collectionWriter';
+import {createTimingTracker} from '../time/timingTracker';
 import {drawnFeatureText} from './drawnFeature';
 import {drawnPath} from './layerFiles';
 import {thinGeometry} from './thinning';
-
-/** An open-ended span reaches the limit of Date. */
-const OPEN_END = 8.64e15;
 
 export const writeDrawnFile = async (
   layer: Layer,
@@ -43,30 +40,26 @@ const thinned = (row: FeatureRow, {content}: Layer): FeatureRow => {
     : {...row, geometry: 'null', appearances: null};
 };
 
-/** Draws the stored features again with their times, and gives the range of those. */
+/** Draws the stored features again with their times, and gives the slider's range and step. */
 export const redraw = async (
   db: SqlReader,
   layer: Layer,
-): Promise<TimeSpan | null> => {
+): Promise<LayerTiming> => {
   const field = layer.facts.fields.find(({name}) => name === layer.timeField);
-  let first = Infinity;
-  let last = -Infinity;
+  const timing = createTimingTracker();
   await writeDrawnFile(layer, add =>
     forEachFeatureBatch(db, layer.id, rows =>
       add(
         rows.map(row => {
           const attributes = attributesOf(row);
           const span = field && timeSpanOf(attributes, field);
-          for (const moment of span ?? []) {
-            if (Math.abs(moment) < OPEN_END) {
-              first = Math.min(first, moment);
-              last = Math.max(last, moment);
-            }
+          if (span) {
+            timing.add(span);
           }
           return drawnFeatureText(thinned(row, layer), attributes, span);
         }),
       ),
     ),
   );
-  return first <= last ? [first, last] : null;
+  return timing.finish();
 };

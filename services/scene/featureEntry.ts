@@ -2,6 +2,8 @@ import type {FeatureContent, Layer} from '../../models/layer';
 import type {Expression, SceneEntry} from '../../models/scene';
 import type {TimeSpan} from '../../models/time';
 import {drawnPath, layerPath} from '../layers/layerFiles';
+import {ALL_TIME} from '../time/spans';
+import {momentOf3d} from './items3d';
 import {numbered} from './parts';
 import {isOfType, vectorParts} from './vectorParts';
 
@@ -9,11 +11,32 @@ export const SIMPLIFY_ABOVE = 50_000;
 const SIMPLIFIED = {tolerance: 1.5, maxzoom: 15};
 const ICON_POINTS = 28;
 
-/** A feature with no time is always shown. */
+/** A feature with no time is always shown, and one that moves is shown once. */
 const within = ([start, end]: TimeSpan): Expression[] => [
   ['<', ['number', ['get', 'start'], start], end],
   ['>=', ['number', ['get', 'end'], end], start],
   ['<', ['number', ['get', 'previousEnd'], start - 1], start],
+];
+
+/** Cesium shows a satellite far from the ground below it, where a dot would be a second one. */
+const notInSpaceAt = (moment: number): Expression => [
+  'any',
+  ['!', ['has', 'inSpace']],
+  ['>', ['number', ['get', 'start'], moment], moment],
+];
+
+const timeFilters = (
+  layer: Layer,
+  content: FeatureContent,
+  timeWindow: TimeSpan | null,
+  is3d: boolean,
+): Expression[] => [
+  ...(timeWindow || layer.kind === 'czml'
+    ? within(timeWindow ?? ALL_TIME)
+    : []),
+  ...(is3d && content.czml && layer.status === 'ready'
+    ? [notInSpaceAt(momentOf3d(layer, timeWindow))]
+    : []),
 ];
 
 export const featureEntry = (
@@ -21,9 +44,10 @@ export const featureEntry = (
   content: FeatureContent,
   fileUrls: Record<string, string>,
   timeWindow: TimeSpan | null,
+  is3d = false,
 ): SceneEntry => {
   const id = `${layer.id}-${layer.revision}`;
-  const shown = timeWindow ? within(timeWindow) : [];
+  const shown = timeFilters(layer, content, timeWindow, is3d);
   const icons = Object.entries(content.icons ?? {})
     .map(([key, icon]) => ({
       ...icon,

@@ -1,5 +1,6 @@
 import type {Layer} from '../../models/layer';
 import type {Item3d} from '../../models/scene3d';
+import type {TimeSpan} from '../../models/time';
 import {isWebAddress} from '../layers/isRemote';
 import {layerPath} from '../layers/layerFiles';
 
@@ -14,3 +15,9 @@ export const itemOf3d = ({id, opacity, content}: Layer): Item3d | null => {
     ? {type: 'czml', id, opacity, address: located(content.czml)}
     : null;
 };
+
+/** Cesium draws one moment: the start of the slider's step, or of the layer's own times. */
+export const momentOf3d = (
+  {timing}: Layer,
+  timeWindow: TimeSpan | null,
+): number => Math.max(timing.range?.[0] ?? 0, timeWindow?.[0] ?? -Infinity);

@@ -1,8 +1,7 @@
 import type {TimeSpan, TimeStep} from '../../models/time';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
-const COMFORTABLE_STEPS = 200;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 
 interface StepRule {
   label: string;
@@ -40,6 +39,8 @@ export const TIME_STEPS: Record<TimeStep, StepRule> = {
   },
 };
 
+export const FINEST_FIRST = Object.keys(TIME_STEPS) as TimeStep[];
+
 export const stepNumber = (moment: number, step: TimeStep): number =>
   TIME_STEPS[step].numberAt(new Date(moment));
 
@@ -58,9 +59,9 @@ export const formatMoment = (moment: number, step: TimeStep): string =>
     .slice(0, -TIME_STEPS[step].unusedCharacters)
     .replace(/T(.*)/, ' $1 UTC');
 
-/** The finest step at which a thumb can still work the slider. */
-export const stepFor = ([start, end]: TimeSpan): TimeStep =>
-  (['hour', 'day', 'month'] as const).find(
-    step =>
-      stepNumber(end, step) - stepNumber(start, step) <= COMFORTABLE_STEPS,
-  ) ?? 'year';
+/** How many steps it takes to show both moments and all between. */
+export const stepCount = ([first, last]: TimeSpan, step: TimeStep): number =>
+  stepNumber(last, step) - stepNumber(first, step) + 1;
+
+export const stepFor = (range: TimeSpan): TimeStep =>
+  FINEST_FIRST.find(step => stepCount(range, step) <= 200) ?? 'year';

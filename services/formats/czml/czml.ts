@@ -1,16 +1,19 @@
 import type {Position} from 'geojson';
 import type {ByteSource} from '../../../models/bytes';
 import type {LayerDraft} from '../../../models/layerDraft';
+import type {TimeSpan} from '../../../models/time';
 import {emptyRange, widen} from '../../../utils/range';
 import {htmlToText} from '../../text/htmlToText';
+import {isBounded, lastMoment} from '../../time/spans';
+import {createTimingTracker} from '../../time/timingTracker';
 import {featureDraft, oneLayer} from '../drafts';
 import type {FeatureFlow} from '../featureFlow';
 import {recordOf, stringOf} from '../json/values';
 import type {JsonObject} from '../json/values';
 import {assertNesting, MAX_DOCUMENT_BYTES} from '../../../utils/limits';
 import type {FormatReader} from '../types';
-import {entityFeature, isBounded} from './entity';
-import {asList, spanOf} from './intervals';
+import {entityFeature} from './entity';
+import {asList, statedSpan} from './intervals';
 import {
   forEachPacket,
   mergePacket,
@@ -58,18 +61,28 @@ const readEntities = async (
   const leaders = new Map<unknown, JsonObject>();
   const followers: JsonObject[] = [];
   const times = emptyRange();
+  const timing = createTimingTracker();
   const context = {
     resolve: createResolver(leaders),
     steps: Math.min(STEPS_PER_ENTITY, STEPS_PER_FILE / movingCount),
     omit: flow.omit,
   };
 
+  const note = (span: TimeSpan) =>
+    span.filter(isBounded).forEach(time => widen(times, time));
+  const include = (interval: unknown) => {
+    const span = statedSpan(interval);
+    timing.include(span);
+    note(span);
+  };
+
   const send = (entity: JsonObject) => {
     const feature = entityFeature(entity, context);
-    const spans = (feature.appearances ?? []).map(({span}) => span);
-    for (const span of spans.concat(asList(entity.availability).map(spanOf))) {
-      span.filter(isBounded).forEach(time => widen(times, time));
+    for (const {span} of feature.appearances ?? []) {
+      timing.add(span);
+      note([span[0], lastMoment(span)]);
     }
+    asList(entity.availability).forEach(include);
     flow.push(feature);
     return pause();
   };
@@ -102,10 +115,9 @@ const readEntities = async (
     await send(entity);
   }
 
-  const clock = spanOf(recordOf(document.clock).interval);
-  if (clock.every(isBounded) && clock[0] < clock[1]) {
-    draft.timeRange = clock;
-  } else if (times.min <= times.max) {
+  include(recordOf(document.clock).interval);
+  if (times.min <= times.max) {
+    Object.assign(draft, {timing: timing.finish()});
     draft.timeRange = [times.min, times.max];
   }
   draft.facts.abstract =

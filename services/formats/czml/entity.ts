@@ -1,6 +1,6 @@
 import type {Geometry} from 'geojson';
 import type {IncomingFeature} from '../../../models/layerDraft';
-import {ALL_TIME} from '../../attributes/parseTime';
+import {isBounded} from '../../time/spans';
 import {checkGeometry, cleanGeometry, combineGeometries} from '../geometry';
 import {recordOf, stringOf} from '../json/values';
 import type {JsonObject} from '../json/values';
@@ -21,9 +21,6 @@ interface EntityContext {
   steps: number;
   omit: Omissions['add'];
 }
-
-export const isBounded = (time: number): boolean =>
-  Math.abs(time) < ALL_TIME[1];
 
 const isoOf = (time: number): string | null =>
   isBounded(time) ? new Date(time).toISOString() : null;
@@ -73,15 +70,16 @@ export const entityFeature = (
     asList(entity.availability ?? null).map(spanOf),
   );
   if (entity.availability && availability.length > 0) {
+    const [first, last] = availability[availability.length - 1];
     properties.availableFrom = isoOf(availability[0][0]);
-    properties.availableUntil = isoOf(availability[availability.length - 1][1]);
+    properties.availableUntil = isoOf(last > first ? last + 1 : last);
   }
 
   const appearances = shapes
     .flatMap(shape => appearancesOf(shape, availability, steps))
-    .flatMap(({geometry: given, span}) => {
-      const valid = cleanGeometry(given);
-      return valid ? {geometry: valid, span} : [];
+    .flatMap(appearance => {
+      const valid = cleanGeometry(appearance.geometry);
+      return valid ? {...appearance, geometry: valid} : [];
     });
   const isTimeless =
     appearances.length === parts.length &&

@@ -1,5 +1,6 @@
 import type {TimeSpan} from '../../../models/time';
-import {ALL_TIME, parseTime} from '../../attributes/parseTime';
+import {parseTime} from '../../attributes/parseTime';
+import {ALL_TIME, lastMoment} from '../../time/spans';
 import {isRecord, recordOf} from '../json/values';
 
 // Cesium writes the years 0000 and 9999 for "always".
@@ -16,7 +17,7 @@ export const instantOf = (value: unknown): number => {
 };
 
 /** Reads "start/end"; no interval means all time. */
-export const spanOf = (interval: unknown): TimeSpan => {
+export const statedSpan = (interval: unknown): TimeSpan => {
   if (typeof interval !== 'string') {
     return ALL_TIME;
   }
@@ -25,6 +26,15 @@ export const spanOf = (interval: unknown): TimeSpan => {
     start < EARLIEST ? ALL_TIME[0] : start,
     end >= LATEST ? ALL_TIME[1] : end,
   ];
+};
+
+/**
+ * The first and last millisecond of an interval, which is over at its stated end.
+ * The spans in this folder include both their ends, as a run of samples does.
+ */
+export const spanOf = (interval: unknown): TimeSpan => {
+  const stated = statedSpan(interval);
+  return [stated[0], lastMoment(stated)];
 };
 
 /** The time that both cover. It ends before it starts if there is none. */
@@ -40,7 +50,7 @@ export const joinSpans = (spans: TimeSpan[]): TimeSpan[] => {
   const joined: TimeSpan[] = [];
   for (const [start, end] of spans.filter(exists).sort((a, b) => a[0] - b[0])) {
     const last = joined.at(-1);
-    if (last && start <= last[1]) {
+    if (last && start <= last[1] + 1) {
       last[1] = Math.max(last[1], end);
     } else {
       joined.push([start, end]);

@@ -5,6 +5,7 @@ import {
   fromEarthCentred,
   toEarthCentred,
 } from '../../crs/earthCentred';
+import {DAY_MS} from '../../time/steps';
 import {listOf} from '../json/values';
 import type {JsonObject} from '../json/values';
 import {assertTrackLength} from '../../../utils/limits';
@@ -14,11 +15,12 @@ import {firstIndex, instantOf, overlap, spanOf} from './intervals';
 export interface Timed<Value> {
   span: TimeSpan;
   times: number[];
+  /** Between two samples it leaves the straight line. */
+  isCurved?: boolean;
   at(time: number): Value;
 }
 
 const J2000 = Date.UTC(2000, 0, 1, 12);
-const DAY_MS = 86_400_000;
 const POLE_DRIFT_PER_DAY = 2.6603e-7;
 const HIGHEST_DEGREE = 9;
 
@@ -48,14 +50,16 @@ const isCartesian = (value: JsonObject): boolean =>
 
 /** The three numbers at `index`: metres if Cartesian, else degrees and a height. */
 const tripleAt = (value: JsonObject, index: number): number[] => {
-  const [x, y, z = 0] = valuesOf(value)
-    .slice(index, index + 3)
-    .map(asNumber);
+  const values = valuesOf(value);
   const scale =
     value.cartographicRadians && !value.cartographicDegrees
       ? DEGREES_PER_RADIAN
       : 1;
-  return [x * scale, y * scale, z];
+  return [
+    asNumber(values[index]) * scale,
+    asNumber(values[index + 1]) * scale,
+    asNumber(values[index + 2] ?? 0),
+  ];
 };
 
 /** The vertices of a line or ring, or a single fixed position. */
@@ -69,7 +73,7 @@ export const fixedPositions = (value: JsonObject): Position[] =>
 /** Lagrange's polynomial through the samples nearest to `time`; degree 1 is linear. */
 const interpolate = (
   times: number[],
-  points: number[][],
+  metresOf: (index: number) => number[],
   degree: number,
   time: number,
 ): number[] => {
@@ -83,7 +87,7 @@ const interpolate = (
     for (let k = first; k < first + count; k++) {
       weight *= k === i ? 1 : (time - times[k]) / (times[i] - times[k]);
     }
-    points[i].forEach((metres, axis) => (result[axis] += weight * metres));
+    metresOf(i).forEach((metres, axis) => (result[axis] += weight * metres));
   }
   return result;
 };
@@ -100,20 +104,27 @@ const sampleSize = (value: JsonObject): number =>
 export const isSampled = (value: JsonObject): boolean =>
   valuesOf(value).length >= sampleSize(value);
 
-const samplesOf = (value: JsonObject): [time: number, metres: number[]][] => {
+interface Sample {
+  time: number;
+  triple: number[];
+  isMetres: boolean;
+}
+
+const samplesOf = (value: JsonObject): Sample[] => {
   const values = valuesOf(value);
   const size = sampleSize(value);
+  const isMetres = isCartesian(value);
+  const samples: Sample[] = [];
   let epoch: number | undefined;
-  return Array.from({length: Math.ceil(values.length / size)}, (_, i) => {
-    const when = values[i * size];
-    const triple = tripleAt(value, i * size + 1);
-    return [
+  for (let index = 0; index < values.length; index += size) {
+    const when = values[index];
+    const time =
       typeof when === 'number'
         ? (epoch ??= instantOf(value.epoch)) + Math.round(when * 1000)
-        : instantOf(when),
-      isCartesian(value) ? triple : toEarthCentred(triple),
-    ];
-  });
+        : instantOf(when);
+    samples.push({time, triple: tripleAt(value, index + 1), isMetres});
+  }
+  return samples;
 };
 
 const sampledPosition = (parts: JsonObject[]): Timed<Position> => {
@@ -121,11 +132,17 @@ const sampledPosition = (parts: JsonObject[]): Timed<Position> => {
     (settings, part) => Object.assign(settings, part),
     {},
   );
-  const samples = new Map(parts.flatMap(samplesOf));
-  assertTrackLength(samples.size);
-  const sorted = [...samples].sort((a, b) => a[0] - b[0]);
-  const times = sorted.map(sample => sample[0]);
-  const points = sorted.map(sample => sample[1]);
+  // Of two samples for one time, the later in the file counts.
+  const samples = parts
+    .flatMap(samplesOf)
+    .sort((a, b) => a.time - b.time)
+    .filter(({time}, index, all) => time !== all[index + 1]?.time);
+  assertTrackLength(samples.length);
+  const times = samples.map(({time}) => time);
+  const metresOf = (index: number) => {
+    const {triple, isMetres} = samples[index];
+    return isMetres ? triple : toEarthCentred(triple);
+  };
   const [first, last] = [times[0], times[times.length - 1]];
   const isCurved =
     value.interpolationAlgorithm === 'LAGRANGE' ||
@@ -135,6 +152,7 @@ const sampledPosition = (parts: JsonObject[]): Timed<Position> => {
   const isInertial = value.referenceFrame === 'INERTIAL';
   return {
     times,
+    isCurved: degree > 1 || isInertial,
     span: overlap(spanOf(value.interval), [
       first -
         holdMs(
@@ -149,7 +167,12 @@ const sampledPosition = (parts: JsonObject[]): Timed<Position> => {
     ]),
     at: time => {
       const held = Math.min(last, Math.max(first, time));
-      const point = interpolate(times, points, degree, held);
+      const sample = samples[firstIndex(times, other => other >= held)];
+      if (sample.time === held && !sample.isMetres && !isInertial) {
+        // The file's own digits, which a trip through metres would treble.
+        return sample.triple;
+      }
+      const point = interpolate(times, metresOf, degree, held);
       return fromEarthCentred(
         isInertial ? inertialToFixed(point, held) : point,
       );

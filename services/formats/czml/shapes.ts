@@ -15,6 +15,8 @@ export type Resolver = (reference: unknown) => Timed<Position>[];
 export interface Shape {
   pieces: Timed<Geometry>[];
   shown: TimeSpan[];
+  /** For the entity's own point, whose path is drawn too. */
+  track?: Timed<Position>[];
 }
 
 const POINT_GRAPHICS = ['point', 'billboard', 'model', 'label'];
@@ -125,9 +127,11 @@ export const shapesOf = (entity: JsonObject, resolve: Resolver): Shape[] => {
   const [marker] = POINT_GRAPHICS.flatMap(name => recordsOf(entity[name])).sort(
     (a, b) => Number(a.show === false) - Number(b.show === false),
   );
+  const track = positionOf(entity, resolve);
   return [
     {
-      pieces: drawn(positionOf(entity, resolve), coordinates => ({
+      track,
+      pieces: drawn(track, coordinates => ({
         type: 'Point',
         coordinates,
       })),
