@@ -3,8 +3,8 @@ import type {SqlReader} from '../../models/sql';
 import {timeSpanOf} from '../attributes/timeSpanOf';
 import {attributesOf, forEachFeatureBatch} from '../storage/features';
 
-const reads = (value: unknown, {name, time}: Field): boolean =>
-  timeSpanOf({[name]: value}, {name, time}) !== null;
+const reads = (value: unknown, field: Field): boolean =>
+  timeSpanOf({[field.name]: value}, field) !== null;
 
 /** Refuses an order of day and month that would only turn dates, such as 25/04/2020, into none. */
 export const assertOrderCanChange = async (
