@@ -1,16 +1,11 @@
 import type {ReactNode} from 'react';
-import {
-  StyleSheet,
-  View,
-  useWindowDimensions,
-  type LayoutChangeEvent,
-} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useCamera} from '../../context/CameraContext';
 import {GUTTER, layout} from '../common/theme';
 import Compass from './Compass';
 import MapFooter from './MapFooter';
 import StatusBanner from './StatusBanner';
+import {useCoveredInsets} from './useCoveredInsets';
 import {useSidePanel} from './useSidePanel';
 
 interface Props {
@@ -37,9 +32,8 @@ const MapChrome = ({
   hasLowBars,
   hasFooter = true,
 }: Props) => {
-  const camera = useCamera();
+  const measure = useCoveredInsets();
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
   const side = useSidePanel();
   const panel = hasLowBars ? null : side;
   const padding = {
@@ -48,18 +42,6 @@ const MapChrome = ({
     paddingBottom: (sheetHeight ?? insets.bottom) + 8,
     paddingLeft: (panel ? panel.left + panel.width : insets.left) + GUTTER,
   };
-  const keepCovered = ({
-    nativeEvent: {
-      layout: {x, y, width, height},
-    },
-  }: LayoutChangeEvent) =>
-    width > 0 &&
-    camera.covered.set({
-      top: y,
-      left: x,
-      right: window.width - x - width,
-      bottom: window.height - y - height,
-    });
 
   const bar = (content: ReactNode) =>
     content &&
@@ -74,9 +56,13 @@ const MapChrome = ({
         <StatusBanner />
         <View
           style={[layout.passThrough, styles.middle]}
-          onLayout={keepCovered}>
-          <View style={layout.shrink}>{corner}</View>
-          <View style={[layout.passThrough, styles.gap, side && styles.across]}>
+          onLayout={measure('middle')}>
+          <View style={layout.shrink} onLayout={measure('corner')}>
+            {corner}
+          </View>
+          <View
+            style={[layout.passThrough, styles.gap, side && styles.across]}
+            onLayout={measure('buttons')}>
             <Compass />
             {buttons}
           </View>

@@ -10,6 +10,7 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectMode} from '../../redux/selectors/mode';
 import {scaleAt} from '../../services/measure/scaleBar';
 import {snapEntry} from '../../services/scene/liveEntries';
+import {useMapUnder} from '../swipe/useMapUnder';
 
 /** For a press beside the globe, the engines give the nearest point of its rim. */
 const isOnGlobe = async (
@@ -27,6 +28,7 @@ export const useMapPresses = () => {
   const {editsDraft} = useAppSelector(selectMode);
   const isFlat = useAppSelector(state => state.map.view.mode === '2d');
   const [tapped, setTapped] = useState<SceneHit>();
+  const mapUnder = useMapUnder();
   const turn = useRef<Promise<unknown>>(Promise.resolve());
 
   // The phone's map answers late, and quick taps must still land in order.
@@ -64,7 +66,7 @@ export const useMapPresses = () => {
   };
 
   const identify = async (map: MapHandle, {point}: MapPress) =>
-    setTapped(await featureAt(map, point));
+    setTapped(await featureAt(mapUnder(map, point), point));
 
   const offerSpot = async (_map: MapHandle, {position}: MapPress) => {
     dispatch(showSpotMenu(position));

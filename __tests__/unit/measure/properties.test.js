@@ -29,7 +29,7 @@ const onOutline = index => ({ring: 0, index});
 
 const expectSameFigures = (actual, expected) => {
   expect(actual.lengthM).toBeCloseTo(expected.lengthM, 4);
-  expect(actual.crossings.length).toBe(expected.crossings.length);
+  expect(actual.flaws.length).toBe(expected.flaws.length);
   expectArea(actual.areaM2, expected.areaM2);
   expectArea(actual.ellipsoidAreaM2, expected.ellipsoidAreaM2);
 };
@@ -76,7 +76,7 @@ test('the crossings are those of every pair of edges, on a map where great circl
         .slice(at + 1)
         .filter(other => straddles(one, other) && straddles(other, one)),
     );
-    expect(area(ring).crossings).toHaveLength(pairs.length);
+    expect(area(ring).flaws).toHaveLength(pairs.length);
   });
 });
 
