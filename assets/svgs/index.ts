@@ -11,6 +11,7 @@ import Checked from 'lucide-static/icons/square-check.svg';
 import Clear from 'lucide-static/icons/eraser.svg';
 import Close from 'lucide-static/icons/x.svg';
 import Copy from 'lucide-static/icons/copy.svg';
+import CutOut from 'lucide-static/icons/scissors.svg';
 import Down from 'lucide-static/icons/chevron-down.svg';
 import Download from 'lucide-static/icons/download.svg';
 import Drag from 'lucide-static/icons/grip-vertical.svg';
@@ -18,6 +19,7 @@ import Edit from 'lucide-static/icons/pencil.svg';
 import Export from 'lucide-static/icons/image.svg';
 import Extent from 'lucide-static/icons/scan.svg';
 import File from 'lucide-static/icons/file-up.svg';
+import Finish from 'lucide-static/icons/flag.svg';
 import Folder from 'lucide-static/icons/folder.svg';
 import Hidden from 'lucide-static/icons/eye-off.svg';
 import Info from 'lucide-static/icons/info.svg';
@@ -53,6 +55,7 @@ import Tools from 'lucide-static/icons/layout-grid.svg';
 import Unchecked from 'lucide-static/icons/square.svg';
 import Undo from 'lucide-static/icons/undo-2.svg';
 import Up from 'lucide-static/icons/chevron-up.svg';
+import Walk from 'lucide-static/icons/footprints.svg';
 import Warning from 'lucide-static/icons/triangle-alert.svg';
 import Crosshair from './crosshair.svg';
 import Needle from './needle.svg';
@@ -72,6 +75,7 @@ export const ICONS = {
   close: Close,
   copy: Copy,
   crosshair: Crosshair,
+  cutOut: CutOut,
   down: Down,
   download: Download,
   drag: Drag,
@@ -79,6 +83,7 @@ export const ICONS = {
   export: Export,
   extent: Extent,
   file: File,
+  finish: Finish,
   folder: Folder,
   hidden: Hidden,
   info: Info,
@@ -115,6 +120,7 @@ export const ICONS = {
   unchecked: Unchecked,
   undo: Undo,
   up: Up,
+  walk: Walk,
   warning: Warning,
 };
 

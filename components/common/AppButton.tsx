@@ -7,6 +7,7 @@ import {
 import type {IconName} from '../../assets/svgs';
 import AppText from './AppText';
 import Icon from './Icon';
+import {shielded} from './TapShield';
 import {colors, layout, pressable} from './theme';
 
 interface Props {
@@ -34,7 +35,7 @@ const AppButton = ({
       role="button"
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={shielded(onPress)}
       style={pressable(
         [layout.row, styles.button, styles[look], style],
         isDisabled,

@@ -8,6 +8,7 @@ import {
 import type {IconName} from '../../assets/svgs';
 import AppText from './AppText';
 import Icon from './Icon';
+import {shielded} from './TapShield';
 import {TARGET, colors, layout, pressable, type Tone} from './theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -21,6 +22,9 @@ interface Props extends Omit<PressableProps, 'style'> {
   isOn?: boolean;
   isDisabled?: boolean;
   isFloating?: boolean;
+  /** Pressed quickly again on purpose, as Undo is. */
+  isRepeatable?: boolean;
+  onPress?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +37,8 @@ const IconButton = ({
   isDisabled,
   isFloating,
   style,
+  isRepeatable,
+  onPress,
   ...rest
 }: Props) => {
   const shownTone = tone ?? (isOn ? 'tealText' : 'slate');
@@ -43,6 +49,7 @@ const IconButton = ({
       aria-checked={isOn}
       disabled={isDisabled}
       {...rest}
+      onPress={onPress && (isRepeatable ? onPress : shielded(onPress))}
       style={pressable(
         [
           layout.centred,

@@ -3,6 +3,7 @@ import type {IconName} from '../../assets/svgs';
 import type {NoticeOption} from '../../models/notice';
 import AppText from './AppText';
 import Icon from './Icon';
+import {shielded} from './TapShield';
 import {layout, pressable} from './theme';
 
 interface Props
@@ -19,6 +20,7 @@ const ListRow = ({
   isSelected,
   isDisabled,
   isDestructive,
+  onPress,
   ...rest
 }: Props) => {
   const end = isSelected ? 'check' : endIcon;
@@ -29,6 +31,7 @@ const ListRow = ({
       disabled={isDisabled}
       aria-selected={isSelected}
       {...rest}
+      onPress={shielded(onPress)}
       style={pressable([layout.row, styles.row])}>
       {icon && <Icon name={icon} tone={tone || 'teal'} />}
       <View style={layout.fill}>

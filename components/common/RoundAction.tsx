@@ -2,6 +2,7 @@ import {Pressable, StyleSheet} from 'react-native';
 import type {IconName} from '../../assets/svgs';
 import AppText from './AppText';
 import Icon from './Icon';
+import {shielded} from './TapShield';
 import {colors, layout, pressable} from './theme';
 
 interface Props {
@@ -16,7 +17,7 @@ const RoundAction = ({icon, caption, label, onPress}: Props) => (
   <Pressable
     role="button"
     aria-label={label}
-    onPress={onPress}
+    onPress={shielded(onPress)}
     style={pressable([layout.centred, layout.raised, styles.disc])}>
     <Icon name={icon} tone="white" size={26} />
     <AppText size="caption" weight="bold" tone="white" isCompact>
