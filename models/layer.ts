@@ -1,6 +1,6 @@
 import type {Resource} from './catalog';
 import type {CsvChoice} from './csvMapping';
-import type {Extent, LonLat} from './geo';
+import type {Extent, LonLat, TileAddress} from './geo';
 import type {DateOrder, TimeSpan, TimeStep, TimeUnit} from './time';
 import type {TileRecipe} from './tileRecipe';
 
@@ -81,6 +81,8 @@ interface Tiled {
   tiles: TileOrigin;
   minZoom: number;
   maxZoom: number;
+  /** A tile that was there when the layer was added. */
+  knownTile?: TileAddress;
 }
 
 export interface RasterContent extends Tiled {
@@ -92,6 +94,8 @@ export interface VectorTileContent extends Tiled {
   type: 'vectorTiles';
   sourceLayers: string[];
 }
+
+export type TiledContent = RasterContent | VectorTileContent;
 
 /** An http(s) URL, or a path in the layer's folder. */
 export type ContentAddress = string;

@@ -1,3 +1,7 @@
+import type {Viewpoint} from './mapState';
+
+export type MapCentre = Pick<Viewpoint, 'lon' | 'lat' | 'zoom'>;
+
 export type ServiceType =
   | 'wms'
   | 'wmts'

@@ -23,6 +23,14 @@ export interface GridRecipe {
   levels: GridLevel[];
 }
 
+/** Gzipped vector tiles from a server that does not say that they are. */
+export interface GzippedRecipe {
+  kind: 'gzipped';
+  /** A template. */
+  url: string;
+  scheme: 'xyz' | 'tms';
+}
+
 /** A WMS layer that comes only in degrees. */
 export interface GeographicWmsRecipe {
   kind: 'geographicWms';
@@ -45,4 +53,5 @@ export interface CoverageRecipe {
 }
 
 /** Plain JSON for fetching a tile that no URL template can express. */
-export type TileRecipe = GridRecipe | GeographicWmsRecipe | CoverageRecipe;
+export type TileRecipe =
+  GridRecipe | GzippedRecipe | GeographicWmsRecipe | CoverageRecipe;

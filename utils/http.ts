@@ -1,12 +1,14 @@
 import axios, {AxiosError, type AxiosAdapter, type AxiosResponse} from 'axios';
 import {Buffer} from 'buffer';
-import {DomUtils, parseDocument} from 'htmlparser2';
 import {CancelledError, ConnectionError} from './errors';
+import {
+  errorMessage,
+  MAX_MESSAGE_REPLY_LENGTH,
+  refusalIn,
+} from './serverMessage';
 import {hostOf} from './url';
 
 const MEGABYTE = 1024 * 1024;
-const MAX_MESSAGE_LENGTH = 500;
-const MAX_MESSAGE_REPLY_LENGTH = 64 * 1024;
 // Ends a download that has a long time-out for its size, but has stopped.
 const MAX_SILENCE_MS = 60000;
 
@@ -23,62 +25,11 @@ export class ServerError extends Error {
   }
 }
 
-const jsonRefusal = (text: string): unknown[] => {
-  try {
-    const {error, errorCode, message} = JSON.parse(text);
-    if (!error && !errorCode) {
-      return [];
-    }
-    return typeof error === 'object'
-      ? [error.message ?? JSON.stringify(error), error.details].flat()
-      : [message ?? error];
-  } catch {
-    return [];
-  }
-};
-
-const ogcRefusal = (text: string): string[] => {
-  const exceptions = DomUtils.findAll(
-    ({name}) => /(^|:)(Service)?Exception$/.test(name),
-    parseDocument(text, {xmlMode: true}),
-  );
-  return exceptions.map(
-    exception =>
-      DomUtils.textContent(exception).trim() ||
-      (exception.attribs.exceptionCode ?? exception.attribs.code),
-  );
-};
-
-const sentenceOf = (parts: unknown[]): string | null =>
-  [...new Set(parts.filter(part => typeof part === 'string'))]
-    .join(' ')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .slice(0, MAX_MESSAGE_LENGTH) || null;
-
-/** The message of an OGC exception or a JSON error; null for any other reply. */
-const refusalIn = (text: string): string | null => {
-  const head = text.slice(0, MAX_MESSAGE_REPLY_LENGTH).trimStart();
-  const isReport =
-    head.startsWith('<') && /<(\w+:)?(Service)?ExceptionReport\b/.test(head);
-  return sentenceOf(isReport ? ogcRefusal(head) : jsonRefusal(head));
-};
-
 /** Many servers report an error inside a 200 reply. */
 export const throwIfRefusal = (text: string): void => {
   const refusal = refusalIn(text);
   if (refusal) {
     throw new ServerError(refusal, 200);
-  }
-};
-
-const plainMessage = (text: string): string | null => {
-  try {
-    return sentenceOf([JSON.parse(text).message]);
-  } catch {
-    const isProse =
-      text.length <= MAX_MESSAGE_LENGTH && !/^\s*<|\ufffd/.test(text);
-    return isProse ? sentenceOf([text]) : null;
   }
 };
 
@@ -95,9 +46,7 @@ const toServerError = (response: AxiosResponse): ServerError => {
   const text = bodyText(response.data);
   const retryAfterS = parseInt(String(headers['retry-after']), 10);
   return new ServerError(
-    refusalIn(text) ??
-      plainMessage(text) ??
-      `The server answered ${[status, statusText].filter(Boolean).join(' ')}.`,
+    errorMessage(text, [status, statusText].join(' ').trim()),
     status,
     retryAfterS >= 0 ? retryAfterS : undefined,
   );

@@ -1,41 +1,60 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useCamera} from '../../context/CameraContext';
-import {checkOnlineTiles} from '../../redux/actions/tileFaults';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
-import {needsNetwork} from '../../services/layers/layerFiles';
 import {useIsForeground} from '../../context/useIsForeground';
+import type {Viewpoint} from '../../models/mapState';
+import {checkTiles, selectOnlineTiles} from '../../redux/actions/tileFaults';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 
 /** Errors come a screenful at a time. */
 const SETTLE_MS = 500;
-const RECHECK_MS = 10_000;
+const RECHECK_MS = 5000;
 
-/** Gives what to call when a tile fails. A failing source is tried until it recovers. */
+/**
+ * Checks each online source when it appears, after the map has moved, and while it
+ * fails. Gives what to call when the map reports a tile error.
+ */
 export const useTileChecks = (): (() => void) => {
   const dispatch = useAppDispatch();
   const {viewpoint} = useCamera();
-  const isForeground = useIsForeground();
+  const sources = useAppSelector(selectOnlineTiles);
+  const watchedIds = useIsForeground() ? sources.map(({id}) => id).join() : '';
   const [hasFailed, setHasFailed] = useState(false);
-  const [checks, setChecks] = useState(0);
-  const isFailing = useAppSelector(
-    ({device, layers}) =>
-      device.basemapFault !== null ||
-      layers.items.some(
-        layer =>
-          layer.status === 'error' && layer.visible && needsNetwork(layer),
-      ),
-  );
+  // Each source has its own turn, so one that hangs holds up no other.
+  const [checks] = useState(() => new Map<string, Viewpoint | 'running'>());
+
+  const check = useEffectEvent((isUrgent: boolean) => {
+    const view = viewpoint.get();
+    for (const source of sources) {
+      const last = checks.get(source.id);
+      if (
+        last !== 'running' &&
+        (isUrgent || source.isFailing || last !== view)
+      ) {
+        checks.set(source.id, 'running');
+        dispatch(checkTiles(source, view)).finally(() =>
+          checks.set(source.id, view),
+        );
+      }
+    }
+  });
 
   useEffect(() => {
-    if (isForeground && (hasFailed || isFailing)) {
-      const check = () =>
-        dispatch(checkOnlineTiles(viewpoint.get())).finally(() => {
-          setHasFailed(false);
-          setChecks(checks + 1);
-        });
-      const timer = setTimeout(check, hasFailed ? SETTLE_MS : RECHECK_MS);
+    if (watchedIds) {
+      check(true);
+      const timer = setInterval(() => check(false), RECHECK_MS);
+      return () => clearInterval(timer);
+    }
+  }, [watchedIds]);
+
+  useEffect(() => {
+    if (hasFailed) {
+      const timer = setTimeout(() => {
+        setHasFailed(false);
+        check(true);
+      }, SETTLE_MS);
       return () => clearTimeout(timer);
     }
-  }, [dispatch, viewpoint, isForeground, hasFailed, isFailing, checks]);
+  }, [hasFailed]);
 
   return () => setHasFailed(true);
 };

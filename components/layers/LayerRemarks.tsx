@@ -1,8 +1,10 @@
 import type {Layer} from '../../models/layer';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectBasemap} from '../../redux/selectors/layers';
+import {toViewpoint} from '../../services/geometry/camera';
 import {SIMPLIFY_ABOVE} from '../../services/scene/featureEntry';
 import {itemOf3d} from '../../services/scene/items3d';
+import {isTooFarOut} from '../../services/geometry/tileZooms';
 import AppText from '../common/AppText';
 
 interface Props {
@@ -13,10 +15,14 @@ interface Props {
 const LayerRemarks = ({layer}: Props) => {
   const isFlat = useAppSelector(state => state.map.view.mode === '2d');
   const isBasemap = useAppSelector(selectBasemap).id === layer.id;
+  const needsZoom = useAppSelector(state =>
+    isTooFarOut(layer.content, toViewpoint(state.map.view.camera).zoom),
+  );
   const problem =
     layer.status === 'offlineUnavailable' ? 'Unavailable offline' : layer.error;
   const thinning = layer.content.type === 'features' && layer.content.thinning;
   const remarks = [
+    needsZoom && 'Zoom in to see it.',
     isBasemap && 'Shown as the basemap.',
     (thinning || (layer.featureCount ?? 0) > SIMPLIFY_ABOVE) &&
       'Drawn simplified.',

@@ -2,6 +2,7 @@ import type {Layer} from '../../models/layer';
 import {deleteLayers} from '../../services/layers/deleteLayers';
 import {layerTable} from '../../services/storage/tables';
 import {unionOfExtents} from '../../services/geometry/extent';
+import {whereToLook} from '../../services/geometry/tileZooms';
 import {selectLayer} from '../selectors/layers';
 import {
   layerRemoved,
@@ -57,21 +58,16 @@ export const removeLayer = ({id, name}: Layer): AsyncThunk =>
     },
   );
 
-/** From further out than this, a tile layer has nothing to draw. */
-const furthestZoom = ({content}: Layer): number =>
-  'minZoom' in content
-    ? content.minZoom +
-      (content.type === 'raster' ? Math.log2(content.tileSize / 512) : 0)
-    : 0;
-
 export const zoomToLayers =
   (...layers: Layer[]): AppThunk =>
   dispatch => {
-    const extents = layers
-      .map(({extent}) => extent)
-      .filter(extent => extent !== null);
-    if (extents.length > 0) {
-      const minZoom = Math.min(...layers.map(furthestZoom));
-      dispatch(flightRequested({extent: unionOfExtents(extents), minZoom}));
+    const goals = layers.flatMap(layer => whereToLook(layer) ?? []);
+    if (goals.length > 0) {
+      dispatch(
+        flightRequested({
+          extent: unionOfExtents(goals.map(({extent}) => extent)),
+          minZoom: Math.min(...goals.map(({minZoom}) => minZoom)),
+        }),
+      );
     }
   };

@@ -1,5 +1,6 @@
 import type {RequestContext} from '../../models/service';
 import type {TaskControls} from '../../models/task';
+import {toViewpoint} from '../../services/geometry/camera';
 import {ConnectionError} from '../../utils/errors';
 import {taskProgressed} from '../slices/feedbackSlice';
 import type {AppThunk, AsyncThunk} from '../store/createStore';
@@ -9,9 +10,10 @@ export type Task = TaskControls & RequestContext;
 
 export const requestContext =
   (signal: AbortSignal): AppThunk<RequestContext> =>
-  (dispatch, _getState, {confirmedHttpHosts}) => ({
-    signal,
-    allowHttp: async host => {
+  (dispatch, getState, {confirmedHttpHosts}) => {
+    // A yes lasts until the app ends, and a no until this work does.
+    const answers = new Map<string, Promise<boolean>>();
+    const ask = async (host: string) => {
       const question = confirm(
         'Connect without encryption?',
         `${host} uses http, so others on the network can read or change what it sends.`,
@@ -21,8 +23,17 @@ export const requestContext =
         confirmedHttpHosts.add(host);
       }
       return confirmedHttpHosts.has(host);
-    },
-  });
+    };
+    return {
+      signal,
+      view: toViewpoint(getState().map.view.camera),
+      allowHttp: host => {
+        const answer = answers.get(host) ?? ask(host);
+        answers.set(host, answer);
+        return answer;
+      },
+    };
+  };
 
 export const requireConnection = (): AppThunk => (_dispatch, getState) => {
   if (!getState().device.isOnline) {

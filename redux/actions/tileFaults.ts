@@ -1,42 +1,67 @@
-import type {Viewpoint} from '../../models/mapState';
-import {needsNetwork} from '../../services/layers/layerFiles';
-import {selectBasemap, selectLayers} from '../selectors/layers';
+import {createSelector} from 'reselect';
+import type {Extent} from '../../models/geo';
+import type {TiledContent} from '../../models/layer';
+import type {MapCentre} from '../../models/serviceType';
+import {selectBasemap, selectLayer} from '../selectors/layers';
 import {basemapChecked} from '../slices/deviceSlice';
 import {layersChanged} from '../slices/layersSlice';
-import type {AsyncThunk} from '../store/createStore';
+import type {AppThunk, AsyncThunk, RootState} from '../store/createStore';
 
-/** Asks each online tile source for one tile, since the phone map never says which failed. */
-export const checkOnlineTiles =
-  (near: Viewpoint): AsyncThunk =>
-  async (dispatch, getState) => {
-    if (!getState().device.isOnline) {
-      return;
+interface OnlineTiles {
+  id: string;
+  content: TiledContent;
+  extent: Extent | null;
+  isFailing: boolean;
+}
+
+/** The basemap and the layers whose tiles the map is getting from a server. */
+export const selectOnlineTiles = createSelector(
+  (state: RootState) => state.layers.items,
+  (state: RootState) => state.device,
+  selectBasemap,
+  (layers, {isOnline, basemapFault}, basemap): OnlineTiles[] =>
+    [
+      layers.find(({id}) => id === basemap.id) ?? {
+        ...basemap,
+        extent: null,
+        error: null,
+      },
+      ...layers.filter(({id, visible}) => visible && id !== basemap.id),
+    ].flatMap(({id, content, extent, error}) =>
+      isOnline && 'tiles' in content && !('path' in content.tiles)
+        ? {
+            id,
+            content,
+            extent,
+            isFailing: error !== null || basemapFault?.id === id,
+          }
+        : [],
+    ),
+);
+
+const recordFault =
+  (id: string, error: string | null): AppThunk =>
+  (dispatch, getState) => {
+    if (selectBasemap(getState()).id === id) {
+      dispatch(basemapChecked(error === null ? null : {id, message: error}));
     }
-    const {findTileFault} = await import('../../services/remote/findTileFault');
-    const basemap = selectBasemap(getState());
-    const checkBasemap = async () => {
-      const message = await findTileFault(basemap.content, null, near);
+    const layer = selectLayer(getState(), id);
+    if (layer && layer.error !== error) {
+      // Only recovery reloads the source, so the map keeps what it drew meanwhile.
       dispatch(
-        basemapChecked(message === null ? null : {id: basemap.id, message}),
+        layersChanged([
+          error
+            ? {id, error, status: 'error'}
+            : {id, error, status: 'ready', revision: layer.revision + 1},
+        ]),
       );
-    };
-    const layerChecks = selectLayers(getState())
-      .filter(layer => layer.visible && needsNetwork(layer))
-      .map(async ({id, content, extent, revision, error: known}) => {
-        const error =
-          'tiles' in content
-            ? await findTileFault(content, extent, near)
-            : known;
-        if (error !== known) {
-          // Only recovery reloads the source, so the map keeps what it drew meanwhile.
-          dispatch(
-            layersChanged([
-              error
-                ? {id, error, status: 'error'}
-                : {id, error, status: 'ready', revision: revision + 1},
-            ]),
-          );
-        }
-      });
-    await Promise.all([checkBasemap(), ...layerChecks]);
+    }
+  };
+
+/** Asks the server for one tile, and records how that went. */
+export const checkTiles =
+  ({id, content, extent}: OnlineTiles, near: MapCentre): AsyncThunk =>
+  async dispatch => {
+    const {findTileFault} = await import('../../services/remote/findTileFault');
+    dispatch(recordFault(id, await findTileFault(content, extent, near)));
   };

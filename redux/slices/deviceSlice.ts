@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 interface DeviceState {
   isOnline: boolean;
+  /** Goes up when the network or the basemap's server comes back. */
   reconnections: number;
   /** Empty until the tile server listens. */
   localOrigin: string;
@@ -27,6 +28,7 @@ const deviceSlice = createSlice({
       state,
       {payload}: PayloadAction<DeviceState['basemapFault']>,
     ) => {
+      state.reconnections += state.basemapFault && !payload ? 1 : 0;
       state.basemapFault = payload;
     },
     localServerBound: (state, {payload}: PayloadAction<string>) => {

@@ -54,9 +54,18 @@ export const tileAt = (lon: number, lat: number, z: number): TileAddress => {
   return {
     z,
     x: ((column % count) + count) % count,
-    y: Math.floor(((1 - north / HALF_WORLD_M) / 2) * count),
+    y: clamp(
+      Math.floor(((1 - north / HALF_WORLD_M) / 2) * count),
+      0,
+      count - 1,
+    ),
   };
 };
+
+export const middleTile = (
+  [west, south, east, north]: Extent,
+  z: number,
+): TileAddress => tileAt((west + east) / 2, (south + north) / 2, z);
 
 /** XYZ columns and rows, inclusive. */
 export interface TileBlock {
@@ -77,3 +86,9 @@ export const blockExtent = ({z, minX, maxX, minY, maxY}: TileBlock): Extent => {
 /** Images of other sizes are stretched to the tile. */
 export const tileSizeFor = (pixels: number): number =>
   pixels >= 512 ? 512 : TILE_SIZE;
+
+/** The level, with its fraction, whose pixels are so many Mercator metres. */
+export const levelOfPixel = (
+  metresPerPixel: number,
+  tileSize = TILE_SIZE,
+): number => Math.log2((2 * HALF_WORLD_M) / (metresPerPixel * tileSize));

@@ -1,11 +1,13 @@
 import type {TileAddress} from '../../models/geo';
 import type {TileOrigin} from '../../models/layer';
 import type {GridRecipe} from '../../models/tileRecipe';
+import {gunzipped} from '../../utils/gunzipped';
 import {tileBox} from '../geometry/tiles';
-import {imageBytes, tileBytes} from './tiles/tileBytes';
+import type {RequestOptions} from './request';
+import {isMissingTile, tileBytes} from './tiles/tileBytes';
 
 export type TemplateTiles = Extract<TileOrigin, {via: 'template'}>;
-type RemoteTiles = Extract<TileOrigin, {via: 'template' | 'service'}>;
+export type RemoteTiles = Extract<TileOrigin, {via: 'template' | 'service'}>;
 
 const fill = (template: string, values: Record<string, string | number>) =>
   template.replace(/\{([zxy]|bbox-epsg-3857)\}/g, (_placeholder, name) =>
@@ -13,7 +15,7 @@ const fill = (template: string, values: Record<string, string | number>) =>
   );
 
 const templateUrl = (
-  {templates, scheme}: TemplateTiles,
+  {templates, scheme}: Omit<TemplateTiles, 'via'>,
   address: TileAddress,
 ): string => {
   const {z, x, y} = address;
@@ -37,32 +39,42 @@ const gridUrl = ({url, levels}: GridRecipe, address: TileAddress) => {
     : null;
 };
 
-/** PNG, JPEG or vector tile bytes; null where there is nothing to draw. */
-export const fetchTile = async (
+/** Rejects with whatever the server refuses. Null where it need not be asked. */
+export const requestTile = async (
   origin: RemoteTiles,
   address: TileAddress,
-  signal?: AbortSignal,
+  options?: RequestOptions,
 ): Promise<Uint8Array | null> => {
   if (origin.via === 'template') {
-    // A server that draws any box has no missing tiles, so its 404 is a fault.
-    const bytesAt = origin.templates[0].includes('{bbox')
-      ? imageBytes
-      : tileBytes;
-    return bytesAt(templateUrl(origin, address), signal);
+    return tileBytes(templateUrl(origin, address), options);
   }
   const {recipe} = origin;
   switch (recipe.kind) {
     case 'grid': {
       const url = gridUrl(recipe, address);
-      return url === null ? null : tileBytes(url, signal);
+      return url === null ? null : tileBytes(url, options);
+    }
+    case 'gzipped': {
+      const {url, scheme} = recipe;
+      return tileBytes(
+        templateUrl({templates: [url], scheme}, address),
+        options,
+      );
     }
     case 'geographicWms': {
       const {geographicTile} = await import('./wms/geographicTile');
-      return geographicTile(recipe, address, signal);
+      return geographicTile(recipe, address, options);
     }
     case 'coverage': {
       const {coverageTile} = await import('./wcs/coverageTile');
-      return coverageTile(recipe, address, signal);
+      return coverageTile(recipe, address, options);
     }
   }
 };
+
+/** PNG, JPEG or vector tile bytes; null where there is nothing to draw. */
+export const fetchTile: typeof requestTile = (...request) =>
+  requestTile(...request).then(
+    bytes => (bytes?.length ? gunzipped(bytes) : null),
+    (error: unknown) => (isMissingTile(error) ? null : Promise.reject(error)),
+  );

@@ -1,42 +1,61 @@
 import type {Extent, TileAddress} from '../../models/geo';
-import type {RasterContent, VectorTileContent} from '../../models/layer';
-import type {Viewpoint} from '../../models/mapState';
+import type {TiledContent} from '../../models/layer';
+import type {MapCentre} from '../../models/serviceType';
 import {messageOf} from '../../utils/errors';
 import {clamp} from '../../utils/numbers';
-import {fetchTile} from './fetchTile';
-import {tileAt} from '../geometry/tiles';
+import {middleTile, tileAt} from '../geometry/tiles';
+import {isDrawnOnRequest, levelAt} from '../geometry/tileZooms';
+import {requestTile} from './fetchTile';
+import {firstTile} from './tiles/firstTile';
+import {mayBeMissing} from './tiles/tileBytes';
 
-type TiledContent = RasterContent | VectorTileContent;
-type View = Pick<Viewpoint, 'lon' | 'lat' | 'zoom'>;
+const WORLD: Extent = [-180, -90, 180, 90];
+const SLOWEST_TILE_MS = 15_000;
 
 /** The layer's tile that the map would ask for nearest to the view's centre. */
 const nearestTile = (
   content: TiledContent,
   [west, south, east, north]: Extent,
-  {lon, lat, zoom}: View,
+  {lon, lat, zoom}: MapCentre,
 ): TileAddress => {
-  const level =
-    content.type === 'raster'
-      ? Math.round(zoom + Math.log2(512 / content.tileSize))
-      : Math.floor(zoom);
   const turns = Math.round(((west + east) / 2 - lon) / 360);
   return tileAt(
     clamp(lon + 360 * turns, west, east),
     clamp(lat, south, north),
-    clamp(level, content.minZoom, content.maxZoom),
+    clamp(levelAt(content, zoom), content.minZoom, content.maxZoom),
   );
 };
 
-/** Why a layer's tiles fail, or null. The phone's map does not say. */
+/**
+ * Why a layer's tiles fail, or null. The maps report neither a request that hangs
+ * nor a 404, and the phone's does not say which layer failed.
+ */
 export const findTileFault = async (
   content: TiledContent,
   extent: Extent | null,
-  near: View,
+  near: MapCentre,
+  timeout = SLOWEST_TILE_MS,
 ): Promise<string | null> => {
-  const {tiles} = content;
-  if (tiles.via !== 'template' && tiles.via !== 'service') {
+  const {tiles, knownTile} = content;
+  if ('path' in tiles) {
     return null;
   }
-  const address = nearestTile(content, extent ?? [-180, -90, 180, 90], near);
-  return fetchTile(tiles, address).then(() => null, messageOf);
+  const area = extent ?? WORLD;
+  const address = nearestTile(content, area, near);
+  // A missing tile is only a gap in the set, unless these have gone too.
+  const witnesses = knownTile
+    ? [knownTile]
+    : [
+        nearestTile(content, area, {...near, zoom: -Infinity}),
+        middleTile(area, address.z),
+      ];
+  // No header gets past a browser's cache without the server's leave.
+  const uncached = {timeout, params: {_: Date.now()}};
+  return requestTile(tiles, address, {timeout})
+    .catch((error: unknown) =>
+      mayBeMissing(error) && !isDrawnOnRequest(content)
+        ? firstTile(tiles, witnesses, uncached)
+        : Promise.reject(error),
+    )
+    .then(() => null, messageOf);
 };

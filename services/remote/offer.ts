@@ -17,6 +17,7 @@ type Usable<Item> = Exclude<Item, {unavailable: string}>;
 interface Listing<Item> {
   title: string;
   abstract?: string;
+  isOneMap?: boolean;
   items: Item[];
   /** The layers that the URL or a catalog names. */
   wanted: string[];
@@ -74,7 +75,12 @@ export const offerOf = <Item extends Sublayer>({
     sublayers: [
       ...missing.map(name => ({name, title: name, unavailable: NOT_LISTED})),
       ...byName.values(),
-    ].map(({name, title, unavailable}) => ({name, title, unavailable})),
+    ].map(({name, title, groups, unavailable}: Sublayer) => ({
+      name,
+      title,
+      groups: groups?.length ? groups : undefined,
+      unavailable,
+    })),
     preselected: [...new Set(suggested)].flatMap(item =>
       item && !item.unavailable ? [item.name] : [],
     ),

@@ -2,10 +2,9 @@ import {Buffer} from 'buffer';
 import type {ByteSource} from '../../models/bytes';
 import type {Resource} from '../../models/catalog';
 import type {RequestContext, ServiceOffer} from '../../models/service';
-import {throwIfRefusal} from '../../utils/http';
 import {memoryFile} from '../formats/memoryFile';
 import {describeService} from './describeService';
-import {DOWNLOAD, fetchBytes} from './request';
+import {DOWNLOAD, fetchBytes, throwIfNoData} from './request';
 
 export type OpenedResource =
   | {type: 'offer'; offer: ServiceOffer}
@@ -15,11 +14,7 @@ const HEAD_BYTES = 8192;
 
 const download = async (url: string, context: RequestContext) => {
   const bytes = await fetchBytes(url, context, DOWNLOAD);
-  const head = Buffer.from(bytes.subarray(0, HEAD_BYTES)).toString();
-  throwIfRefusal(head);
-  if (/^\s*<(!doctype html|html)/i.test(head)) {
-    throw new Error('The link leads to a web page, and not to the data.');
-  }
+  throwIfNoData(Buffer.from(bytes.subarray(0, HEAD_BYTES)).toString());
   return bytes;
 };
 

@@ -2,6 +2,7 @@ import type {AxiosRequestConfig} from 'axios';
 import type {RequestContext} from '../../models/service';
 import {CancelledError} from '../../utils/errors';
 import {http, throwIfRefusal} from '../../utils/http';
+import {isWebPage, pageMessage} from '../../utils/serverMessage';
 import {hostOf} from '../../utils/url';
 import {MAX_FILE_BYTES} from '../../utils/limits';
 import {isWebAddress} from '../layers/isRemote';
@@ -15,7 +16,7 @@ export const DOWNLOAD: AxiosRequestConfig = {
 /** Every URL passes here before it is requested or stored. */
 export const approved = async (
   url: string,
-  context: RequestContext,
+  context: Pick<RequestContext, 'allowHttp'>,
 ): Promise<string> => {
   const host = isWebAddress(url) ? hostOf(url) : '';
   if (!/^([^\s<>"{}|^%:[\]]+|\[[\da-f:.]+\])(:\d{1,5})?$/.test(host)) {
@@ -29,15 +30,25 @@ export const approved = async (
   return url;
 };
 
-export const requestBytes = async (
-  config: AxiosRequestConfig,
-): Promise<Uint8Array> => {
-  const {data} = await http.request<ArrayBuffer>({
+/** Without `allowHttp`, the request is for a layer that the user has accepted. */
+export type RequestOptions = Pick<AxiosRequestConfig, 'timeout' | 'params'> &
+  Partial<RequestContext>;
+
+export const requestBytes = async ({
+  allowHttp,
+  ...config
+}: AxiosRequestConfig & RequestOptions): Promise<Uint8Array> => {
+  const {data, request} = await http.request<ArrayBuffer>({
     responseType: 'arraybuffer',
     ...config,
     // Axios would ask for JSON, which some XML services then send.
     headers: {Accept: '*/*', ...config.headers},
   });
+  // XMLHttpRequest follows redirects unasked, and tells only where they ended.
+  const answeredAt = request.responseURL ?? request.res?.responseUrl;
+  if (allowHttp && answeredAt) {
+    await approved(answeredAt, {allowHttp});
+  }
   return new Uint8Array(data);
 };
 
@@ -46,17 +57,23 @@ export const fetchBytes = async (
   context: RequestContext,
   config?: AxiosRequestConfig,
 ): Promise<Uint8Array> =>
-  requestBytes({
-    ...config,
-    url: await approved(url, context),
-    signal: context.signal,
-  });
+  requestBytes({...config, ...context, url: await approved(url, context)});
 
-/** Throws the server's message where a 200 reply holds an error. */
+/** Throws the server's message where a 200 reply is an error or a web page. */
+export const throwIfNoData = (text: string): void => {
+  throwIfRefusal(text);
+  if (isWebPage(text)) {
+    const words = pageMessage(text);
+    throw new Error(
+      `The server sent a web page, and not the data${words ? `: "${words}"` : ''}.`,
+    );
+  }
+};
+
 export const replyText = async (bytes: Uint8Array): Promise<string> => {
   const {decodeText} = await import('../text/decodeText');
   const text = decodeText(bytes);
-  throwIfRefusal(text);
+  throwIfNoData(text);
   return text;
 };
 

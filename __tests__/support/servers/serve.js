@@ -1,4 +1,4 @@
-const {createServer} = require('node:http');
+const {readFile} = require('node:fs/promises');
 const {buffer} = require('node:stream/consumers');
 const {PNG} = require('pngjs');
 
@@ -22,12 +22,15 @@ const solidPng = (rgb, width = 256, height = width) => ({
 /**
  * Starts a server on loopback that browsers may call from any origin.
  * `answer({path, query, body, ...})` gives `{status, type, body, headers}`, or
- * nothing for a 404. The names in `query` are in lower case.
+ * nothing for a 404. The names in `query` are in lower case. Given a key and a
+ * certificate, it speaks https.
  */
-const serve = async answer => {
+const serve = async (answer, tls) => {
   const requests = [];
-  const server = createServer(async (incoming, response) => {
-    const url = new URL(incoming.url, `http://${incoming.headers.host}`);
+  const scheme = tls ? 'https' : 'http';
+  const {createServer} = require(`node:${scheme}`);
+  const server = createServer({...tls}, async (incoming, response) => {
+    const url = new URL(incoming.url, `${scheme}://${incoming.headers.host}`);
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader('Access-Control-Allow-Headers', '*');
     if (incoming.method === 'OPTIONS') {
@@ -58,7 +61,7 @@ const serve = async answer => {
   });
   await new Promise(resolve => server.listen(0, '127.0.0.1', resolve));
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `${scheme}://127.0.0.1:${server.address().port}`,
     requests,
     close: () => {
       server.closeAllConnections();
@@ -67,4 +70,13 @@ const serve = async answer => {
   };
 };
 
-module.exports = {json, serve, solidPng, xml};
+/** A static server that says nothing of a file's type or encoding. */
+const serveFolder = folder =>
+  serve(({path}) =>
+    readFile(folder + path).then(
+      body => ({type: 'application/octet-stream', body}),
+      () => undefined,
+    ),
+  );
+
+module.exports = {json, serve, serveFolder, solidPng, xml};

@@ -12,6 +12,7 @@ const {
   startArcgis,
   VEHICLES,
 } = require('../../support/servers/arcgis');
+const {startKoop, WELLS} = require('../../support/servers/koop');
 const {json} = require('../../support/servers/serve');
 const {
   addLayer,
@@ -178,6 +179,64 @@ test.each([
     ]);
   },
 );
+
+describe('a real Koop', () => {
+  const koop = sharedServer(startKoop);
+  const places = features =>
+    features
+      .map(
+        ({properties, geometry}) =>
+          `${properties.name} ${geometry.coordinates}`,
+      )
+      .sort();
+
+  test.each(['url', 'hashedUrl'])(
+    'gives each of 5,300 points once at %s',
+    async key => {
+      const draft = await addLayer('esriFeature', koop[key]);
+      expect(places(await featuresOf(draft))).toEqual(places(WELLS));
+      expect(draft).toMatchObject({name: 'Wells', notes: []});
+    },
+  );
+
+  test('pages through a filter', async () => {
+    const draft = await addLayer(
+      'esriFeature',
+      `${koop.url}/0/query?where=number>5050`,
+    );
+    expect(places(await featuresOf(draft))).toEqual(places(WELLS.slice(5050)));
+  });
+});
+
+test.each([
+  ['gives neither a count nor a flag is read to its end', Number, [1, 2, 3, 4]],
+  ['ignores the offset gives no feature twice', () => 0, [1, 2]],
+])('a server that %s', async (_ways, startOf, expected) => {
+  const features = await readQueries(({resultoffset}) =>
+    json({
+      features: [1, 2, 3, 4]
+        .splice(startOf(resultoffset), 2)
+        .map(n => ({attributes: {n}})),
+    }),
+  );
+  expect(features.map(({properties}) => properties.n)).toEqual(expected);
+});
+
+test('a map service starts at the level where one of its checked layers draws', async () => {
+  scripted.answer = () =>
+    json({
+      layers: [
+        {id: 0, name: 'Town', subLayerIds: [1, 2], minScale: 0},
+        {id: 1, name: 'Plots', parentLayerId: 0, minScale: 5000},
+        {id: 2, name: 'Roads', parentLayerId: 0, minScale: 100000},
+      ],
+    });
+  const firstLevel = async name =>
+    (await addLayer('esriMap', `${scripted.url}/rest/A/MapServer`, name))
+      .content.minZoom;
+  // For ArcGIS, level 13 is 1:72,224 and level 17 is 1:4,514.
+  expect([await firstLevel('0'), await firstLevel('1')]).toEqual([13, 17]);
+});
 
 test('each hole joins the outline round it, whatever their order', () => {
   const outline = size =>

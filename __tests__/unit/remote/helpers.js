@@ -18,6 +18,11 @@ const context = {
   allowHttp: async () => true,
 };
 
+const describeIf = (isInstalled, title, body) =>
+  isInstalled
+    ? describe(title, body)
+    : test.todo(`${title}: skipped, since it is not installed`);
+
 /** Starts a server for the tests of this file or block. */
 const sharedServer = start => {
   const server = {};
@@ -99,6 +104,7 @@ module.exports = {
   addLayer,
   closeTo,
   context,
+  describeIf,
   extentOfFeatures,
   featuresOf,
   pixelAt,

@@ -30,7 +30,28 @@ describe.each(['json', 'arraybuffer'])('a refusal read as %s', responseType => {
     [{status: 403, body: 'Clé invalide\n'}, 'Clé invalide'],
     [
       {status: 502, body: '<html><h1>Oops</h1></html>'},
+      'The server answered 502 Bad Gateway. Oops',
+    ],
+    [
+      {
+        status: 502,
+        body: '<html><head><title>502 Bad Gateway</title></head><body><center><h1>502 Bad Gateway</h1></center><hr><center>nginx</center></body></html>',
+      },
       'The server answered 502 Bad Gateway.',
+    ],
+    [
+      {
+        status: 403,
+        body: '<!DOCTYPE html><style>p {}</style><h1>Forbidden</h1><p>Your licence has ended.</p><hr><address>Apache</address>',
+      },
+      'The server answered 403 Forbidden. Your licence has ended.',
+    ],
+    [
+      {
+        status: 503,
+        body: `<html><title>Down for repairs</title><body>${'<a>Menu</a> '.repeat(500)}`,
+      },
+      'The server answered 503 Service Unavailable. Down for repairs',
     ],
     [{status: 404}, 'The server answered 404 Not Found.'],
   ])('case %# gives its message', async (reply, message) => {

@@ -13,6 +13,7 @@ const {
   addLayer,
   closeTo,
   context,
+  describeIf,
   extentOfFeatures,
   featuresOf,
   pixelAt,
@@ -20,11 +21,6 @@ const {
 } = require('./helpers');
 
 const RED = [255, 0, 0, 255];
-
-const describeIf = (isInstalled, title, body) =>
-  isInstalled
-    ? describe(title, body)
-    : test.todo(`${title}: skipped, since it is not installed`);
 
 /** Red two pixels inside two opposite corners, and clear two pixels outside. */
 const expectPark = async (draft, z) => {
@@ -54,7 +50,11 @@ describeIf(hasMapServer, 'MapServer', () => {
         title: 'Test region',
         abstract: 'A park and its towns',
       });
-      expect(offer.sublayers).toContainEqual({name: 'park', title: 'Park'});
+      expect(offer.sublayers).toContainEqual({
+        name: 'park',
+        title: 'Park',
+        groups: ['Test region'],
+      });
       const [draft] = await offer.toDrafts(['park'], context);
       expect(draft).toMatchObject({
         extent: PARK,
@@ -85,6 +85,40 @@ describeIf(hasMapServer, 'MapServer', () => {
       addLayer('wms', server.projectedUrl, 'heights_utm'),
     ).rejects.toThrow('EPSG:32633');
   });
+
+  test.each(['wms', 'wmts', 'wfs', 'wcs'])(
+    "%s with a wrong map= gives the server's own text",
+    async type => {
+      await expect(
+        describeService(
+          type,
+          server.url.replace('all.map', 'gone.map'),
+          context,
+        ),
+      ).rejects.toThrow(
+        /"msLoadMap\(\): Unable to access file\. \(\S+gone\.map\)"/,
+      );
+    },
+  );
+
+  test.each([
+    ['url', '1.1.1'],
+    ['url', '1.3.0'],
+    ['degreesUrl', '1.3.0'],
+  ])(
+    'a layer with scale limits at %s in WMS %s starts at the first level that draws',
+    async (key, version) => {
+      const draft = await addLayer(
+        'wms',
+        `${server[key]}&version=${version}`,
+        'paths',
+      );
+      const {minZoom, maxZoom} = draft.content;
+      expect((await pixelAt(draft, [12, 52], minZoom - 1))[3]).toBe(0);
+      expect(await pixelAt(draft, [12, 52], minZoom)).toEqual(RED);
+      expect(await pixelAt(draft, [12, 52], maxZoom)).toEqual(RED);
+    },
+  );
 
   test("refused tiles give the server's message", async () => {
     const {content, extent} = await addLayer('wms', server.url, 'park');

@@ -70,6 +70,42 @@ describe('a WMS', () => {
     expect(box).toEqual([2504689, 2504689, 5009377, 5009377]);
   });
 
+  test('is added without its legend where http is declined for that', async () => {
+    server.answer = () =>
+      xml(`<WMS_Capabilities version="1.3.0"><Capability><Layer><Name>a</Name><CRS>EPSG:3857</CRS>
+        <Style><LegendURL><OnlineResource href="http://legends.test/a.png"/></LegendURL></Style>
+      </Layer></Capability></WMS_Capabilities>`);
+    const offer = await describeService('wms', server.url, context);
+    const allowHttp = async host => host !== 'legends.test';
+    expect(await offer.toDrafts(['a'], {...context, allowHttp})).toMatchObject([
+      {name: 'a', legend: []},
+    ]);
+  });
+
+  test('passes scale limits down to layers, and up to their groups', async () => {
+    const layer = (name, furthest, inner = '') =>
+      `<Layer><Name>${name}</Name>${furthest ? `<MaxScaleDenominator>${furthest}</MaxScaleDenominator>` : ''}${inner}</Layer>`;
+    const tree = layer(
+      'town',
+      0,
+      layer('plots', 5000, layer('numbers')) + layer('roads', 100000),
+    );
+    server.answer = () =>
+      xml(
+        `<WMS_Capabilities version="1.3.0"><Capability><Layer><CRS>EPSG:3857</CRS>${tree}</Layer></Capability></WMS_Capabilities>`,
+      );
+    const offer = await describeService('wms', server.url, context);
+    const drafts = await offer.toDrafts(['town', 'numbers'], context);
+    // Level 13 is 1:68,247, and level 17 is 1:4,265.
+    expect(drafts.map(({content}) => content.minZoom)).toEqual([13, 17]);
+    expect(offer.sublayers.map(({groups}) => groups)).toEqual([
+      undefined,
+      ['town'],
+      ['town', 'plots'],
+      ['town'],
+    ]);
+  });
+
   test.each([
     'minx="-40" miny="110" maxx="-10" maxy="150"',
     'minx="110" miny="-40" maxx="150" maxy="-10"',
@@ -178,7 +214,8 @@ test.each([
     {status: 401, body: 'Invalid key'},
     'Invalid key',
   ],
-  ['xyzRaster', '/{z}/{x}/{y}', {status: 404}, 'no tile 0/0/0'],
+  ['xyzRaster', '/{z}/{x}/{y}', {status: 404}, 'answered 404 Not Found'],
+  ['xyzRaster', '/{z}/{x}/{y}', {status: 204}, 'empty replies'],
   ['xyzRaster', '/{z}/{x}/{y}', vectorTile('a'), 'not a picture'],
   ['xyzVector', '/{z}/{x}/{y}', PICTURE, 'not a vector tile'],
   ['xyzVector', '/style.json', json({version: 8}), 'not TileJSON'],
@@ -221,7 +258,7 @@ describe('the layers of vector tiles', () => {
             bounds: [1, 2, 3, 4],
             attribution: '<a href="/">&copy; Us</a>',
           })
-        : undefined;
+        : vectorTile('roads');
     expect(
       await addLayer('xyzVector', `${server.url}/set/tiles.json`),
     ).toMatchObject({
@@ -240,7 +277,7 @@ describe('the layers of vector tiles', () => {
     server.answer = ({path}) =>
       path === '/metadata.json'
         ? json({json: JSON.stringify(LAYERS), maxzoom: '6'})
-        : undefined;
+        : vectorTile('roads');
     const {content} = await addLayer(
       'xyzVector',
       `${server.url}/{z}/{x}/{y}.pbf`,

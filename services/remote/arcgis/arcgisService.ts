@@ -2,10 +2,11 @@ import {z} from 'zod';
 import type {Extent} from '../../../models/geo';
 import type {LayerDraft} from '../../../models/layerDraft';
 import type {RequestContext} from '../../../models/service';
+import {assertNesting} from '../../../utils/limits';
 import {decodeUrlPart, withoutParameters, withQuery} from '../../../utils/url';
 import {projectedExtent} from '../../crs/projectedExtent';
 import {fetchJson, loose, looseList, looseText} from '../json';
-import {plainText} from '../plainText';
+import {plainText} from '../../../utils/plainText';
 import {approved, optional} from '../request';
 
 export const SPATIAL_REFERENCE = loose(
@@ -37,6 +38,9 @@ const TILE_INFO = z.object({
   lods: z.array(z.object({level: z.number(), resolution: z.number()})),
 });
 
+const SCALE = z.number().min(0).catch(0);
+const SCALES = {minScale: SCALE, maxScale: SCALE};
+
 /** What a service, or one of its layers, says of itself. */
 export const DESCRIPTION = z
   .object({
@@ -52,8 +56,10 @@ export const DESCRIPTION = z
         parentLayerId: loose(z.number()),
         defaultVisibility: z.boolean().catch(true),
         subLayerIds: looseList(z.number()),
+        ...SCALES,
       }),
     ),
+    ...SCALES,
     fullExtent: loose(ENVELOPE),
     extent: loose(ENVELOPE),
     tileInfo: loose(TILE_INFO),
@@ -143,4 +149,15 @@ export const serviceExtent = async (
   const {xmin, ymin, xmax, ymax, spatialReference} = envelope;
   const extent = projectedExtent([xmin, ymin, xmax, ymax], spatialReference);
   return (await optional(extent)) ?? undefined;
+};
+
+/** Each layer with the titles of the groups round it. Parents are listed first. */
+export const groupedLayers = ({layers}: Description) => {
+  const paths = new Map<number | undefined, string[]>();
+  return layers.map(layer => {
+    const groups = paths.get(layer.parentLayerId) ?? [];
+    assertNesting(groups.length);
+    paths.set(layer.id, [...groups, layer.name]);
+    return {...layer, name: `${layer.id}`, title: layer.name, groups};
+  });
 };

@@ -5,6 +5,7 @@ import {
   abstractOf,
   factsOf,
   fetchDescription,
+  groupedLayers,
   openArcgis,
 } from './arcgisService';
 import {queryPager} from './queryPager';
@@ -16,11 +17,10 @@ export const describeFeatures: Describe = async (url, context, settings) => {
   return offerOf({
     title: service.title,
     abstract: abstractOf(description),
-    items: description.layers
+    items: groupedLayers(description)
       .filter(({subLayerIds}) => subLayerIds.length === 0)
-      .map(({id, name, type}) => ({
-        name: `${id}`,
-        title: name,
+      .map(({type, ...layer}) => ({
+        ...layer,
         unavailable:
           type === 'Raster Layer'
             ? 'It is a picture, and has no features.'

@@ -12,7 +12,9 @@ export const describeImage: Describe = async (url, context) => {
     content:
       cachedContent(service) ??
       // JPEG, but PNG for a tile with transparent pixels.
-      exportedContent(service, 'exportImage', {format: 'jpgpng'}),
+      exportedContent(service, 'exportImage', {format: 'jpgpng'}, [
+        description,
+      ]),
     facts: factsOf('ArcGIS image service', description),
     extent: await serviceExtent(description),
     ...(await fetchLegend(service, () => true, context)),

@@ -6,6 +6,7 @@ import {offerOf, splitNames, type Describe} from '../offer';
 import {
   abstractOf,
   factsOf,
+  groupedLayers,
   openArcgis,
   serviceExtent,
   type ArcgisService,
@@ -91,18 +92,27 @@ export const describeMap: Describe = async (url, context, settings) => {
 
   return offerOf({
     ...about,
-    items: layers.map(({id, name}) => ({id, name: `${id}`, title: name})),
+    isOneMap: true,
+    items: groupedLayers(description),
     wanted: named.length > 0 ? named : shownByDefault(layers).map(String),
     toDrafts: async (items, addContext) => {
       const ids = items.map(({id}) => id);
+      const layerIds = withChildren(layers, ({id}) => ids.includes(id));
       const drawing = {
         name: items.length === 1 ? items[0].title : title,
-        content: exportedContent(service, 'export', {
-          layers: `show:${ids.join()}`,
-          format: 'png32',
-          transparent: true,
-        }),
-        layerIds: withChildren(layers, ({id}) => ids.includes(id)),
+        content: exportedContent(
+          service,
+          'export',
+          {
+            layers: `show:${ids.join()}`,
+            format: 'png32',
+            transparent: true,
+          },
+          layers.filter(
+            ({id, subLayerIds}) => layerIds.has(id) && subLayerIds.length === 0,
+          ),
+        ),
+        layerIds,
       };
       return [await toDraft(service, drawing, addContext)];
     },

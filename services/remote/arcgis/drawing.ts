@@ -6,7 +6,8 @@ import {isWebMercator} from '../../crs';
 import {fetchJson, looseText} from '../json';
 import {optional} from '../request';
 import {TILE_SIZE} from '../../geometry/tiles';
-import {boxTemplate, drawnContent, gridContent} from '../tiles/gridContent';
+import {boxTemplate, drawnContent, widestLimits} from '../tiles/drawnContent';
+import {gridContent} from '../tiles/gridContent';
 import type {ArcgisService} from './arcgisService';
 
 export const LEGEND = z.object({
@@ -44,6 +45,7 @@ export const exportedContent = (
   service: ArcgisService,
   operation: 'export' | 'exportImage',
   query: Query,
+  shown: {minScale: number; maxScale: number}[],
 ): RasterContent =>
   drawnContent(
     boxTemplate(
@@ -54,6 +56,12 @@ export const exportedContent = (
         size: `${TILE_SIZE},${TILE_SIZE}`,
         f: 'image',
       }),
+    ),
+    widestLimits(
+      shown.map(({minScale, maxScale}) => ({
+        furthest: minScale,
+        closest: maxScale,
+      })),
     ),
   );
 

@@ -41,6 +41,7 @@ export const queryPager = async (
     )?.name;
     const seen = new Set<string>();
     let resultOffset = 0;
+    let firstFeature: string | undefined;
     return async count => {
       const resultRecordCount = Math.min(count, layer.maxRecordCount);
       const page = await getPage({
@@ -48,16 +49,28 @@ export const queryPager = async (
         resultRecordCount,
         orderByFields: idField,
       });
+      const isFull = page.features.length >= resultRecordCount;
+      const opening = JSON.stringify(page.features[0]);
+      if (opening && opening === firstFeature && seen.size === 0) {
+        // The server ignores the offset.
+        return {...page, features: [], total, isLast: true};
+      }
+      firstFeature ??= opening;
       // A short page was either cut off or filtered. Stepping by what came
       // misses nothing in either case, but its features may come again.
       resultOffset += page.features.length || resultRecordCount;
       const features = page.features.filter(
         feature => seen.size === 0 || !seen.has(JSON.stringify(feature)),
       );
-      if (page.features.length < resultRecordCount && !page.isLast) {
+      if (!isFull && !page.isLast) {
         features.forEach(feature => seen.add(JSON.stringify(feature)));
       }
-      return {...page, features, total};
+      // Some servers, such as Koop, do not flag a GeoJSON page that is cut off.
+      const hasMore =
+        total === undefined
+          ? isFull
+          : page.features.length > 0 && resultOffset < total;
+      return {...page, features, total, isLast: page.isLast && !hasMore};
     };
   };
 

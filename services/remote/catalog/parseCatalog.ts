@@ -8,7 +8,7 @@ import {
   type JsonObject,
 } from '../../formats/json/values';
 import {assertNesting} from '../../../utils/limits';
-import {plainText} from '../plainText';
+import {plainText} from '../../../utils/plainText';
 import {ckanFilter} from './ckanFilter';
 import {itemResource, urlFault, urlOf} from './itemResource';
 

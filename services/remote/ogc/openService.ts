@@ -120,6 +120,9 @@ export const legendOf = async (
   const href = layer.legendUrl.includes('&')
     ? layer.legendUrl
     : layer.legendUrl.replaceAll('%26', '&');
-  const imageUrl = await approved(service.link(href), context);
-  return [{label: layer.title, imageUrl}];
+  // A legend that is declined, or has no proper address, costs only itself.
+  return approved(service.link(href), context).then(
+    imageUrl => [{label: layer.title, imageUrl}],
+    () => [],
+  );
 };

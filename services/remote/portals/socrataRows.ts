@@ -10,7 +10,7 @@ import {
 import {numberOrText} from '../features/numberOrText';
 import {fetchJson, looseList, looseText, parseReply} from '../json';
 import {eachInTurn} from '../offer';
-import {plainText} from '../plainText';
+import {plainText} from '../../../utils/plainText';
 import {fetchText} from '../request';
 
 const VIEW = z

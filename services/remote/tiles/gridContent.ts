@@ -1,7 +1,7 @@
 import type {RasterContent, TileOrigin} from '../../../models/layer';
 import type {GridLevel} from '../../../models/tileRecipe';
 import {MAX_ZOOM} from '../../geometry/camera';
-import {HALF_WORLD_M, TILE_SIZE} from '../../geometry/tiles';
+import {HALF_WORLD_M, levelOfPixel} from '../../geometry/tiles';
 
 /** One level of a server's Web Mercator grid. */
 export interface Matrix {
@@ -20,7 +20,7 @@ const CORNER_TOLERANCE_M = 1;
 
 const levelOf = (matrix: Matrix): GridLevel[] => {
   const {id, metresPerPixel, corner, tileSize} = matrix;
-  const zoom = Math.log2((2 * HALF_WORLD_M) / (metresPerPixel * tileSize));
+  const zoom = levelOfPixel(metresPerPixel, tileSize);
   const z = Math.max(0, Math.round(zoom));
   const spanM = (2 * HALF_WORLD_M) / 2 ** z;
   const offsetsM = [corner[0] + HALF_WORLD_M, HALF_WORLD_M - corner[1]];
@@ -74,19 +74,3 @@ export const gridContent = (
         maxZoom: levels[levels.length - 1].z,
       };
 };
-
-/** For a server that draws any box on request. */
-export const drawnContent = (tiles: TileOrigin): RasterContent => ({
-  type: 'raster',
-  tiles,
-  tileSize: TILE_SIZE,
-  minZoom: 0,
-  maxZoom: MAX_ZOOM,
-});
-
-/** `request` has a query, and lacks only its box. */
-export const boxTemplate = (request: string): TileOrigin => ({
-  via: 'template',
-  templates: [`${request}&bbox={bbox-epsg-3857}`],
-  scheme: 'xyz',
-});

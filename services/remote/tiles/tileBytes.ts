@@ -1,5 +1,10 @@
 import {ServerError} from '../../../utils/http';
-import {replyText, requestBytes, unexpectedReply} from '../request';
+import {
+  replyText,
+  requestBytes,
+  unexpectedReply,
+  type RequestOptions,
+} from '../request';
 
 const OUTSIDE_THE_DATA =
   /TileOutOfRange|out of range|outside .{0,20}(bounding box|coverage)|not intersect|empty intersection/i;
@@ -9,12 +14,12 @@ const isText = (bytes: Uint8Array): boolean =>
     String.fromCharCode(...bytes.subarray(0, 64)),
   );
 
-/** Text in place of the image is an error, in the server's words if it has any. */
-export const imageBytes = async (
+/** Text in place of the tile is an error, in the server's words if it has any. */
+export const tileBytes = async (
   url: string,
-  signal?: AbortSignal,
+  options?: RequestOptions,
 ): Promise<Uint8Array> => {
-  const bytes = await requestBytes({url, signal});
+  const bytes = await requestBytes({...options, url});
   if (isText(bytes)) {
     await replyText(bytes);
     throw unexpectedReply('a tile');
@@ -22,21 +27,11 @@ export const imageBytes = async (
   return bytes;
 };
 
-/** Null where the server has nothing there. */
-export const tileBytes = async (
-  url: string,
-  signal?: AbortSignal,
-): Promise<Uint8Array | null> => {
-  try {
-    const bytes = await imageBytes(url, signal);
-    return bytes.length > 0 ? bytes : null;
-  } catch (error) {
-    const isEmpty =
-      error instanceof ServerError &&
-      (error.status === 404 || OUTSIDE_THE_DATA.test(error.message));
-    if (isEmpty) {
-      return null;
-    }
-    throw error;
-  }
-};
+export const isMissingTile = (error: unknown): boolean =>
+  error instanceof ServerError &&
+  (error.status === 404 || OUTSIDE_THE_DATA.test(error.message));
+
+// Object stores such as S3 give a bare 403 for a file that is not there.
+export const mayBeMissing = (error: unknown): boolean =>
+  isMissingTile(error) ||
+  (error instanceof ServerError && / 403( Forbidden)?\.$/.test(error.message));

@@ -2,6 +2,7 @@ import type {Size, TileAddress} from '../../../models/geo';
 import type {CoverageRecipe} from '../../../models/tileRecipe';
 import {withQuery} from '../../../utils/url';
 import {extentBox, TILE_SIZE, tileBox, type Box} from '../../geometry/tiles';
+import type {RequestOptions} from '../request';
 import {cutTile, decodePng, isPng} from '../tiles/picture';
 import {tileBytes} from '../tiles/tileBytes';
 import {paint, readGeoTiff} from './geoTiff';
@@ -27,7 +28,7 @@ export const coverageUrl = (
 export const coverageTile = async (
   recipe: CoverageRecipe,
   address: TileAddress,
-  signal?: AbortSignal,
+  options?: RequestOptions,
 ): Promise<Uint8Array | null> => {
   // Servers crop, pad or refuse a box that reaches past the coverage.
   const tile = tileBox(address, recipe.plane);
@@ -44,7 +45,7 @@ export const coverageTile = async (
   // MapServer measures between cell centres, so it needs two cells each way.
   const [width, height] = pixels.map(count => Math.max(2, Math.round(count)));
   const url = coverageUrl(recipe, box, {width, height});
-  const bytes = await tileBytes(url, signal);
+  const bytes = await tileBytes(url, options);
   if (!bytes) {
     return null;
   }

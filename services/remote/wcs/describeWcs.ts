@@ -8,9 +8,9 @@ import {eachInTurn, offerOf, splitNames, type Describe} from '../offer';
 import {openService, parseXmlReply, type OgcService} from '../ogc/openService';
 import {fetchText, unexpectedReply} from '../request';
 import {extentBox, TILE_SIZE} from '../../geometry/tiles';
-import {drawnContent} from '../tiles/gridContent';
+import {drawnContent} from '../tiles/drawnContent';
 import {isPng} from '../tiles/picture';
-import {imageBytes} from '../tiles/tileBytes';
+import {tileBytes} from '../tiles/tileBytes';
 import {coverageRecipe} from './coverageRecipe';
 import {coveragesOf, type Coverage} from './coverages';
 import {coverageUrl} from './coverageTile';
@@ -66,7 +66,7 @@ const measureStretch = async (
 ) => {
   const box = extentBox(recipe.extent, recipe.plane);
   const url = coverageUrl(recipe, box, {width: TILE_SIZE, height: TILE_SIZE});
-  const bytes = await imageBytes(url, context.signal);
+  const bytes = await tileBytes(url, context);
   return isPng(bytes)
     ? undefined
     : stretchOf(await readGeoTiff(bytes, recipe, box));

@@ -7,7 +7,7 @@ import {operationOf} from '../ogc/elements';
 import {legendOf, openService, type OgcService} from '../ogc/openService';
 import {approved} from '../request';
 import {TILE_SIZE} from '../../geometry/tiles';
-import {boxTemplate, drawnContent} from '../tiles/gridContent';
+import {boxTemplate, drawnContent} from '../tiles/drawnContent';
 import {isLatitudeFirst, wmsLayers, type WmsLayer} from './wmsLayers';
 
 const imageFormat = ({root}: OgcService): string => {
@@ -76,7 +76,7 @@ export const describeWms: Describe = async (url, context, settings) => {
       name: layer.title,
       kind: 'wms',
       source: await approved(service.endpoint, addContext),
-      content: drawnContent(tilesOf(service, layer)),
+      content: drawnContent(tilesOf(service, layer), layer.scales),
       facts: {
         format: `WMS ${service.version}`,
         crs: layer.crs,

@@ -2,8 +2,9 @@ import type {TileAddress} from '../../../models/geo';
 import type {GeographicWmsRecipe} from '../../../models/tileRecipe';
 import {withQuery} from '../../../utils/url';
 import {tileBox} from '../../geometry/tiles';
+import type {RequestOptions} from '../request';
 import {cutTile, decodePng} from '../tiles/picture';
-import {imageBytes} from '../tiles/tileBytes';
+import {tileBytes} from '../tiles/tileBytes';
 
 // From here on, rows even in degrees lie within 0.4 pixels of Mercator's rows.
 const FIRST_EVEN_ZOOM = 9;
@@ -11,12 +12,12 @@ const FIRST_EVEN_ZOOM = 9;
 export const geographicTile = async (
   {url, latitudeFirst}: GeographicWmsRecipe,
   address: TileAddress,
-  signal?: AbortSignal,
+  options?: RequestOptions,
 ): Promise<Uint8Array> => {
   const box = tileBox(address, 'geographic');
   const [west, south, east, north] = box;
   const BBOX = (latitudeFirst ? [south, west, north, east] : box).join();
-  const bytes = await imageBytes(withQuery(url, {BBOX}), signal);
+  const bytes = await tileBytes(withQuery(url, {BBOX}), options);
   return address.z < FIRST_EVEN_ZOOM
     ? cutTile(decodePng(bytes, box), 'geographic', address)
     : bytes;

@@ -10,6 +10,7 @@ import {
   hrefOf,
   wordsIn,
 } from '../ogc/elements';
+import {NO_LIMITS, widestLimits, type ScaleLimits} from '../tiles/drawnContent';
 
 /** What a layer takes from its parents. CRS codes are as the server spells them. */
 interface Inherited {
@@ -18,11 +19,13 @@ interface Inherited {
   firstCrs?: string;
   extent?: Extent;
   credit?: string;
+  scales: ScaleLimits;
 }
 
 export interface WmsLayer extends Inherited {
   name: string;
   title: string;
+  groups: string[];
   abstract?: string;
   styles: {name: string; legendUrl: string}[];
 }
@@ -63,6 +66,32 @@ const ownExtent = (layer: Element, version: string): Extent | undefined => {
   );
 };
 
+// A 1.1.1 ScaleHint is the diagonal, in metres, of a pixel of 0.28 mm.
+const SCALE_PER_HINT = 1 / (Math.SQRT2 * 0.00028);
+
+const scaleOf = (text: string): number | undefined => {
+  const scale = parseFloat(text);
+  return scale >= 0 ? scale : undefined;
+};
+
+const scalesOf = (layer: Element, inherited: ScaleLimits): ScaleLimits => {
+  const hint = childNamed(layer, 'ScaleHint');
+  const [min, max] = ['min', 'max'].map(end => scaleOf(attributeOf(hint, end)));
+  // GeoServer writes denominators there, which unlike diagonals are round numbers.
+  const hinted = (value?: number) =>
+    value && (value % 100 === 0 ? value : value * SCALE_PER_HINT);
+  return {
+    furthest:
+      scaleOf(childText(layer, 'MaxScaleDenominator')) ??
+      hinted(max) ??
+      inherited.furthest,
+    closest:
+      scaleOf(childText(layer, 'MinScaleDenominator')) ??
+      hinted(min) ??
+      inherited.closest,
+  };
+};
+
 const inherit = (
   layer: Element,
   parent: Inherited,
@@ -80,33 +109,45 @@ const inherit = (
     extent: ownExtent(layer, version) ?? parent.extent,
     credit:
       childText(childNamed(layer, 'Attribution'), 'Title') || parent.credit,
+    scales: scalesOf(layer, parent.scales),
   };
 };
 
 /** The layers that have a name, at any depth, in document order. */
 export const wmsLayers = (root: Element): WmsLayer[] => {
   const version = attributeOf(root, 'version');
-  const layers: WmsLayer[] = [];
-  const visit = (parent: Element | undefined, from: Inherited, depth = 0) => {
-    assertNesting(depth);
-    for (const layer of childrenNamed(parent, 'Layer')) {
-      const inherited = inherit(layer, from, version);
-      const name = childText(layer, 'Name');
-      if (name) {
-        layers.push({
-          ...inherited,
-          name,
-          title: childText(layer, 'Title') || name,
-          abstract: childText(layer, 'Abstract') || undefined,
-          styles: childrenNamed(layer, 'Style').map(style => ({
-            name: childText(style, 'Name'),
-            legendUrl: hrefOf(childNamed(style, 'LegendURL')),
-          })),
-        });
-      }
-      visit(layer, inherited, depth + 1);
-    }
+  const tops = childrenNamed(childNamed(root, 'Capability'), 'Layer');
+  /** The layer, then all under it. */
+  const family = (
+    layer: Element,
+    parent: Inherited,
+    groups: string[],
+  ): WmsLayer[] => {
+    assertNesting(groups.length);
+    const inherited = inherit(layer, parent, version);
+    const name = childText(layer, 'Name');
+    const title = childText(layer, 'Title') || name;
+    const isWholeService = !name && tops.length === 1 && layer === tops[0];
+    const children = childrenNamed(layer, 'Layer').map(child =>
+      family(child, inherited, isWholeService ? [] : [...groups, title]),
+    );
+    const own = {
+      ...inherited,
+      name,
+      title,
+      groups,
+      abstract: childText(layer, 'Abstract') || undefined,
+      styles: childrenNamed(layer, 'Style').map(style => ({
+        name: childText(style, 'Name'),
+        legendUrl: hrefOf(childNamed(style, 'LegendURL')),
+      })),
+      ...(children.length > 0 && {
+        scales: widestLimits(children.map(([child]) => child.scales)),
+      }),
+    };
+    return [own, ...children.flat()];
   };
-  visit(childNamed(root, 'Capability'), {});
-  return layers;
+  return tops
+    .flatMap(top => family(top, {scales: NO_LIMITS}, []))
+    .filter(({name}) => name);
 };

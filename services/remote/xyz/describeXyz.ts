@@ -1,10 +1,12 @@
 import type {LayerDraft} from '../../../models/layerDraft';
 import type {RequestContext} from '../../../models/service';
-import {hostOf} from '../../../utils/url';
-import {fetchTile} from '../fetchTile';
+import {isGzipped} from '../../../utils/gunzipped';
+import {fileNameOf, hostOf} from '../../../utils/url';
+import {TILE_SIZE} from '../../geometry/tiles';
 import {soleOffer, type Describe} from '../offer';
 import {unexpectedReply} from '../request';
-import {TILE_SIZE} from '../../geometry/tiles';
+import type {FoundTile} from '../tiles/firstTile';
+import {locateTiles} from './locateTiles';
 import {
   openTileSource,
   withNearbyTileJson,
@@ -18,12 +20,17 @@ const isPicture = (bytes: Uint8Array): boolean =>
     String.fromCharCode(...bytes.subarray(0, 4)),
   );
 
-const missingTile = ({start: {z, x, y}}: TileSource): string =>
-  `The server has no tile ${z}/${x}/${y}.`;
+/** One host often has many sets, which their folders tell apart. */
+const nameOf = (template: string): string => {
+  const folder = fileNameOf(
+    template.replace(/(\/(MapServer|tiles?|256|512))*\/[^/]*\{.*/i, ''),
+  );
+  return folder ? `${folder} (${hostOf(template)})` : hostOf(template);
+};
 
 const aboutSource = (source: TileSource, url: string, format: string) =>
   ({
-    name: source.name ?? hostOf(source.tiles.templates[0]),
+    name: source.name ?? nameOf(source.tiles.templates[0]),
     source: url,
     facts: {
       format,
@@ -36,16 +43,10 @@ const aboutSource = (source: TileSource, url: string, format: string) =>
 
 export const describeXyzRaster: Describe = async (url, context, settings) => {
   const source = await openTileSource(url, settings.subdomains, context);
-  const {tiles, start, minZoom = 0, maxZoom = USUAL_RASTER_ZOOM} = source;
-  const tile = await fetchTile(tiles, start, context.signal);
-  if (tile && !isPicture(tile)) {
+  const {tiles, maxZoom = USUAL_RASTER_ZOOM} = source;
+  const {address, bytes, minZoom} = await locateTiles(source, context);
+  if (!isPicture(bytes)) {
     throw unexpectedReply('a picture');
-  }
-  // Only a TileJSON vouches for a set whose first tile is missing.
-  if (!tile && !source.extent) {
-    throw new Error(
-      `${missingTile(source)} Check the address. If the tiles cover only a region, paste the address of one tile that exists.`,
-    );
   }
   return soleOffer({
     ...aboutSource(source, url, 'XYZ raster tiles'),
@@ -55,50 +56,72 @@ export const describeXyzRaster: Describe = async (url, context, settings) => {
       tiles,
       tileSize: TILE_SIZE,
       minZoom,
-      maxZoom: Math.max(maxZoom, start.z),
+      maxZoom: Math.max(maxZoom, address.z),
+      knownTile: address,
     },
     notes: [],
   });
 };
 
-const vectorLayers = async (source: TileSource, context: RequestContext) => {
-  const {sourceLayers = [], maxZoom} = source;
-  const tile = await fetchTile(source.tiles, source.start, context.signal);
-  if (tile && isPicture(tile)) {
-    throw unexpectedReply('a vector tile');
-  }
-  const {DEEPEST_ZOOM, surveyTiles} = await import('./surveyTiles');
-  if (sourceLayers.length > 0) {
-    return {sourceLayers, maxZoom: maxZoom ?? DEEPEST_ZOOM, notes: []};
-  }
-  const found = tile && (await surveyTiles(source, tile, context));
-  if (!found?.sourceLayers.length) {
+/** `wanted` are the layers that a catalog names. */
+const vectorLayers = async (
+  {tiles, maxZoom, sourceLayers: listed = []}: TileSource,
+  sample: FoundTile,
+  wanted: string[] | undefined,
+  context: RequestContext,
+) => {
+  if (
+    wanted &&
+    listed.length > 0 &&
+    !wanted.some(name => listed.includes(name))
+  ) {
     throw new Error(
-      `${missingTile(source)} Paste the address of its TileJSON, or of one tile that has data.`,
+      `The tiles have no layer ${wanted.join(' or ')}, only ${listed.join(', ')}.`,
     );
   }
+  const named = wanted ?? listed;
+  if (named.length > 0 && maxZoom !== undefined) {
+    return {sourceLayers: named, maxZoom, notes: []};
+  }
+  const {surveyTiles} = await import('./surveyTiles');
+  const found = await surveyTiles(tiles, sample, context);
+  if (found.sourceLayers.length === 0) {
+    throw unexpectedReply('a vector tile');
+  }
+  const note = `The server does not list its layers. Those found in sample tiles are drawn: ${found.sourceLayers.join(', ')}.`;
   return {
-    sourceLayers: found.sourceLayers,
+    sourceLayers: named.length > 0 ? named : found.sourceLayers,
     maxZoom: maxZoom ?? found.maxZoom,
-    notes: [
-      `The server does not list its layers. Those found in sample tiles are drawn: ${found.sourceLayers.join(', ')}.`,
-    ],
+    notes: named.length > 0 ? [] : [note],
   };
 };
 
 export const describeXyzVector: Describe = async (url, context, settings) => {
   const opened = await openTileSource(url, settings.subdomains, context);
   const source = await withNearbyTileJson(opened, context);
-  const sourceLayers = settings.layers ?? source.sourceLayers;
+  const sample = await locateTiles(source, context);
+  if (isPicture(sample.bytes)) {
+    throw unexpectedReply('a vector tile');
+  }
   const {notes, ...layers} = await vectorLayers(
-    {...source, sourceLayers},
+    source,
+    sample,
+    settings.layers,
     context,
   );
-  const {tiles, minZoom = 0} = source;
+  const {templates, scheme} = source.tiles;
   return soleOffer({
     ...aboutSource(source, url, 'XYZ vector tiles'),
     kind: 'xyzVector',
-    content: {type: 'vectorTiles', tiles, minZoom, ...layers},
+    content: {
+      type: 'vectorTiles',
+      tiles: isGzipped(sample.bytes)
+        ? {via: 'service', recipe: {kind: 'gzipped', url: templates[0], scheme}}
+        : source.tiles,
+      minZoom: sample.minZoom,
+      knownTile: sample.address,
+      ...layers,
+    },
     notes,
   });
 };

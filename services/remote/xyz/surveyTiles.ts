@@ -1,12 +1,12 @@
 import type {TileAddress} from '../../../models/geo';
 import type {RequestContext} from '../../../models/service';
 import {vectorLayerNames} from '../../formats/vectorTile';
-import {fetchTile} from '../fetchTile';
+import {fetchTile, type TemplateTiles} from '../fetchTile';
 import {optional} from '../request';
-import type {TileTemplate} from './tileTemplate';
+import type {FoundTile} from '../tiles/firstTile';
 
 // Vector tile sets rarely go deeper: the map enlarges their last level.
-export const DEEPEST_ZOOM = 14;
+const DEEPEST_ZOOM = 14;
 
 const childrenOf = ({z, x, y}: TileAddress): TileAddress[] =>
   [0, 1].flatMap(right =>
@@ -18,23 +18,23 @@ const childrenOf = ({z, x, y}: TileAddress): TileAddress[] =>
  * appear as one zooms in, so this follows the fullest tile of each level down.
  */
 export const surveyTiles = async (
-  {tiles, start}: TileTemplate,
-  startTile: Uint8Array,
-  {signal}: RequestContext,
+  tiles: TemplateTiles,
+  start: FoundTile,
+  context: RequestContext,
 ): Promise<{sourceLayers: string[]; maxZoom: number}> => {
-  const names = new Set(await vectorLayerNames(startTile));
-  let deepest = start;
+  const names = new Set(vectorLayerNames(start.bytes));
+  let deepest = start.address;
   while (deepest.z < DEEPEST_ZOOM) {
     const children = childrenOf(deepest);
     const replies = await Promise.all(
-      children.map(child => optional(fetchTile(tiles, child, signal))),
+      children.map(child => optional(fetchTile(tiles, child, context))),
     );
     const sizes = replies.map(bytes => bytes?.length ?? 0);
     if (Math.max(...sizes) === 0) {
       break;
     }
     for (const bytes of replies.filter(reply => reply !== null)) {
-      (await vectorLayerNames(bytes)).forEach(name => names.add(name));
+      vectorLayerNames(bytes).forEach(name => names.add(name));
     }
     deepest = children[sizes.indexOf(Math.max(...sizes))];
   }

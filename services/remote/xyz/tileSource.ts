@@ -1,13 +1,13 @@
 import {z} from 'zod';
-import type {Extent, TileAddress} from '../../../models/geo';
+import type {Extent} from '../../../models/geo';
 import type {RequestContext} from '../../../models/service';
+import type {MapCentre} from '../../../models/serviceType';
 import {resolveUrl} from '../../../utils/url';
 import {extentOf} from '../../geometry/extent';
 import {fetchJson, loose, looseList, looseText, parseReply} from '../json';
 import {eachInTurn} from '../offer';
-import {plainText} from '../plainText';
+import {plainText} from '../../../utils/plainText';
 import {approved, optional, unexpectedReply} from '../request';
-import {tileAt} from '../../geometry/tiles';
 import {tileTemplate, type TileTemplate} from './tileTemplate';
 
 export interface TileSource extends TileTemplate {
@@ -15,6 +15,7 @@ export interface TileSource extends TileTemplate {
   abstract?: string;
   credit?: string;
   extent?: Extent;
+  centre?: MapCentre;
   minZoom?: number;
   maxZoom?: number;
   sourceLayers?: string[];
@@ -46,18 +47,14 @@ const TILE_JSON = LAYERS.extend({
   minzoom: ZOOM,
   maxzoom: ZOOM,
   bounds: NUMBERS,
+  center: NUMBERS,
   json: looseText,
 }).describe(EXPECTED);
-
-const middleTile = (
-  [west, south, east, north]: Extent,
-  zoom = 0,
-): TileAddress => tileAt((west + east) / 2, (south + north) / 2, zoom);
 
 const fetchTileJson = async (url: string, context: RequestContext) => {
   const json = await fetchJson(url, TILE_JSON, context);
   const layers = json.json ? parseReply(json.json, LAYERS) : json;
-  const extent = extentOf(json.bounds);
+  const [lon, lat, zoom = json.minzoom ?? 0] = json.center;
   return {
     templates: json.tiles.map(template => resolveUrl(template, url)),
     isTms: json.scheme === 'tms',
@@ -65,11 +62,11 @@ const fetchTileJson = async (url: string, context: RequestContext) => {
       name: json.name || undefined,
       abstract: plainText(json.description),
       credit: plainText(json.attribution),
-      extent,
+      extent: extentOf(json.bounds),
       minZoom: json.minzoom,
       maxZoom: json.maxzoom,
       sourceLayers: layers.vector_layers.map(({id}) => id),
-      start: middleTile(extent ?? [0, 0, 0, 0], json.minzoom),
+      centre: Number.isFinite(lon + lat + zoom) ? {lon, lat, zoom} : undefined,
     },
   };
 };
@@ -87,6 +84,7 @@ const fromTileJson = async (
   }
   return {
     ...facts,
+    start: {z: 0, x: 0, y: 0},
     tiles: {via: 'template', templates: usable, scheme: isTms ? 'tms' : 'xyz'},
   };
 };

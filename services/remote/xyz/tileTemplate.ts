@@ -3,7 +3,7 @@ import type {TemplateTiles} from '../fetchTile';
 
 export interface TileTemplate {
   tiles: TemplateTiles;
-  /** A tile that the server is most likely to have. */
+  /** The tile whose address was given, or else 0/0/0. */
   start: TileAddress;
 }
 
