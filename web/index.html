@@ -9,6 +9,7 @@
     <title>FieldGlobe</title>
     <link rel="icon" href="../assets/svgs/needle.svg" />
     <link rel="stylesheet" href="./page.css" />
+    <script defer vite-ignore src="/config.js"></script>
     <script type="module" src="./main.tsx"></script>
   </head>
   <body>

@@ -28,7 +28,10 @@ export default defineConfig(({mode}) => ({
     global: 'globalThis',
     __DEV__: false,
     __MAPBOX_TOKEN__: JSON.stringify(
-      loadEnv(mode, inProject(''), 'MAPBOX_').MAPBOX_TOKEN ?? '',
+      // Anyone can read the build, so a secret token stays out of it.
+      loadEnv(mode, inProject(''), 'MAPBOX_').MAPBOX_TOKEN?.match(
+        /^pk\.\S+/,
+      )?.[0] ?? '',
     ),
   },
   resolve: {

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {Pressable, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {flightRequested, viewChanged} from '../../redux/slices/mapSlice';
-import AppText from '../common/AppText';
-import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import Segmented from '../common/Segmented';
-import {colors, layout, pressable} from '../common/theme';
+import {colors, layout} from '../common/theme';
+import SearchBar from '../search/SearchBar';
 import Dock from './Dock';
 import MapChrome from './MapChrome';
 import {useSensors} from '../../context/SensorContext';
@@ -31,22 +30,7 @@ const BrowseTool = () => {
   return (
     <MapChrome
       hasLowBars
-      top={
-        <Pressable
-          role="button"
-          onPress={() => navigation.navigate('Search')}
-          style={pressable([
-            layout.row,
-            layout.raised,
-            styles.white,
-            styles.search,
-          ])}>
-          <Icon name="search" tone="teal" />
-          <AppText tone="muted" numberOfLines={1} isCompact>
-            Search places or coordinates
-          </AppText>
-        </Pressable>
-      }
+      top={<SearchBar />}
       corner={
         <Segmented
           label="View mode"
@@ -81,7 +65,6 @@ const BrowseTool = () => {
 
 const styles = StyleSheet.create({
   white: {backgroundColor: colors.white},
-  search: {minHeight: 48, paddingHorizontal: 14, borderRadius: 12},
 });
 
 export default BrowseTool;

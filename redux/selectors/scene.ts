@@ -2,6 +2,7 @@ import {createSelector, createStructuredSelector} from 'reselect';
 import type {Item3d} from '../../models/scene3d';
 import {basemapStack} from '../../services/scene/basemaps';
 import {buildScene} from '../../services/scene/buildScene';
+import {foundEntry} from '../../services/scene/foundEntry';
 import {itemOf3d} from '../../services/scene/items3d';
 import {windowAt} from '../../services/time/steps';
 import type {RootState} from '../store/createStore';
@@ -62,9 +63,10 @@ const sceneOf = (layers: typeof selectLeftLayers) =>
 
 export const selectScene = createSelector(
   sceneOf(selectLeftLayers),
+  ({markers: {found}}: RootState) => found && foundEntry(found),
   (state: RootState) =>
     selectMode(state).editsDraft ? selectDraftEntry(state) : null,
-  (scene, draft) => (draft ? [...scene, draft] : scene),
+  (scene, ...above) => [...scene, ...above.filter(entry => entry !== null)],
 );
 
 export const selectRightScene = sceneOf(selectRightLayers);
