@@ -2,7 +2,7 @@ import {colors} from '../../common/theme';
 import type {MapCanvasProps} from '../mapCanvasProps';
 
 /** One for each entry of the largest scene: every layer, the basemap and the overlays. */
-const ANCHORS = 210;
+const ANCHORS = 220;
 
 /** A layer's place must be pinned to a layer that never moves, or the order drifts. */
 export const anchorId = (slot: number): string => `anchor-${slot}`;
