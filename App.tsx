@@ -8,6 +8,7 @@ import NoticeSheet from './components/feedback/NoticeSheet';
 import StartUp from './components/feedback/StartUp';
 import TaskCard from './components/feedback/TaskCard';
 import Toast from './components/feedback/Toast';
+import {IsSharedView} from './components/share/IsSharedView';
 import {CameraProvider} from './context/CameraContext';
 import {SensorProvider} from './context/SensorContext';
 import RootStack from './navigation/RootStack';
@@ -43,7 +44,9 @@ const App = ({sharedViewId}: Props) => {
           <Provider store={store}>
             <CameraProvider>
               <SensorProvider>
-                <RootStack />
+                <IsSharedView value={Boolean(sharedViewId)}>
+                  <RootStack />
+                </IsSharedView>
               </SensorProvider>
               <TaskCard />
               <NoticeSheet />
@@ -53,6 +56,7 @@ const App = ({sharedViewId}: Props) => {
         ) : (
           <StartUp
             error={outcome?.error}
+            isSharedView={Boolean(sharedViewId)}
             onRetry={() => setOutcome(undefined)}
           />
         )}

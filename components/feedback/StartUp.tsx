@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {openOwnMap} from '../../services/device/ownMap';
 import AppButton from '../common/AppButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -7,11 +8,12 @@ import {layout} from '../common/theme';
 
 interface Props {
   error?: string;
+  isSharedView: boolean;
   onRetry(): void;
 }
 
 /** Shown until the saved map is open, or in its place if it cannot be. */
-const StartUp = ({error, onRetry}: Props) => (
+const StartUp = ({error, isSharedView, onRetry}: Props) => (
   <Gradient style={[layout.fill, layout.centred, layout.stack]}>
     <AppText size="headline" weight="bold" tone="white">
       FieldGlobe
@@ -19,7 +21,14 @@ const StartUp = ({error, onRetry}: Props) => (
     {error ? (
       <Card style={styles.card}>
         <AppText role="alert">{error}</AppText>
-        <AppButton label="Try again" onPress={onRetry} />
+        {isSharedView && (
+          <AppButton label="Open my own map" onPress={openOwnMap} />
+        )}
+        <AppButton
+          label="Try again"
+          look={isSharedView ? 'quiet' : 'main'}
+          onPress={onRetry}
+        />
       </Card>
     ) : null}
   </Gradient>

@@ -1,6 +1,7 @@
 import type {ShareLink} from '../../models/backend';
 import type {Snapshot} from '../../models/snapshot';
-import {layerTable, shareTable} from '../../services/storage/tables';
+import {shareTable} from '../../services/storage/shareTable';
+import {layerTable} from '../../services/storage/tables';
 import {layersPut} from '../slices/layersSlice';
 import {viewChanged} from '../slices/mapSlice';
 import {settingsChanged, unitSystemChosen} from '../slices/settingsSlice';

@@ -1,0 +1,2 @@
+/** Only browsers open shared views. */
+export const openOwnMap = (): void => {};
