@@ -1,44 +1,186 @@
-import type {LonLat} from '../../../models/geo';
 import type {Vertex} from '../../../models/measurement';
-import {metresBetween} from '../../geometry/localPlane';
+import {
+  ORIGIN,
+  distance,
+  localPlane,
+  metresBetween,
+} from '../../geometry/localPlane';
+import {
+  GOOD_ACCURACY_M,
+  NEW_GATE,
+  SETTLED_ACCURACY_M,
+  WORST_ACCURACY_M,
+  closeGate,
+  judgeFix,
+  secondsBetween,
+  type Gate,
+  type Verdict,
+  type WalkFix,
+} from './gate';
 
-export interface WalkFix {
-  position: LonLat;
-  accuracyM: number;
-  /** Milliseconds since 1970. */
-  time: number;
-}
+export type {WalkFix};
 
 export interface WalkState {
   status: 'warmingUp' | 'weak' | 'standing' | 'moving';
-  last: WalkFix | null;
-  join: NonNullable<Vertex['walked']>;
+  gate: Gate;
+  /** The last fix that came, good or bad. */
+  latest: WalkFix | null;
+  /** The good fixes of the last few seconds. */
+  recent: WalkFix[];
+  /** The last vertex. A walk's first is held back until the walker leaves it. */
+  anchor: WalkFix | null;
+  hasBegun: boolean;
+  isInterrupted: boolean;
 }
+
+interface Step {
+  state: WalkState;
+  added: Vertex[];
+}
+
+const SHORT_S = 6;
+const LONG_S = 20;
+const SAME_FIX_M = 0.01;
+const MOST_RECENT = 64;
 
 export const startWalk = (): WalkState => ({
   status: 'warmingUp',
-  last: null,
-  join: 'start',
+  gate: NEW_GATE,
+  latest: null,
+  recent: [],
+  anchor: null,
+  hasBegun: false,
+  isInterrupted: false,
 });
 
-export const stepWalk = (
-  state: WalkState,
-  {position, accuracyM, time}: WalkFix,
-): {state: WalkState; added: Vertex[]} => {
-  const fix = {position, accuracyM, time};
-  if (accuracyM > 25) {
-    return {state: {...state, status: 'weak'}, added: []};
-  }
-  if (state.last && metresBetween(state.last.position, position) < 3) {
-    return {state: {...state, status: 'standing'}, added: []};
-  }
-  return {
-    state: {status: 'moving', last: fix, join: 'along'},
-    added: [{...fix, walked: state.join}],
-  };
+const apart = (from: WalkFix, to: WalkFix): number =>
+  metresBetween(from.position, to.position);
+
+/** With the one fix before them, so that sparse fixes still span the time. */
+const lastSeconds = (fixes: WalkFix[], seconds: number): WalkFix[] => {
+  const last = fixes[fixes.length - 1];
+  return fixes.filter(
+    (_, at) => secondsBetween(fixes[at + 1] ?? last, last) < seconds,
+  );
 };
 
-export const endWalk = (_state: WalkState): Vertex[] => [];
+const heldStart = ({anchor, hasBegun}: WalkState): Vertex[] =>
+  anchor && !hasBegun ? [{...anchor, walked: 'start'}] : [];
 
-export const interruptWalk = (state: WalkState): WalkState =>
-  state.last ? {...state, join: 'gap'} : state;
+/** Drift grows with the root of the time, and a walker's distance with the time itself. */
+const isMoving = (recent: WalkFix[]): boolean => {
+  const last = recent[recent.length - 1];
+  const {toPoint} = localPlane(last.position);
+  const drifts = (seconds: number): number =>
+    Math.max(
+      ...lastSeconds(recent, seconds).map(fix =>
+        distance(ORIGIN, toPoint(fix.position)),
+      ),
+    ) /
+    (Math.sqrt(seconds) * Math.min(1.7, 0.7 + last.accuracyM / 6));
+  const lately = drifts(SHORT_S);
+  return lately > 1 || (lately > 0.5 && drifts(LONG_S) > 1);
+};
+
+/** The end of a stretch. Before a jump it is kept even at a stand, to show how sudden that was. */
+const heldBack = (state: WalkState, isBeforeJump = false): Vertex[] => {
+  const {anchor, recent} = state;
+  const last = recent[recent.length - 1];
+  return anchor &&
+    (isBeforeJump || isMoving(recent)) &&
+    apart(anchor, last) > SAME_FIX_M
+    ? [...heldStart(state), {...last, walked: 'along'}]
+    : heldStart(state);
+};
+
+const advance = (state: WalkState, fix: WalkFix): Step => {
+  const recent = lastSeconds([...state.recent, fix], LONG_S).slice(
+    -MOST_RECENT,
+  );
+  const status = isMoving(recent) ? 'moving' : 'standing';
+  const next: WalkState = {...state, status, recent};
+  if (!state.anchor) {
+    return {
+      state: {...next, anchor: fix},
+      added: state.hasBegun ? [{...fix, walked: 'gap'}] : [],
+    };
+  }
+  // Someone who creeps through a thicket still gets further than drift does.
+  const spacingM =
+    status === 'moving'
+      ? Math.min(3, 0.5 + fix.accuracyM / 3)
+      : 2 + 3 * fix.accuracyM;
+  return apart(state.anchor, fix) < spacingM
+    ? {state: next, added: []}
+    : {
+        state: {...next, anchor: fix, hasBegun: true},
+        added: [...heldStart(state), {...fix, walked: 'along'}],
+      };
+};
+
+const record = (before: WalkState, {gate, passed, after}: Verdict): Step => {
+  let state = {...before, gate};
+  const added: Vertex[] = [];
+  if (passed.length > 0 && (after || state.isInterrupted)) {
+    const wasFalseStart = after === 'jump' && !state.hasBegun;
+    added.push(...(wasFalseStart ? [] : heldBack(state, after === 'jump')));
+    state = {...state, recent: [], anchor: null, isInterrupted: false};
+  }
+  for (const fix of passed) {
+    const step = advance(state, fix);
+    state = step.state;
+    added.push(...step.added);
+  }
+  return {state, added};
+};
+
+const isUsable = ({position: [lon, lat], accuracyM, time}: WalkFix): boolean =>
+  Number.isFinite(lon + accuracyM + time) &&
+  Math.abs(lat) <= 90 &&
+  accuracyM >= 0;
+
+/** For a fix that did not pass. One bad fix among good ones changes nothing. */
+const statusMeanwhile = (
+  {status, gate}: WalkState,
+  fix: WalkFix,
+): WalkState['status'] => {
+  if (gate.trusted) {
+    const isPoor = fix.accuracyM > GOOD_ACCURACY_M;
+    return isPoor && secondsBetween(gate.trusted, fix) > 2 ? 'weak' : status;
+  }
+  if (fix.accuracyM > WORST_ACCURACY_M) {
+    return 'weak';
+  }
+  // A device may send no second fix until the walker sets off.
+  return fix.accuracyM <= SETTLED_ACCURACY_M ? 'standing' : 'warmingUp';
+};
+
+export const stepWalk = (
+  before: WalkState,
+  {position, accuracyM, time}: WalkFix,
+): Step => {
+  const fix = {position, accuracyM, time};
+  const {latest, gate} = before;
+  if (
+    !isUsable(fix) ||
+    (latest?.time === time && apart(latest, fix) < SAME_FIX_M)
+  ) {
+    return {state: before, added: []};
+  }
+  return record(
+    {...before, latest: fix, status: statusMeanwhile(before, fix)},
+    judgeFix(gate, fix),
+  );
+};
+
+/** What was still held back, at Pause or Finish. */
+export const endWalk = (before: WalkState): Vertex[] => {
+  const {state, added} = record(before, closeGate(before.gate));
+  return [...added, ...heldBack(state)];
+};
+
+/** The next fix will be joined straight, and marked as a gap. */
+export const interruptWalk = (state: WalkState): WalkState => ({
+  ...state,
+  isInterrupted: true,
+});
