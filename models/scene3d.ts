@@ -19,11 +19,12 @@ export interface FileAccess3d {
 export type Command3d =
   | {type: 'show'; items: Item3d[]; files: FileAccess3d}
   | {type: 'look'; viewpoint: Viewpoint; metresPerPoint: number}
-  | {type: 'time'; moment: number}
+  | {type: 'time'; moments: Record<string, number>}
   | {type: 'snapshot'};
 
-/** From the 3D page to the app. */
+/** From the 3D page to the app. After a fault nothing is drawn; with a gap the rest is. */
 export type Report3d =
   | {type: 'ready'}
   | {type: 'fault'; ids: string[]; message: string}
+  | {type: 'gap'; id: string; message: string | null}
   | {type: 'snapshot'; uri: string};

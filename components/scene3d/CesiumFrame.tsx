@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useCamera, type PaneName} from '../../context/CameraContext';
 import type {Command3d, Item3d, Report3d} from '../../models/scene3d';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
-import {selectMoment3d} from '../../redux/selectors/scene';
+import {selectMoments3d} from '../../redux/selectors/time';
 import {layersChanged} from '../../redux/slices/layersSlice';
 import {fileAccess3d, pageUrl3d} from '../../services/device/page3d';
 import {layerPath} from '../../services/layers/layerFiles';
@@ -18,7 +18,7 @@ interface Props {
 const CesiumFrame = ({pane, items, localOrigin}: Props) => {
   const dispatch = useAppDispatch();
   const camera = useCamera();
-  const moment = useAppSelector(selectMoment3d);
+  const moments = useAppSelector(selectMoments3d);
   const frame = useRef<WebFrameHandle>(null);
   const takeSnapshot = useRef<(uri: string) => void>(null);
   // New each time the page loads, so that it is told everything again.
@@ -30,6 +30,8 @@ const CesiumFrame = ({pane, items, localOrigin}: Props) => {
       setPage({send: command => frame.current?.post(JSON.stringify(command))});
     } else if (report.type === 'snapshot') {
       takeSnapshot.current?.(report.uri);
+    } else if (report.type === 'gap') {
+      dispatch(layersChanged([{id: report.id, error: report.message}]));
     } else {
       dispatch(
         layersChanged(
@@ -65,7 +67,7 @@ const CesiumFrame = ({pane, items, localOrigin}: Props) => {
     };
   }, [page, items, localOrigin]);
 
-  useEffect(() => page?.send({type: 'time', moment}), [page, moment]);
+  useEffect(() => page?.send({type: 'time', moments}), [page, moments]);
 
   useEffect(() => {
     const snapshot = () =>

@@ -4,24 +4,46 @@ import type {
   Item3d,
   Report3d,
 } from '../../models/scene3d';
-import {loadContent, type Content} from './content';
+import {isWebAddress} from '../../services/layers/isRemote';
+import {loadContent} from './content';
+import {retrying, type Content, type OnFault} from './retrying';
 import {createWidget, matchCamera} from './widget';
 
 const widget = createWidget();
 const shown = new Map<string, Promise<Content | void>>();
+let moments: Record<string, number> = {};
 
 const tellApp = (report: Report3d): void =>
   (window.ReactNativeWebView ?? window.parent).postMessage(
     JSON.stringify(report),
   );
 
-const reportFault = (ids: string[], fault: {message?: string}): void => {
-  const [cause] = String(fault.message ?? fault).split('\n');
+const causeOf = (fault: {message?: string}): string =>
+  String(fault.message ?? fault).split('\n')[0];
+
+const reportFault = (ids: string[], fault: {message?: string}): void =>
   tellApp({
     type: 'fault',
     ids,
-    message: `The 3D content cannot be drawn. ${cause}`,
+    message: `The 3D content cannot be drawn. ${causeOf(fault)}`,
   });
+
+const open = async (
+  item: Item3d,
+  files: FileAccess3d,
+): Promise<Content | void> => {
+  const {id} = item;
+  const load = (onGap: OnFault) =>
+    loadContent(widget, item, {files, moment: () => moments[id] ?? 0, onGap});
+  const reportGap = (fault: {message?: string} | null) =>
+    tellApp({
+      type: 'gap',
+      id,
+      message: fault && `Some 3D content did not load. ${causeOf(fault)}`,
+    });
+  return isWebAddress(item.address)
+    ? retrying(load, reportGap)
+    : load(reportGap).catch(fault => reportFault([id], fault));
 };
 
 const show = (items: Item3d[], files: FileAccess3d): void => {
@@ -41,13 +63,8 @@ const show = (items: Item3d[], files: FileAccess3d): void => {
   const strongest = Math.max(0.01, ...items.map(({opacity}) => opacity));
   document.body.style.opacity = String(strongest);
   for (const item of items) {
-    const onFault = (fault: {message?: string}) =>
-      reportFault([item.id], fault);
     if (!shown.has(item.id)) {
-      shown.set(
-        item.id,
-        loadContent(widget, item, files, onFault).catch(onFault),
-      );
+      shown.set(item.id, open(item, files));
     }
     change(item.id, content => content.fade(item.opacity / strongest));
   }
@@ -78,10 +95,8 @@ const obey = (command: Command3d): void => {
         matchCamera(widget, command.viewpoint, command.metresPerPoint);
       return look();
     case 'time':
-      widget.clock.currentTime = Cesium.JulianDate.fromDate(
-        new Date(command.moment),
-      );
-      return;
+      moments = command.moments;
+      return widget.scene.requestRender();
     case 'snapshot':
       return tellApp({type: 'snapshot', uri: snapshot()});
   }

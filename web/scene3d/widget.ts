@@ -26,6 +26,11 @@ export const createWidget = (): CesiumWidget => {
   scene.globe.showGroundAtmosphere = false;
   scene.fog.enabled = false;
   scene.screenSpaceCameraController.enableCollisionDetection = false;
+  // It draws only on request, and content comes and goes as the server answers.
+  scene.primitives.primitiveAdded.addEventListener(() => scene.requestRender());
+  scene.primitives.primitiveRemoved.addEventListener(() =>
+    scene.requestRender(),
+  );
   return widget;
 };
 

@@ -118,13 +118,13 @@ describeApp(os => {
     await act(async () =>
       page.onMessage({nativeEvent: {data: '{"type":"ready"}'}}),
     );
-    expect(
-      viewCommand.mock.calls
-        .filter(call => call[1] === 'postMessage')
-        .map(call => JSON.parse(call[2][0])),
-    ).toEqual(
+    const commands = viewCommand.mock.calls
+      .filter(call => call[1] === 'postMessage')
+      .map(call => JSON.parse(call[2][0]));
+    const [{id}] = commands.findLast(({type}) => type === 'show').items;
+    expect(commands).toEqual(
       expect.arrayContaining([
-        {type: 'time', moment: Date.parse('2024-05-01')},
+        {type: 'time', moments: {[id]: Date.parse('2024-05-01')}},
         {
           type: 'show',
           files: {root: `${origin}/files/`},
