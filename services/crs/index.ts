@@ -1,4 +1,4 @@
 export {isWebMercator} from './crsCode';
 export {isNorthingFirst} from './isNorthingFirst';
 export {mapPositions} from './mapPositions';
-export {toWgs84} from './toWgs84';
+export {fromWgs84, toWgs84} from './toWgs84';

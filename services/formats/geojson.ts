@@ -79,7 +79,7 @@ const walkRoot = async (
 };
 
 export const readGeoJson: FormatReader = async (file, {signal}) =>
-  featureLayer(file, 'GeoJSON', signal, async (flow, {facts}) => {
+  featureLayer(file, 'GeoJSON', signal, async (flow, {facts, notes}) => {
     const converters = new Map<string, (xy: Position) => Position>();
     facts.crs = crsName(await trailingCrs(file));
 
@@ -89,7 +89,7 @@ export const readGeoJson: FormatReader = async (file, {signal}) =>
         const ownCrs = feature.crs ?? recordOf(feature.geometry).crs;
         const crs = ownCrs ? crsName(ownCrs) : facts.crs;
         if (crs !== DEFAULT_CRS && !converters.has(crs)) {
-          converters.set(crs, await toWgs84(crs));
+          converters.set(crs, await toWgs84(crs, notes));
         }
         const properties = recordOf(feature.properties);
         if (feature.id !== undefined) {

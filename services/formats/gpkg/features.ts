@@ -20,12 +20,12 @@ interface FeatureTable {
 }
 
 /** By its code, or else by the definition in the file; null if both are unknown. */
-export const converterFor = ({
-  code,
-  definition,
-}: SpatialSystem): Promise<FeatureTable['toLonLat'] | null> =>
-  toWgs84(code)
-    .catch(() => (isWkt(definition) ? toWgs84(definition) : null))
+export const converterFor = (
+  {code, definition}: SpatialSystem,
+  notes?: string[],
+): Promise<FeatureTable['toLonLat'] | null> =>
+  toWgs84(code, notes)
+    .catch(() => (isWkt(definition) ? toWgs84(definition, notes) : null))
     .catch(() => null);
 
 /** Long integers come as text, which keeps their digits; a blob as its size. */
