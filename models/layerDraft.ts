@@ -1,8 +1,14 @@
 import type {Geometry} from 'geojson';
 import type {ByteSource} from './bytes';
 import type {Extent} from './geo';
-import type {LayerContent, LayerFacts, LayerKind, LegendItem} from './layer';
-import type {TimeSpan} from './time';
+import type {
+  LayerContent,
+  LayerFacts,
+  LayerKind,
+  LayerTiming,
+  LegendItem,
+} from './layer';
+import type {Appearance, TimeSpan} from './time';
 
 export type Attributes = Record<string, unknown>;
 
@@ -12,7 +18,7 @@ export interface IncomingFeature {
   /** Simplestyle keys and `icon` set the look. */
   properties: Attributes;
   /** Drawn in place of `geometry`, for a feature that moves or comes and goes. */
-  appearances?: {geometry: Geometry; span: TimeSpan}[];
+  appearances?: Appearance[];
 }
 
 /** `progress` runs from 0 to 1, where it is known. Rejects to stop the reader. */
@@ -35,8 +41,9 @@ export interface LayerDraft {
   /** For content without features; the features give their own. */
   extent?: Extent;
   legend?: LegendItem[];
-  /** Set where features carry `appearances`. */
+  /** Both are set where features carry `appearances`: as the file states it, and for the slider. */
   timeRange?: TimeSpan;
+  timing?: LayerTiming;
   /** Copied into the layer's folder, keyed by their path there. */
   files?: Map<string, ByteSource>;
   readFeatures?(sink: FeatureSink): Promise<void>;

@@ -6,7 +6,6 @@ import {throwIfCancelled} from '../../utils/errors';
 import {createPacer} from '../../utils/pacer';
 import {createFeatureSummary} from '../attributes/featureSummary';
 import {putFeatures, toFeatureRow, type FeatureRow} from '../storage/features';
-import {stepFor} from '../time/steps';
 import {drawnFeatureText} from './drawnFeature';
 import {redraw, writeDrawnFile} from './drawnFile';
 import {thinningFor, type DrawnSize} from './thinning';
@@ -66,7 +65,6 @@ export const storeFeatures = async (
   });
 
   const {featureCount, extent, fields, timeField, legend} = summary.finish();
-  const range = draft.timeRange;
   const thinning = thinningFor(size);
   const content = {...draft.content, thinning};
   if (thinning) {
@@ -78,8 +76,8 @@ export const storeFeatures = async (
     content,
     featureCount,
     extent: extent ?? layer.extent,
-    timeField: range ? null : timeField,
-    timing: range ? {range, step: stepFor(range)} : layer.timing,
+    timeField: draft.timing ? null : timeField,
+    timing: draft.timing ?? layer.timing,
     style: {...layer.style, legend: draft.legend ?? legend},
     facts: {...draft.facts, fields, notes: draft.notes},
   };

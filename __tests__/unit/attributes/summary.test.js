@@ -57,8 +57,12 @@ test.each([
 ])('%s = %j is a time', (name, value, iso) => {
   const {timeField, timeRange, fields} = column(name, [value, null]);
   const span = [Date.parse(iso), Date.parse(iso)];
+  const days = iso.endsWith('-01-01') ? 365 : Number(!iso.includes('T'));
   expect([timeField, timeRange]).toEqual([name, span]);
-  expect(timeSpanOf({[name]: value}, fields[0])).toEqual(span);
+  expect(timeSpanOf({[name]: value}, fields[0])).toEqual([
+    span[0],
+    span[0] + days * 86_400_000,
+  ]);
   expect(timeSpanOf({[name]: null}, fields[0])).toBeNull();
 });
 
@@ -86,7 +90,7 @@ test.each([
   ]);
   expect([fields[0].time.order, timeRange]).toEqual([order, range]);
   expect(timeSpanOf({seen: '03/04/2020'}, fields[0])).toEqual(
-    range && [range[0], range[0]],
+    range && [range[0], range[0] + 86_400_000],
   );
 });
 
@@ -105,10 +109,10 @@ test('pairs a start with its end, ahead of a date of editing', () => {
   const {timeField, timeRange, fields} = summarise([row]);
   const span = [Date.UTC(2020, 0), Date.UTC(2020, 1)];
   expect([timeField, timeRange]).toEqual(['start_date', span]);
-  expect(timeSpanOf(row, fields[2])).toEqual(span);
+  expect(timeSpanOf(row, fields[2])).toEqual([span[0], Date.UTC(2020, 1, 2)]);
   expect(timeSpanOf({...row, start_date: null}, fields[2])).toEqual([
     -8.64e15,
-    span[1],
+    Date.UTC(2020, 1, 2),
   ]);
 });
 

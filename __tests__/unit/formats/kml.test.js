@@ -125,7 +125,7 @@ test('puts time stamps and open time spans on one time field', async () => {
   );
   const field = fields.find(({name}) => name === timeField);
   expect(rows.map(row => timeSpanOf(row, field))).toEqual([
-    [Date.UTC(2020, 4), Date.UTC(2020, 4)],
+    [Date.UTC(2020, 4), Date.UTC(2020, 5)],
     [Date.UTC(2021, 0), 8.64e15],
     null,
   ]);

@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {inspectFile} from '../../../scripts/inspect/inspectFile';
+import {positionOf} from '../../../services/formats/czml/shapes';
 import {readStoredTile} from '../../../services/tiles/readStoredTile';
 import {
   describeWithSamples,
@@ -24,7 +25,7 @@ const countTypes = types =>
 
 const shownAt = ({geometry, appearances}, time) =>
   appearances
-    ?.filter(({span}) => span[0] <= time && time <= span[1])
+    ?.filter(({span}) => span[0] <= time && time < span[1])
     .map(shown => shown.geometry) ?? [geometry];
 
 describeWithSamples('public sample files', () => {
@@ -109,14 +110,10 @@ describeWithSamples('public sample files', () => {
         expect([time, shown.length]).toEqual([time, count]);
       }
       if (position) {
-        const entity = layer.features.find(
-          ({properties}) => properties.id === position.id,
-        );
-        const points = shownAt(entity, Date.parse(position.time)).filter(
-          ({type}) => type === 'Point',
-        );
-        expect(points.map(({coordinates}) => coordinates.slice(0, 2))).toEqual(
-          near([[position.lon, position.lat]]),
+        const packets = JSON.parse(readFileSync(samplePath(path)));
+        const [track] = positionOf(packets.find(({id}) => id === position.id));
+        expect(track.at(Date.parse(position.time)).slice(0, 2)).toEqual(
+          near([position.lon, position.lat]),
         );
       }
     },
