@@ -13,7 +13,11 @@ interface ListedSystem extends KnownSystem {
 const TABLE = path.join(__dirname, '../../assets/crs/table.json');
 const TOLERANCE_M = 2;
 
-const agreesWithProj = ({ellipsoid, projection, checks}: ListedSystem): boolean => {
+const agreesWithProj = ({
+  ellipsoid,
+  projection,
+  checks,
+}: ListedSystem): boolean => {
   try {
     const toDegrees = unproject(`${ellipsoid} ${projection}`).forward;
     const misses = checks.map(([x, y, lon, lat]) => {
@@ -28,7 +32,13 @@ const agreesWithProj = ({ellipsoid, projection, checks}: ListedSystem): boolean 
 
 const listing: {source: string; systems: Record<string, ListedSystem>} =
   JSON.parse(readFileSync(0, 'utf8'));
-const table: CrsTable = {source: listing.source, projections: [], shifts: [], datums: [], systems: {}};
+const table: CrsTable = {
+  source: listing.source,
+  projections: [],
+  shifts: [],
+  datums: [],
+  systems: {},
+};
 const indices = new Map<string, number>();
 const refused: string[] = [];
 

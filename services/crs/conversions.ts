@@ -66,7 +66,10 @@ export const wktConversion = (
   wkt: string,
   onUnshifted: () => void,
 ): Conversion => {
-  if (!new proj4.Proj(wkt).datum.datum_params && !MODERN_ELLIPSOID.test(wkt)) {
+  if (
+    !('datum_params' in new proj4.Proj(wkt).datum) &&
+    !MODERN_ELLIPSOID.test(wkt)
+  ) {
     onUnshifted();
   }
   return unproject(wkt);

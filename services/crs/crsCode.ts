@@ -5,7 +5,8 @@ const WEB_MERCATOR_ALIASES = [900913, 3785, 102100, 102113, 41001];
 export const isWkt = (crs: string): boolean => /^\s*[A-Z_]+\s*\[/i.test(crs);
 
 /** As a URN, as a URL, and as in EPSG:25832+5783. The horizontal part is first. */
-const COMPOUND = /^urn:.{0,20}:crs,([^,]+),|[?&]1=([^&]+)|^([^+]*\d) ?\+[ \w:]+$/;
+const COMPOUND =
+  /^urn:.{0,20}:crs,([^,]+),|[?&]1=([^&]+)|^([^+]*\d) ?\+[ \w:]+$/;
 
 const horizontalPart = (crs: string): string =>
   COMPOUND.exec(crs.trim())?.slice(1).find(Boolean) ?? crs.trim();

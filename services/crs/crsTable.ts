@@ -41,7 +41,7 @@ export const knownSystem = async (
   const [ellipsoid, shiftIndices] = datums[system[1]];
   return {
     projection: projections[system[0]],
- ellipsoid,
+    ellipsoid,
     shifts: shiftIndices.map(index => shifts[index]),
     isNorthingFirst: system[2] === 1,
   };

@@ -9,7 +9,10 @@ const conversionOf = async (
   crs: string,
   notes: string[],
 ): Promise<Conversion> => {
-  const name = ((isWkt(crs) && /"([^"]+)"/.exec(crs)?.[1]) || crs).slice(0, 100);
+  const name = ((isWkt(crs) && /"([^"]+)"/.exec(crs)?.[1]) || crs).slice(
+    0,
+    100,
+  );
   const unknown = `The coordinate system "${name}" is not supported.`;
   const note = `No datum shift from ${name} to WGS84 is known for this area. On an old datum, that can misplace features by hundreds of metres.`;
   const onUnshifted = () => notes.includes(note) || notes.push(note);

@@ -1,7 +1,12 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {Geodesic} from 'geographiclib-geodesic';
-import {fromWgs84, isNorthingFirst, isWebMercator, toWgs84} from '../../../services/crs';
+import {
+  fromWgs84,
+  isNorthingFirst,
+  isWebMercator,
+  toWgs84,
+} from '../../../services/crs';
 
 test.each([
   'EPSG:3857',
@@ -71,8 +76,14 @@ const metresBetween = ([lon1, lat1], [lon2, lat2]) =>
   Geodesic.WGS84.Inverse(lat1, lon1, lat2, lon2).s12;
 
 test("places PROJ's point in each of 2,532 systems within 10 m, or refuses it by name", async () => {
-  const points = readFileSync(path.join(__dirname, '../../data/crs-points.csv'), 'utf8')
-    .trim().split('\n').slice(1).map(line => line.split(',').map(Number));
+  const points = readFileSync(
+    path.join(__dirname, '../../data/crs-points.csv'),
+    'utf8',
+  )
+    .trim()
+    .split('\n')
+    .slice(1)
+    .map(line => line.split(',').map(Number));
   const misplaced = [];
   let placed = 0;
   for (const [code, x, y, ...lonLat] of points) {
@@ -92,16 +103,16 @@ test("places PROJ's point in each of 2,532 systems within 10 m, or refuses it by
 
 // From PROJ 9.1.
 test.each([
-['EPSG:28992', [121819.365, 487013.762], [4.9, 52.37]] ,
-['EPSG:31370', [148679.447, 171066.81], [4.35, 50.85]] ,
-['EPSG:2039', [179383.784, 665268.335], [34.78, 32.08]] ,
-['EPSG:2393', [3385823.945, 6674928.738], [24.94, 60.17]] ,
-['EPSG:2053', [94952.872, 2899340.048], [28.05, -26.2]] ,
-['EPSG:2056', [2600104.109, 1199879.628], [7.44, 46.95]] ,
-['EPSG:5513', [1042721.363, 742860.083], [14.42, 50.09]] ,
-['EPSG:27572', [600990.892, 2427961.512], [2.35, 48.85]] ,
-['EPSG:4267', [-149.898, 61.201], [-149.900219, 61.200436]] ,
-['EPSG:4267', [-100.0, 40.0], [-100.000416, 39.999997]] ,
+  ['EPSG:28992', [121819.365, 487013.762], [4.9, 52.37]],
+  ['EPSG:31370', [148679.447, 171066.81], [4.35, 50.85]],
+  ['EPSG:2039', [179383.784, 665268.335], [34.78, 32.08]],
+  ['EPSG:2393', [3385823.945, 6674928.738], [24.94, 60.17]],
+  ['EPSG:2053', [94952.872, 2899340.048], [28.05, -26.2]],
+  ['EPSG:2056', [2600104.109, 1199879.628], [7.44, 46.95]],
+  ['EPSG:5513', [1042721.363, 742860.083], [14.42, 50.09]],
+  ['EPSG:27572', [600990.892, 2427961.512], [2.35, 48.85]],
+  ['EPSG:4267', [-149.898, 61.201], [-149.900219, 61.200436]],
+  ['EPSG:4267', [-100.0, 40.0], [-100.000416, 39.999997]],
 ])('converts %s %j both ways', async (crs, xy, lonLat) => {
   const notes = [];
   const there = await toWgs84(crs, notes);
@@ -119,14 +130,25 @@ test.each([
   'EPSG:25832 + EPSG:5783',
   'EPSG:5555',
 ])('takes the horizontal part of %s', async crs => {
-  expect((await toWgs84(crs))([500000, 0])).toEqual([expect.closeTo(9, 6), expect.closeTo(0, 6)]);
+  expect((await toWgs84(crs))([500000, 0])).toEqual([
+    expect.closeTo(9, 6),
+    expect.closeTo(0, 6),
+  ]);
 });
 
 test.each([
   ['EPSG:4011', 'EPSG:4011'],
-  ['GEOGCS["Old",DATUM["Old",SPHEROID["Bessel",6377397.155,299.1528128]],PRIMEM["Greenwich",0],UNIT["Degree",0.0174532925199433]]', 'Old'],
+  [
+    'GEOGCS["Old",DATUM["Old",SPHEROID["Bessel",6377397.155,299.1528128]],PRIMEM["Greenwich",0],UNIT["Degree",0.0174532925199433]]',
+    'Old',
+  ],
 ])('notes once that no datum shift is known for %s', async (crs, name) => {
   const notes = [];
-  [[1, 2], [3, 4]].map(await toWgs84(crs, notes));
-  expect(notes).toEqual([expect.stringContaining(`No datum shift from ${name} `)]);
+  [
+    [1, 2],
+    [3, 4],
+  ].map(await toWgs84(crs, notes));
+  expect(notes).toEqual([
+    expect.stringContaining(`No datum shift from ${name} `),
+  ]);
 });
