@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, layout} from '../common/theme';
+import SharedViewBanner from '../share/SharedViewBanner';
 import Compass from './Compass';
 import MapFooter from './MapFooter';
 import StatusBanner from './StatusBanner';
@@ -53,6 +54,7 @@ const MapChrome = ({
     <>
       <View style={[layout.cover, layout.passThrough, styles.gap, padding]}>
         {bar(top)}
+        <SharedViewBanner />
         <StatusBanner />
         <View
           style={[layout.passThrough, styles.middle]}

@@ -9,6 +9,7 @@ import {backendUrl} from '../../services/device/config';
 import type {createBackend} from '../../services/remote/backend';
 import {createTileRoute, type TileRoute} from '../../services/tiles/tileRoute';
 import type {AddQuestion} from '../actions/addSteps';
+import atlas from '../slices/atlasSlice';
 import catalogs from '../slices/catalogsSlice';
 import device from '../slices/deviceSlice';
 import draft from '../slices/draftSlice';
@@ -19,6 +20,7 @@ import markers from '../slices/markersSlice';
 import settings from '../slices/settingsSlice';
 
 const reducer = combineReducers({
+  atlas,
   catalogs,
   device,
   draft,

@@ -1,5 +1,7 @@
 import type {SqlDatabase, SqlReader, SqlStatement} from '../../models/sql';
 import {addFeatureExtras} from './migrations/featureExtras';
+import {addShareKeys} from './migrations/shareKeys';
+import {periodsAndPaths} from './migrations/times';
 import {vertexRings} from './migrations/vertexRings';
 
 /** A function reads the database as the version before left it, and gives what to write. */
@@ -41,7 +43,7 @@ const MIGRATIONS: Step[][] = [
     'CREATE TABLE draftEdits (step INTEGER PRIMARY KEY, edit TEXT NOT NULL)',
     'CREATE TABLE appState (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
-  [vertexRings, addFeatureExtras],
+  [vertexRings, addFeatureExtras, addShareKeys, periodsAndPaths],
 ];
 
 export const migrate = async (db: SqlDatabase): Promise<void> => {

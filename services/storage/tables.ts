@@ -1,4 +1,3 @@
-import type {ShareRecord} from '../../models/backend';
 import type {Catalog} from '../../models/catalog';
 import type {CsvMapping} from '../../models/csvMapping';
 import type {Layer} from '../../models/layer';
@@ -69,11 +68,4 @@ export const catalogTable = defineTable<Catalog>('catalogs', {
   name: 'plain',
   entries: 'json',
   portals: 'json',
-});
-
-export const shareTable = defineTable<ShareRecord>('shares', {
-  id: 'plain',
-  url: 'plain',
-  createdAt: 'plain',
-  snapshot: 'json',
 });
