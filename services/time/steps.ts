@@ -62,6 +62,3 @@ export const formatMoment = (moment: number, step: TimeStep): string =>
 /** How many steps it takes to show both moments and all between. */
 export const stepCount = ([first, last]: TimeSpan, step: TimeStep): number =>
   stepNumber(last, step) - stepNumber(first, step) + 1;
-
-export const stepFor = (range: TimeSpan): TimeStep =>
-  FINEST_FIRST.find(step => stepCount(range, step) <= 200) ?? 'year';

@@ -117,7 +117,7 @@ const readEntities = async (
 
   include(recordOf(document.clock).interval);
   if (times.min <= times.max) {
-    Object.assign(draft, {timing: timing.finish()});
+    draft.timing = timing.finish();
     draft.timeRange = [times.min, times.max];
   }
   draft.facts.abstract =
