@@ -1,4 +1,5 @@
 import type {Geometry, Position} from 'geojson';
+import {shortWay, shortWayPolygon} from '../geometry/dateLine';
 import {isRecord} from './json/values';
 import {MAX_NESTING} from '../../utils/limits';
 
@@ -60,7 +61,7 @@ const closed = (ring: Position[]): Position[] => {
 };
 
 const rings = (value: unknown, convert?: Convert): Position[][] =>
-  list(value).map(ring => closed(positions(ring, convert)));
+  shortWayPolygon(list(value).map(ring => closed(positions(ring, convert))));
 
 const isLine = (line: Position[]): boolean => line.length >= 2;
 const isRing = (ring: Position[]): boolean => ring.length >= 4;
@@ -106,11 +107,11 @@ const clean = (
     case 'MultiPoint':
       return {type, coordinates: positions(parts, convert)};
     case 'LineString':
-      return lineOrLess(positions(parts, convert));
+      return lineOrLess(shortWay(positions(parts, convert)));
     case 'Polygon':
       return polygonOrLess(rings(parts, convert));
     case 'MultiLineString': {
-      const lines = parts.map(part => positions(part, convert));
+      const lines = parts.map(part => shortWay(positions(part, convert)));
       return lines.every(isLine)
         ? {type, coordinates: lines}
         : combineGeometries(lines.map(lineOrLess));
@@ -131,8 +132,8 @@ const clean = (
 };
 
 /**
- * Drawable WGS84 GeoJSON, or null if it is empty. Rings are closed, and a part
- * too short for its type becomes a line or a point.
+ * Drawable WGS84 GeoJSON, or null if it is empty. Rings are closed, the date line
+ * is crossed the short way, and a part too short for its type becomes a lesser one.
  */
 export const checkGeometry = (
   value: unknown,

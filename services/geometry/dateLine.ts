@@ -1,5 +1,10 @@
 import type {Position} from 'geojson';
 import type {LonLat} from '../../models/geo';
+import {emptyRange, widen} from '../../utils/range';
+
+/** In degrees. */
+const CROSSING_STEP = 300;
+const TALL = 30;
 
 /** Lets longitudes run past 180, so that every edge goes the short way. */
 export const unwrap = (line: Position[]): Position[] => {
@@ -11,16 +16,27 @@ export const unwrap = (line: Position[]): Position[] => {
   });
 };
 
+const longestStep = (line: Position[]): number => {
+  let longest = 0;
+  for (let index = 1; index < line.length; index++) {
+    const step = line[index][0] - line[index - 1][0];
+    if (step > longest || -step > longest) {
+      longest = Math.abs(step);
+    }
+  }
+  return longest;
+};
+
 /**
  * Unwraps a line that crosses the date line. One that goes round the world, or
  * a ring round a pole, is left as it is.
  */
 export const shortWay = (line: Position[]): Position[] => {
-  const crosses = line.some(
-    (position, i) =>
-      i > 0 && Math.abs(position[0] - line[i - 1][0]) % 360 > 180,
-  );
-  if (!crosses || line.some(([lon]) => !(Math.abs(lon) <= 180))) {
+  if (
+    longestStep(line) <= 180 ||
+    line.some(([lon]) => !(Math.abs(lon) <= 180)) ||
+    line.every(([lon]) => Math.abs(lon) === 180)
+  ) {
     return line;
   }
   const unwrapped = unwrap(line);
@@ -28,6 +44,28 @@ export const shortWay = (line: Position[]): Position[] => {
     ([lon]) => Math.abs(lon) <= 360 && Math.abs(lon - line[0][0]) < 359.999,
   );
   return fits ? unwrapped : line;
+};
+
+const spanOf = (ring: Position[], axis: number): number => {
+  const range = emptyRange();
+  ring.forEach(position => widen(range, position[axis]));
+  return range.max - range.min;
+};
+
+/**
+ * An edge of over 180° is more often the side of a wide box than a crossing. It
+ * crosses only if both ends are near the date line, and the shape is not then a
+ * tall sliver, as a box from -179 to 179 round the tropics would be.
+ */
+export const shortWayPolygon = (rings: Position[][]): Position[][] => {
+  if (longestStep(rings[0] ?? []) <= CROSSING_STEP) {
+    return rings;
+  }
+  const [outline, ...holes] = rings.map(shortWay);
+  const isSliver = spanOf(outline, 1) > Math.max(TALL, 2 * spanOf(outline, 0));
+  return isSliver || outline === rings[0]
+    ? rings
+    : [outline, ...holes.map(hole => unwrap([outline[0], ...hole]).slice(1))];
 };
 
 /** The parts of a path, none of which crosses 180°. */

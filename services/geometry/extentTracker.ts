@@ -28,10 +28,8 @@ export const createExtentTracker = (): ExtentTracker => {
   const addLine = (line: Position[]) => {
     for (let i = 0; i < line.length; i++) {
       addPosition(line[i]);
-      const step = i > 0 ? Math.abs(line[i][0] - line[i - 1][0]) : 0;
-      if (step > 180 && (step < 360 - CLOSE_DEGREES || step >= 360)) {
-        hasLongEdge = true;
-      }
+      // Readers have unwrapped the edges that cross the date line.
+      hasLongEdge ||= i > 0 && Math.abs(line[i][0] - line[i - 1][0]) > 180;
     }
   };
 

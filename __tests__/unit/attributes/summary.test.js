@@ -13,7 +13,7 @@ const point = lon => ({type: 'Point', coordinates: [lon, 0]});
 
 test.each([
   ['MultiPoint', [179, -179], [179, 181]],
-  ['LineString', [179, -179], [179, 181]],
+  ['LineString', [179, 181], [179, 181]],
   ['LineString', [-179, -181], [179, 181]],
   ['MultiPoint', [-179, 0, 179], [-179, 179]],
   ['MultiPoint', [-100, 100], [-100, 100]],

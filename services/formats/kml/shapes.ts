@@ -1,6 +1,5 @@
 import type {Geometry, Position} from 'geojson';
 import type {Attributes} from '../../../models/layerDraft';
-import {shortWay} from '../../geometry/dateLine';
 import {combineGeometries} from '../geometry';
 import {assertTrackLength} from '../../../utils/limits';
 import {numberOrText} from '../numbers';
@@ -21,7 +20,7 @@ interface ShapeReader {
 }
 
 const lineOf = (node: XmlNode): Position[] =>
-  shortWay(parseCoordinates(textIn(node, 'coordinates')));
+  parseCoordinates(textIn(node, 'coordinates'));
 
 const ringsOf = (polygon: XmlNode): Position[][] =>
   [
@@ -61,7 +60,7 @@ export const createShapeReader = (omit: Omissions['add']): ShapeReader => {
       case 'Track':
         return {
           type: 'LineString',
-          coordinates: shortWay(tracks.get(node) ?? []),
+          coordinates: tracks.get(node) ?? [],
         };
       case 'Model': {
         const [place] = nodesIn(node, 'Location');
