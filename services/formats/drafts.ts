@@ -1,5 +1,6 @@
 import type {ByteSource} from '../../models/bytes';
 import type {LayerDraft} from '../../models/layerDraft';
+import {encodingNotes} from '../text/decodeText';
 import {createFeatureFlow} from './featureFlow';
 import type {FeatureFlow} from './featureFlow';
 import type {FileContents, Signal} from './types';
@@ -43,7 +44,7 @@ export const featureDraft = (
     readFeatures: async sink => {
       const flow = createFeatureFlow(sink, signal, file.size);
       await read(flow, draft);
-      draft.notes.push(...(await flow.finish()));
+      draft.notes.push(...(await flow.finish()), ...encodingNotes(file));
     },
   });
   return draft;

@@ -1,4 +1,5 @@
 import {analyse} from 'chardet';
+import {getEncoding} from 'encoding-sniffer/sniffer';
 import iconv from 'iconv-lite';
 import type {ByteSource} from '../../models/bytes';
 
@@ -21,7 +22,16 @@ const sampleStart = (bytes: Uint8Array): number | null => {
   return null;
 };
 
-const encodingOf = (sample: Uint8Array): string => {
+/** The code pages that files were read in by guess. */
+const guesses = new WeakMap<object, string>();
+
+/** UTF-8 counts as no declaration: editors leave that label whatever they save. */
+const declaredEncoding = (start: Uint8Array): string | undefined => {
+  const name = getEncoding(start, {defaultEncoding: 'UTF-8'});
+  return name === 'UTF-8' ? undefined : name;
+};
+
+const guessEncoding = (sample: Uint8Array): string => {
   const matches = analyse(sample);
   // chardet ranks Latin-1 above valid UTF-8 that has only a few accents.
   const match =
@@ -40,7 +50,8 @@ export const decodeText = (bytes: Uint8Array): string => {
     bytes,
     start === null
       ? 'utf-8'
-      : encodingOf(bytes.subarray(start, start + SAMPLE_BYTES)),
+      : (declaredEncoding(bytes) ??
+          guessEncoding(bytes.subarray(start, start + SAMPLE_BYTES))),
   );
 };
 
@@ -65,8 +76,14 @@ export const openText = (file: ByteSource): TextReader => {
       const bytes = await file.read(offset, CHUNK_BYTES);
       const start = settled ? null : sampleStart(bytes);
       if (start !== null) {
-        const sample = await file.read(offset + start, SAMPLE_BYTES);
-        decoder = iconv.getDecoder(encodingOf(sample));
+        const declared = declaredEncoding(await file.read(0, SAMPLE_BYTES));
+        const name =
+          declared ??
+          guessEncoding(await file.read(offset + start, SAMPLE_BYTES));
+        if (!declared && !name.startsWith('UTF')) {
+          guesses.set(file, name);
+        }
+        decoder = iconv.getDecoder(name);
         settled = true;
       }
       offset += CHUNK_BYTES;
@@ -75,3 +92,11 @@ export const openText = (file: ByteSource): TextReader => {
     },
   };
 };
+
+/** Names the encoding, once `openText` has had to guess it. */
+export const encodingNotes = (file: {name: string}): string[] =>
+  guesses.has(file)
+    ? [
+        `${file.name} is not UTF-8, and was read as ${guesses.get(file)}, which is a guess. If accents look wrong, save it as UTF-8 and add it again.`,
+      ]
+    : [];

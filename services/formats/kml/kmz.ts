@@ -1,6 +1,7 @@
 import {imageDimensionsFromData} from 'image-dimensions';
 import type {Archive, ByteSource} from '../../../models/bytes';
 import type {FeatureContent} from '../../../models/layer';
+import {encodingNotes} from '../../text/decodeText';
 import {featureLayer} from '../drafts';
 import {isRelative, plainPath, resolvePath} from '../paths';
 import type {FileContents, Signal} from '../types';
@@ -60,8 +61,9 @@ export const kmzLayer = (
       const queue = new Set([documents[0]]);
       let done = 0;
       for (const entry of queue) {
+        const document = await archive.open(entry.path);
         const links = await readKmlDocument(
-          await archive.open(entry.path),
+          document,
           {
             ...flow,
             advance: share => flow.advance((done + share * entry.size) / size),
@@ -69,6 +71,7 @@ export const kmzLayer = (
           href => keepIcon(entryAt(entry, href)),
         );
         done += entry.size;
+        draft.notes.push(...encodingNotes(document));
         for (const link of links) {
           const target = entryAt(entry, link.href);
           if (target && documents.includes(target)) {
