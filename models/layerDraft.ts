@@ -12,6 +12,20 @@ import type {Appearance, TimeSpan} from './time';
 
 export type Attributes = Record<string, unknown>;
 
+/** What is known of a feature besides the attributes that its file gave it. */
+export interface FeatureExtras {
+  /** A GeoJSON feature's own id, and the attribute that was added to show it. */
+  id?: unknown;
+  idField?: string;
+  /** For a row joined to a region: the featureId of the region's first row, which alone stores the shape. */
+  regionRow?: number;
+  /** The colour of the row's own value. */
+  shade?: string;
+  /** On the first of a region's several rows: their colour together, and what a tap says of them. */
+  regionShade?: string;
+  remark?: string;
+}
+
 export interface IncomingFeature {
   /** Valid WGS84 GeoJSON, or null where there is nothing to draw. */
   geometry: Geometry | null;
@@ -19,6 +33,7 @@ export interface IncomingFeature {
   properties: Attributes;
   /** Drawn in place of `geometry`, for a feature that moves or comes and goes. */
   appearances?: Appearance[];
+  extras?: FeatureExtras;
 }
 
 /** `progress` runs from 0 to 1, where it is known. Rejects to stop the reader. */

@@ -67,9 +67,9 @@ const Bars = ({chart: {items, ends}, width}: Props) => {
       />
       {ends && (
         <View style={[styles.ends, {marginLeft: axisWidth}]}>
-          {ends.map(end => (
+          {[...new Set(ends)].map(end => (
             <AppText key={end} size="caption">
-              {readable(end)}
+              {end}
             </AppText>
           ))}
         </View>

@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {PieChart} from 'react-native-gifted-charts';
 import layerColors from '../../fixtures/layerColors.json';
-import type {ChartData} from '../../services/charts/chartData';
-import {grouped} from '../../utils/numbers';
+import type {ChartData, ChartItem} from '../../services/charts/chartData';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import FactRow from '../common/FactRow';
@@ -15,8 +14,10 @@ interface Props {
   chart: ChartData;
 }
 
-const sliceColor = (index: number): string =>
-  layerColors[index]?.color ?? colors.grey;
+const GATHERED_COLORS = {others: colors.slate, blanks: colors.grey};
+
+const sliceColor = ({gathers}: ChartItem, index: number): string =>
+  gathers ? GATHERED_COLORS[gathers] : layerColors[index].color;
 
 /** The chart, and under it the same figures as text. */
 const ChartCard = ({chart}: Props) => {
@@ -37,22 +38,24 @@ const ChartCard = ({chart}: Props) => {
           (type === 'pie' ? (
             <PieChart
               radius={100}
-              data={items.map(({value}, index) => ({
-                value,
-                color: sliceColor(index),
+              data={items.map((item, index) => ({
+                value: item.value,
+                color: sliceColor(item, index),
               }))}
             />
           ) : (
             <Bars chart={chart} width={width} />
           ))}
       </View>
-      {items.map(({label, value}, index) => (
+      {items.map((item, index) => (
         <View key={index} testID="chart-row" style={layout.row}>
-          {type === 'pie' && <Swatch color={sliceColor(index)} />}
+          {type === 'pie' && <Swatch color={sliceColor(item, index)} />}
           <View style={layout.fill}>
             <FactRow
-              label={type === 'bar' ? `${index + 1}. ${label}` : label}
-              value={grouped(value)}
+              label={
+                type === 'bar' ? `${index + 1}. ${item.label}` : item.label
+              }
+              value={item.figure}
             />
           </View>
         </View>

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import type {CsvChoice} from '../../models/csvMapping';
 import type {CsvTable} from '../../services/formats/types';
 import AppText from '../common/AppText';
@@ -12,44 +13,60 @@ interface Props {
 }
 
 const METHODS = [
-  {value: false, label: 'Lat/long'},
-  {value: true, label: 'Region'},
-];
+  {value: 'pair', label: 'Lat/long'},
+  {value: 'whole', label: 'One column'},
+  {value: 'region', label: 'Region'},
+] as const;
+
+type Method = (typeof METHODS)[number]['value'];
 
 const REGION_TYPES = [
   {value: 'country', label: 'Country'},
   {value: 'state', label: 'US state'},
-  {value: 'zip', label: 'Zip code'},
+  {value: 'zip', label: 'US zip code'},
 ] as const;
 
+const methodOf = ({latCol, lonCol, regionType}: CsvChoice): Method => {
+  if (regionType) {
+    return 'region';
+  }
+  return latCol && latCol === lonCol ? 'whole' : 'pair';
+};
+
+const blankChoice = (method: Method): CsvChoice => ({
+  latCol: null,
+  lonCol: null,
+  regionField: null,
+  regionType: method === 'region' ? 'country' : null,
+});
+
+const optionsOf = (columns: string[]) =>
+  columns.map(column => ({value: column, label: column}));
+
 const ColumnChoice = ({
-  table: {name, columns, suggested},
+  table: {name, columns, numberColumns, suggested},
   choice,
   onChange,
 }: Props) => {
-  const options = columns.map(column => ({value: column, label: column}));
+  const [method, setMethod] = useState(methodOf(choice));
   const columnField = (
     label: string,
     key: 'latCol' | 'lonCol' | 'regionField',
+    alsoKey = key,
   ) => (
     <SelectField
       label={label}
-      options={options}
+      options={optionsOf(columns)}
       value={choice[key]}
-      onChange={column => onChange({...choice, [key]: column})}
+      onChange={column =>
+        onChange({...choice, [key]: column, [alsoKey]: column})
+      }
     />
   );
-  const switchMethod = (byRegion: boolean) =>
-    onChange(
-      byRegion
-        ? {
-            ...suggested,
-            latCol: null,
-            lonCol: null,
-            regionType: suggested.regionType ?? 'country',
-          }
-        : {...suggested, regionField: null, regionType: null},
-    );
+  const switchMethod = (chosen: Method) => {
+    setMethod(chosen);
+    onChange(chosen === methodOf(suggested) ? suggested : blankChoice(chosen));
+  };
   return (
     <Card>
       <AppText weight="bold" tone="navy">
@@ -61,10 +78,18 @@ const ColumnChoice = ({
       <Segmented
         label="Place rows by"
         options={METHODS}
-        value={choice.regionType !== null}
+        value={method}
         onChange={switchMethod}
       />
-      {choice.regionType ? (
+      {method === 'pair' && (
+        <>
+          {columnField('Latitude column', 'latCol')}
+          {columnField('Longitude column', 'lonCol')}
+        </>
+      )}
+      {method === 'whole' &&
+        columnField('Column of “lat, long” or WKT', 'latCol', 'lonCol')}
+      {choice.regionType && (
         <>
           {columnField('Region column', 'regionField')}
           <Segmented
@@ -73,11 +98,17 @@ const ColumnChoice = ({
             value={choice.regionType}
             onChange={regionType => onChange({...choice, regionType})}
           />
-        </>
-      ) : (
-        <>
-          {columnField('Latitude column', 'latCol')}
-          {columnField('Longitude column', 'lonCol')}
+          {numberColumns.length > 0 && (
+            <SelectField
+              label="Shade by"
+              options={[
+                {value: null, label: 'Nothing (one colour)'},
+                ...optionsOf(numberColumns),
+              ]}
+              value={choice.shadeField ?? null}
+              onChange={shadeField => onChange({...choice, shadeField})}
+            />
+          )}
         </>
       )}
     </Card>

@@ -36,6 +36,7 @@ const MappingOutcome = ({question, choice}: Props) => {
           <AppText size="title" weight="bold" tone="navy" aria-live="polite">
             {grouped(outcome.placed)} placed, {grouped(outcome.failed)} failed
           </AppText>
+          {outcome.advice && <AppText tone="navy">{outcome.advice}</AppText>}
           <AppButton
             label="Add layer"
             isDisabled={outcome.placed === 0}

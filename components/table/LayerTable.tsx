@@ -54,6 +54,7 @@ const LayerTable = ({layer}: Props) => {
         <IconButton
           icon="left"
           label="Previous page"
+          isRepeatable
           isDisabled={page === 0}
           onPress={() => setView({page: page - 1, sort})}
         />
@@ -69,6 +70,7 @@ const LayerTable = ({layer}: Props) => {
         <IconButton
           icon="right"
           label="Next page"
+          isRepeatable
           isDisabled={last === total}
           onPress={() => setView({page: page + 1, sort})}
         />

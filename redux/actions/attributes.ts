@@ -6,11 +6,16 @@ import {
   type ChartType,
 } from '../../services/charts/chartData';
 import type {Outgoing} from '../../services/device/types';
-import {layerAsCsv, layerAsGeoJson} from '../../services/download/tableFiles';
 import {
   readTablePage,
   type TableSort,
 } from '../../services/storage/attributeQueries';
+import {
+  forEachFeatureBatch,
+  toFeatureRow,
+  type RowSource,
+} from '../../services/storage/features';
+import {selectMeasurementRow} from '../selectors/measurements';
 import type {AsyncThunk} from '../store/createStore';
 import {deliverFile} from './deliverFile';
 import {showMenu} from './notices';
@@ -21,8 +26,12 @@ export const loadTablePage =
     page: number,
     sort: TableSort | null,
   ): AsyncThunk<Attributes[]> =>
-  (_dispatch, _getState, {db}) =>
-    readTablePage(db, layerId, page, sort);
+  async (_dispatch, getState, {db}) => {
+    const measured = selectMeasurementRow(getState(), layerId);
+    return measured
+      ? [measured.properties]
+      : readTablePage(db, layerId, page, sort);
+  };
 
 export const loadChart =
   (layer: Layer, field: Field, type: ChartType): AsyncThunk<ChartData> =>
@@ -31,19 +40,26 @@ export const loadChart =
 
 export const offerDownload =
   (layer: Layer): AsyncThunk =>
-  (dispatch, _getState, {db}) => {
+  async (dispatch, getState, {db}) => {
+    const {layerAsCsv, layerAsGeoJson} =
+      await import('../../services/download/tableFiles');
+    const measured = selectMeasurementRow(getState(), layer.id);
+    const rows: RowSource = take =>
+      measured
+        ? take([toFeatureRow(measured, 1)])
+        : forEachFeatureBatch(db, layer.id, take);
     const save = (file: Outgoing) => () => dispatch(deliverFile(file, 'save'));
     return dispatch(
       showMenu(`Download ${layer.name}`, [
         {
           label: 'CSV',
-          detail: 'The attributes of every row',
-          run: save(layerAsCsv(db, layer)),
+          detail: 'The attributes, and the coordinates of points',
+          run: save(layerAsCsv(layer, rows)),
         },
         {
           label: 'GeoJSON',
           detail: 'The attributes and the full shapes',
-          run: save(layerAsGeoJson(db, layer)),
+          run: save(layerAsGeoJson(layer, rows)),
         },
       ]),
     );

@@ -2,6 +2,7 @@ import type {Extent} from '../../models/geo';
 import type {Attributes, LayerDraft} from '../../models/layerDraft';
 import type {SqlReader} from '../../models/sql';
 import {createFeatureSummary} from '../../services/attributes';
+import {exactJson, parseCells} from '../../services/attributes/exactNumbers';
 import {quoted} from '../../services/formats/gpkg/tables';
 
 const FIRST_ROWS = 3;
@@ -58,7 +59,11 @@ export const describeDrafts = async (
         0,
         FIRST_ROWS - firstRows.length,
       )) {
-        firstRows.push({...properties, coordinateProperties: undefined});
+        firstRows.push(
+          parseCells(
+            exactJson({...properties, coordinateProperties: undefined}),
+          ),
+        );
       }
     });
   }

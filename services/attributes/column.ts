@@ -1,4 +1,6 @@
 import {assertNesting} from '../../utils/limits';
+import {unmarked} from './exactNumbers';
+import {isNoValue} from './noValue';
 import {isYearOrMonth, needsOrder, parseTime} from './parseTime';
 import {emptyRange, widen} from '../../utils/range';
 import type {Range} from '../../utils/range';
@@ -10,6 +12,7 @@ export interface Column {
   words: string;
   hasTimeName: boolean;
   numbers: number;
+  /** Marks such as NA are not counted until there is other text. */
   texts: number;
   /** Of the numbers other than zero, under a time-like name. */
   numberRange: Range;
@@ -74,13 +77,17 @@ const checkNesting = (value: unknown, depth: number): void => {
   }
 };
 
-export const observe = (column: Column, value: unknown): void => {
+export const observe = (column: Column, given: unknown): void => {
+  const value = unmarked(given);
   if (typeof value === 'number') {
     column.numbers++;
     if (column.hasTimeName && value !== 0) {
       widen(column.numberRange, value);
     }
-  } else if (value !== null && value !== undefined && value !== '') {
+  } else if (
+    (value ?? '') !== '' &&
+    (column.texts > 0 || typeof value !== 'string' || !isNoValue(value))
+  ) {
     column.texts++;
     if (typeof value !== 'string') {
       checkNesting(value, 1);

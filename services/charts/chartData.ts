@@ -1,17 +1,31 @@
 import type {Field, Layer} from '../../models/layer';
 import type {SqlReader} from '../../models/sql';
 import {cellText} from '../../utils/cellText';
-import {counted, readable, roundStepBelow, sumOf} from '../../utils/numbers';
-import {queryField, readTablePage} from '../storage/attributeQueries';
+import {counted, grouped, roundStepBelow, sumOf} from '../../utils/numbers';
+import {numberLabels} from '../attributes/numberLabels';
+import {
+  queryNumbers,
+  queryTexts,
+  readTablePage,
+} from '../storage/attributeQueries';
 
 export type ChartType = 'bar' | 'histogram' | 'pie';
+
+export interface ChartItem {
+  label: string;
+  value: number;
+  /** The value as it is listed under the chart. */
+  figure: string;
+  /** Set for the slices that are no single category. */
+  gathers?: 'others' | 'blanks';
+}
 
 export interface ChartData {
   type: ChartType;
   caption: string;
-  items: {label: string; value: number}[];
+  items: ChartItem[];
   /** Where a histogram's first bin starts and its last one ends. */
-  ends?: number[];
+  ends?: string[];
 }
 
 type Reader = (
@@ -28,63 +42,116 @@ const NAME_LIKE = /name|title|label/i;
 const bar: Reader = async (db, {id, facts}, field) => {
   const texts = facts.fields.filter(({type}) => type === 'text');
   const naming = texts.find(({name}) => NAME_LIKE.test(name)) ?? texts[0];
-  const items = (await readTablePage(db, id, 0, {field, isDescending: true}))
-    .filter(row => cellText(row[field.name]) !== '')
+  const bars = (await readTablePage(db, id, 0, {field, isDescending: true}))
     .slice(0, MOST_BARS)
     .map(row => ({
       label: naming ? cellText(row[naming.name]) : '',
-      value: Number(row[field.name]),
-    }));
+      value: Number(cellText(row[field.name]) || NaN),
+    }))
+    .filter(({value}) => Number.isFinite(value));
+  const figureOf = numberLabels(
+    field.name,
+    bars.map(({value}) => value),
+  );
   return {
-    items,
-    caption: `The ${counted(items.length, 'highest value')} of ${field.name}`,
+    items: bars.map(item => ({...item, figure: figureOf(item.value)})),
+    caption: `The ${counted(bars.length, 'highest value')} of ${field.name}`,
   };
 };
 
 const histogram: Reader = async (db, {id}, field) => {
-  const caption = `Rows by ${field.name}`;
-  const [{low, high}] = await queryField<{low: number | null; high: number}>(
+  const [{low, high, isWhole, missing}] = await queryNumbers<{
+    low: number | null;
+    high: number;
+    isWhole: number;
+    missing: number;
+  }>(
     db,
     id,
     field,
-    'SELECT min(value) AS low, max(value) AS high FROM cells',
+    `SELECT min(value) AS low, max(value) AS high, min(value = round(value)) AS isWhole,
+       count(*) - count(value) AS missing FROM cells`,
   );
+  const without = missing
+    ? `, without the ${grouped(missing)} with no value`
+    : '';
+  const caption = `Rows by ${field.name}${without}`;
   if (low === null) {
     return {items: [], caption};
   }
-  const width = roundStepBelow((high - low) / FEWEST_BINS || 1);
+  const width = roundStepBelow(
+    Math.max((high - low) / FEWEST_BINS, isWhole) || 1,
+  );
   const start = Math.floor(low / width + 1e-9) * width;
   // The small addition keeps 0.3 out of the bin that ends at 0.3.
-  const bins = await queryField<{bin: number; count: number}>(
+  const bins = await queryNumbers<{bin: number; count: number}>(
     db,
     id,
     field,
-    `SELECT CAST((value - ?) / ? + 1e-9 AS INTEGER) AS bin, count(*) AS count
-     FROM cells GROUP BY bin ORDER BY bin`,
+    `SELECT max(0, CAST((value - ?) / ? + 1e-9 AS INTEGER)) AS bin, count(*) AS count
+     FROM cells WHERE value IS NOT NULL GROUP BY bin ORDER BY bin`,
     [start, width],
   );
+  const label = numberLabels(field.name, [low, high]);
+  // Narrow bins of whole numbers are named by the numbers that they hold.
+  const isCounted = isWhole === 1 && width <= 100;
+  const firstOf = (bin: number) => label(start + bin * width);
+  const lastOf = (bin: number) =>
+    label(start + (bin + 1) * width - Number(isCounted));
   const items = Array.from(
     {length: bins[bins.length - 1].bin + 1},
-    (_, bin) => ({
-      label: `${readable(start + bin * width)} to under ${readable(start + (bin + 1) * width)}`,
-      value: bins.find(row => row.bin === bin)?.count ?? 0,
-    }),
+    (_, bin) => {
+      const value = bins.find(row => row.bin === bin)?.count ?? 0;
+      const ends = [...new Set([firstOf(bin), lastOf(bin)])];
+      return {
+        label: ends.join(isCounted ? ' to ' : ' to under '),
+        value,
+        figure: grouped(value),
+      };
+    },
   );
-  return {items, caption, ends: [start, start + items.length * width]};
+  return {items, caption, ends: [firstOf(0), lastOf(items.length - 1)]};
+};
+
+const percent = (share: number): string => {
+  const rounded = Math.round(share * 1000) / 10;
+  if (rounded === 0) {
+    return '<0.1%';
+  }
+  return rounded === 100 && share < 1 ? '>99.9%' : `${rounded}%`;
 };
 
 const pie: Reader = async (db, {id}, field) => {
-  const rows = await queryField<{label: string; count: number; total: number}>(
+  const rows = await queryTexts<{
+    label: string | null;
+    value: number;
+    total: number;
+  }>(
     db,
     id,
     field,
-    `SELECT value AS label, count(*) AS count, sum(count(*)) OVER () AS total
-     FROM cells GROUP BY value ORDER BY count DESC, label LIMIT ${MOST_SLICES}`,
+    `SELECT cells.value AS label, count(*) AS value, sum(count(*)) OVER () AS total
+     FROM cells GROUP BY label ORDER BY label IS NOT NULL, count(*) DESC, label
+     LIMIT ${MOST_SLICES + 1}`,
   );
-  const items = rows.map(({label, count}) => ({label, value: count}));
-  const rest = (rows[0]?.total ?? 0) - sumOf(rows, row => row.count);
+  const total = rows[0]?.total ?? 0;
+  const blanks = rows[0]?.label === null ? rows[0].value : 0;
+  const named = rows
+    .flatMap(({label, value}) => (label === null ? [] : {label, value}))
+    .slice(0, MOST_SLICES);
+  const others = total - blanks - sumOf(named, ({value}) => value);
+  const slices: Omit<ChartItem, 'figure'>[] = [
+    ...named,
+    {label: 'All others', value: others, gathers: 'others'},
+    {label: 'Blank', value: blanks, gathers: 'blanks'},
+  ];
   return {
-    items: rest > 0 ? [...items, {label: 'All others', value: rest}] : items,
+    items: slices
+      .filter(({value}) => value > 0 && named.length > 0)
+      .map(slice => ({
+        ...slice,
+        figure: `${grouped(slice.value)} (${percent(slice.value / total)})`,
+      })),
     caption: `Rows by ${field.name}`,
   };
 };

@@ -1,44 +1,60 @@
 import type {Layer} from '../../models/layer';
-import type {SqlReader} from '../../models/sql';
+import type {FeatureExtras} from '../../models/layerDraft';
 import {cellText} from '../../utils/cellText';
+import {exactJson, parseCells, parseExact} from '../attributes/exactNumbers';
 import type {Outgoing} from '../device/types';
+import type {FeatureRow, RowSource} from '../storage/features';
 import {writeCollection} from './collectionWriter';
-import {attributesOf, forEachFeatureBatch} from '../storage/features';
 import {BYTE_ORDER_MARK, csvText} from './csvText';
+import {placeColumns} from './placeColumns';
 
-export const layerAsGeoJson = (db: SqlReader, {id, name}: Layer): Outgoing => ({
+/** Takes rows in order, since a region's first row holds the shape of the others. */
+const createFeatureWriter = (): ((row: FeatureRow) => string) => {
+  const regions = new Map<number | undefined, string>();
+  return ({featureId, geometry, props, extras}) => {
+    const {id, idField, regionRow}: FeatureExtras = parseExact(extras ?? '{}');
+    if (regionRow === featureId) {
+      regions.set(regionRow, geometry);
+    }
+    const opening = exactJson({type: 'Feature', id}).slice(0, -1);
+    const properties = idField
+      ? exactJson({...parseExact(props), [idField]: undefined})
+      : props;
+    return `${opening},"properties":${properties},"geometry":${regions.get(regionRow) ?? geometry}}`;
+  };
+};
+
+export const layerAsGeoJson = (
+  {name}: Layer,
+  forEachBatch: RowSource,
+): Outgoing => ({
   name: `${name}.geojson`,
   mimeType: 'application/geo+json',
-  write: append =>
-    writeCollection(append, add =>
-      forEachFeatureBatch(db, id, rows =>
-        add(
-          rows.map(
-            row =>
-              `{"type":"Feature","properties":${row.props},"geometry":${row.geometry}}`,
-          ),
-        ),
-      ),
-    ),
+  write: append => {
+    const textOf = createFeatureWriter();
+    return writeCollection(append, add =>
+      forEachBatch(rows => add(rows.map(textOf))),
+    );
+  },
 });
 
 export const layerAsCsv = (
-  db: SqlReader,
-  {id, name, facts}: Layer,
+  layer: Layer,
+  forEachBatch: RowSource,
 ): Outgoing => ({
-  name: `${name}.csv`,
+  name: `${layer.name}.csv`,
   mimeType: 'text/csv',
   write: async append => {
-    const columns = facts.fields.map(field => field.name);
-    await append(BYTE_ORDER_MARK + csvText([columns]));
-    await forEachFeatureBatch(db, id, rows =>
-      append(
-        csvText(
-          rows
-            .map(attributesOf)
-            .map(row => columns.map(column => cellText(row[column]))),
-        ),
-      ),
-    );
+    const fields = layer.facts.fields.map(field => field.name);
+    const place = await placeColumns(layer, forEachBatch);
+    const cellsOf = ({props, geometry}: FeatureRow) => {
+      const cells = parseCells(props);
+      return fields
+        .map(field => cells[field])
+        .concat(place.cellsOf(geometry))
+        .map(cellText);
+    };
+    await append(BYTE_ORDER_MARK + csvText([[...fields, ...place.names]]));
+    await forEachBatch(rows => append(csvText(rows.map(cellsOf))));
   },
 });

@@ -1,6 +1,7 @@
 import type {Position} from 'geojson';
 import type {
   Attributes,
+  FeatureExtras,
   FeatureSink,
   IncomingFeature,
 } from '../../models/layerDraft';
@@ -35,6 +36,7 @@ export interface FeatureFlow {
     geometry: unknown,
     properties: Attributes,
     toLonLat?: (xy: Position) => Position,
+    extras?: FeatureExtras,
   ): void;
   omit: Omissions['add'];
   /** Call often: yields, and hands a batch on once there is enough. */
@@ -72,9 +74,13 @@ export const createFeatureFlow = (
       batch.push(feature);
       appearances += feature.appearances?.length ?? 0;
     },
-    add: (value, properties, toLonLat) => {
+    add: (value, properties, toLonLat, extras) => {
       const geometry = checkGeometry(value, toLonLat);
-      batch.push({geometry: geometry === 'bad' ? null : geometry, properties});
+      batch.push({
+        geometry: geometry === 'bad' ? null : geometry,
+        properties,
+        extras,
+      });
       if (geometry === 'bad') {
         omissions.add(
           BAD_COORDINATES,

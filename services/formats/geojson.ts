@@ -1,5 +1,6 @@
 import type {Position} from 'geojson';
 import type {ByteSource} from '../../models/bytes';
+import type {FeatureExtras} from '../../models/layerDraft';
 import {crsCode, WGS84} from '../crs/crsCode';
 import {toWgs84} from '../crs/toWgs84';
 import {decodeText} from '../text/decodeText';
@@ -11,6 +12,7 @@ import type {JsonObject} from './json/values';
 import type {FormatReader} from './types';
 
 const TAIL_BYTES = 16 * 1024;
+const ID_FIELDS = ['id', 'feature id'];
 const DEFAULT_CRS = `EPSG:${WGS84}`;
 
 const crsName = (member: unknown): string => {
@@ -50,6 +52,24 @@ const asFeature = (item: unknown): JsonObject => {
   throw new Error(
     `This JSON holds something other than GeoJSON features. ${CONVERT_HINT}`,
   );
+};
+
+/** Adds a feature's own id to its attributes, unless they hold it already. */
+const showId = (
+  id: unknown,
+  properties: JsonObject,
+): FeatureExtras | undefined => {
+  if (id === undefined || id === null) {
+    return undefined;
+  }
+  if (properties.id === id) {
+    return {id};
+  }
+  const idField = ID_FIELDS.find(name => !(name in properties));
+  if (idField) {
+    properties[idField] = id;
+  }
+  return {id, idField};
 };
 
 /** The root is a collection, a list of features, a feature or a geometry. */
@@ -92,10 +112,8 @@ export const readGeoJson: FormatReader = async (file, {signal}) =>
           converters.set(crs, await toWgs84(crs, notes));
         }
         const properties = recordOf(feature.properties);
-        if (feature.id !== undefined) {
-          properties.id ??= feature.id;
-        }
-        flow.add(feature.geometry, properties, converters.get(crs));
+        const extras = showId(feature.id, properties);
+        flow.add(feature.geometry, properties, converters.get(crs), extras);
       }
     };
 

@@ -1,11 +1,10 @@
 import {gpx} from '@tmcw/togeojson';
 import type {Position} from 'geojson';
 import type {Attributes} from '../../models/layerDraft';
-import {shortWay} from '../geometry/dateLine';
 import {featureLayer} from './drafts';
 import type {FeatureFlow} from './featureFlow';
 import {assertTrackLength} from '../../utils/limits';
-import {decimalOf, numberOrText} from './numbers';
+import {attributeOf, decimalOf, numberOrText} from './numbers';
 import type {FormatReader} from './types';
 import {createVertexValues} from './vertexValues';
 import {streamXml} from './xml/streamXml';
@@ -29,7 +28,7 @@ const attributesOf = (item: XmlNode): Attributes => {
   const rest = nodesIn(item).filter(({name}) => name !== 'link');
   forEachLeaf(xmlNode('', rest), (name, text) => {
     if (!(properties.stroke && LINE_STYLE_LEAVES.includes(name))) {
-      properties[name] ??= numberOrText(text);
+      properties[name] ??= attributeOf(text);
     }
   });
   return properties;
@@ -74,7 +73,7 @@ const createPath = (flow: FeatureFlow) => {
       assertTrackLength(++count);
     },
     finish: (item: XmlNode) => {
-      const lines = Array.from(segments.values(), shortWay);
+      const lines = [...segments.values()];
       flow.add(
         lines.length === 1
           ? {type: 'LineString', coordinates: lines[0]}
@@ -91,13 +90,23 @@ const createPath = (flow: FeatureFlow) => {
 export const readGpx: FormatReader = async (file, {signal}) =>
   featureLayer(file, 'GPX', signal, flow => {
     let path = createPath(flow);
+    // Garmin lists the road's bends after a route point inside that point.
+    const bends: XmlNode[] = [];
     return streamXml(file, {
       pause: flow.advance,
       take: (node, parent) => {
         switch (node.name) {
           case 'trkpt':
-          case 'rtept':
             path.addPoint(node, parent);
+            return true;
+          case 'rpt':
+          case 'AutoroutePoint':
+            assertTrackLength(bends.push(xmlNode('', [], node.attributes)));
+            return true;
+          case 'rtept':
+            [node, ...bends.splice(0)].forEach(point =>
+              path.addPoint(point, parent),
+            );
             return true;
           case 'trk':
           case 'rte':

@@ -27,6 +27,8 @@ export interface CsvTools {
 export interface CsvTable {
   name: string;
   columns: string[];
+  /** Those that regions can be shaded by. */
+  numberColumns: string[];
   suggested: CsvChoice;
   preview(choice: CsvChoice, tools: CsvTools): Promise<CsvOutcome>;
   toDraft(choice: CsvChoice, tools: CsvTools): LayerDraft;

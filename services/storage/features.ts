@@ -1,5 +1,10 @@
-import type {Attributes, IncomingFeature} from '../../models/layerDraft';
+import type {
+  Attributes,
+  FeatureExtras,
+  IncomingFeature,
+} from '../../models/layerDraft';
 import type {SqlReader, SqlStatement} from '../../models/sql';
+import {exactJson, parseCells} from '../attributes/exactNumbers';
 
 /** A stored feature. Its parts stay JSON text until someone needs them. */
 export interface FeatureRow {
@@ -8,51 +13,75 @@ export interface FeatureRow {
   geometry: string;
   props: string;
   appearances: string | null;
+  extras: string | null;
 }
+
+/** Hands over every row of a layer in order, a batch at a time. */
+export type RowSource = (
+  take: (rows: FeatureRow[]) => Promise<void>,
+) => Promise<void>;
 
 const BATCH_ROWS = 5000;
 const BATCH_CHARACTERS = 4_000_000;
-const COLUMNS = 'featureId, geometry, props, appearances';
+const COLUMNS = 'featureId, geometry, props, appearances, extras';
 
 export const toFeatureRow = (
-  {geometry, properties, appearances}: IncomingFeature,
+  {geometry, properties, appearances, extras}: IncomingFeature,
   featureId: number,
 ): FeatureRow => ({
   featureId,
-  geometry: JSON.stringify(geometry),
-  props: JSON.stringify(properties),
+  geometry: JSON.stringify(
+    (extras?.regionRow ?? featureId) === featureId ? geometry : null,
+  ),
+  props: exactJson(properties),
   appearances: appearances ? JSON.stringify(appearances) : null,
+  extras: extras ? exactJson(extras) : null,
 });
 
 export const attributesOf = (row: Pick<FeatureRow, 'props'>): Attributes =>
   JSON.parse(row.props);
 
+export const extrasOf = ({
+  extras,
+}: Pick<FeatureRow, 'extras'>): FeatureExtras =>
+  extras ? JSON.parse(extras) : {};
+
 export const putFeatures = (
   layerId: string,
   rows: FeatureRow[],
 ): SqlStatement => ({
-  sql: `INSERT OR REPLACE INTO features (layerId, ${COLUMNS}) VALUES (?, ?, ?, ?, ?)`,
+  sql: `INSERT OR REPLACE INTO features (layerId, ${COLUMNS}) VALUES (?, ?, ?, ?, ?, ?)`,
   rows: rows.map(row => [
     layerId,
     row.featureId,
     row.geometry,
     row.props,
     row.appearances,
+    row.extras,
   ]),
 });
 
+/** With its attributes as the table shows them. */
 export const readFeature = async (
   db: SqlReader,
   layerId: string,
   featureId: number,
 ): Promise<IncomingFeature | undefined> => {
   const [row] = await db.all<FeatureRow>(
-    'SELECT geometry, props FROM features WHERE layerId = ? AND featureId = ?',
+    'SELECT geometry, props, extras FROM features WHERE layerId = ? AND featureId = ?',
     [layerId, featureId],
   );
-  return (
-    row && {geometry: JSON.parse(row.geometry), properties: attributesOf(row)}
-  );
+  if (!row) {
+    return undefined;
+  }
+  const extras = extrasOf(row);
+  const {regionRow = featureId} = extras;
+  const region =
+    regionRow < featureId && (await readFeature(db, layerId, regionRow));
+  return {
+    ...(region || {geometry: JSON.parse(row.geometry), extras}),
+    properties: parseCells(row.props),
+  };
 };
 
 /** Hands over every feature of a layer in order, a few megabytes at a time. */

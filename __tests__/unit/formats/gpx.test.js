@@ -54,3 +54,23 @@ test('can be cancelled in the middle of one long track', async () => {
   await expect(drafts[0].readFeatures(sink)).rejects.toThrow('Cancelled');
   expect(sink).not.toHaveBeenCalled();
 });
+
+test("follows a Garmin route's road between its points", async () => {
+  const stop = (lon, ...bends) =>
+    `<rtept lat="1" lon="${lon}"><name>At ${lon}</name><extensions><gpxx:RoutePointExtension>${bends
+      .map(
+        bend =>
+          `<gpxx:rpt lat="2" lon="${bend}"><gpxx:Subclass>00FF</gpxx:Subclass></gpxx:rpt>`,
+      )
+      .join('')}</gpxx:RoutePointExtension></extensions></rtept>`;
+  const layer = await load(
+    'a.gpx',
+    `<gpx><rte>${stop(1, 2, 3)}${stop(4, 5)}${stop(6)}</rte></gpx>`,
+  );
+  expect(layer.geometries[0].coordinates.join(' ')).toBe(
+    '1,1 2,2 3,2 4,1 5,2 6,1',
+  );
+  expect(layer.rows[0].coordinateProperties).toEqual({
+    name: ['At 1', null, null, 'At 4', null, 'At 6'],
+  });
+});

@@ -2,6 +2,7 @@ import {zipSync} from 'fflate';
 import {withDiskFile} from '../../../scripts/inspect/diskFile';
 import {openNodeDatabase} from '../../../scripts/nodeDatabase';
 import {createFeatureSummary} from '../../../services/attributes';
+import {exactJson, parseCells} from '../../../services/attributes/exactNumbers';
 import {openArchive} from '../../../services/device/archive.web';
 import {memoryFile} from '../../../services/formats/memoryFile';
 import {readFile} from '../../../services/formats/readFile';
@@ -52,7 +53,7 @@ export const drain = async draft => {
     features,
     batchCount: batches.length,
     geometries: features.map(({geometry}) => geometry),
-    rows: features.map(({properties}) => properties),
+    rows: features.map(({properties}) => parseCells(exactJson(properties))),
   };
 };
 

@@ -1,3 +1,4 @@
+import iconv from 'iconv-lite';
 import {timeSpanOf} from '../../../services/attributes';
 import {pngOf} from './databases';
 import {load, zipOf} from './harness';
@@ -148,4 +149,46 @@ test('follows links inside a KMZ once each, and keeps its icons', async () => {
   expect(size).toEqual({width: 3, height: 5});
   expect([...layer.files.keys()]).toEqual([path]);
   expect(layer.notes).toEqual([expect.stringContaining('spare.kml')]);
+});
+
+const named = (name, declaration = '') =>
+  `${declaration}<kml><Placemark><name>${name}</name><Point><coordinates>1,2</coordinates></Point></Placemark></kml>`;
+
+test.each([
+  ['windows-1250', 'Łódź'],
+  ['ISO-8859-2', 'Žďár'],
+  ['windows-1251', 'Уфа'],
+  ['Shift_JIS', '東京'],
+])('honours a declaration of %s', async (encoding, name) => {
+  const bytes = iconv.encode(
+    named(name, `<?xml version="1.0" encoding="${encoding}"?>`),
+    encoding,
+  );
+  for (const content of [bytes, zipOf({'doc.kml': bytes})]) {
+    expect(await load('a', content)).toMatchObject({rows: [{name}], notes: []});
+  }
+});
+
+test.each([
+  ['a.kml', iconv.encode(named('Café de la Gare'), 'latin1')],
+  [
+    'a.kmz',
+    zipOf({'doc.kml': iconv.encode(named('Café de la Gare'), 'latin1')}),
+  ],
+  ['a.csv', iconv.encode('lat,lon,name\n1,2,Café de la Gare', 'latin1')],
+])('names the encoding that it guessed for %s', async (name, content) => {
+  expect((await load(name, content)).notes).toEqual([
+    expect.stringMatching(/read as (windows|ISO)-[\d-]+, which is a guess/),
+  ]);
+});
+
+test('says that a placemark with only an address is not drawn', async () => {
+  const layer = await load(
+    'a.kml',
+    '<kml><Placemark><address>1 High St</address></Placemark></kml>',
+  );
+  expect(layer.rows).toEqual([{address: '1 High St'}]);
+  expect(layer.notes).toEqual([
+    expect.stringMatching(/address but no coordinates.*1 High St/),
+  ]);
 });

@@ -73,9 +73,10 @@ const isOnEarth = ([lon, lat, height = 0]) =>
   Math.abs(lon) <= 360 && Math.abs(lat) <= 90.001 && Number.isFinite(height);
 
 /** What is wrong with the outcome: nothing, for valid layers or a plain sentence. */
-const faultsOf = async bytes => {
+const faultsOf = async (bytes, onRead) => {
   try {
     const layers = await layersOf(await open('file', bytes));
+    onRead(layers);
     const positions = layers.flatMap(({extent}) =>
       extent ? [extent.slice(0, 2)] : [],
     );
@@ -98,8 +99,16 @@ const faultsOf = async bytes => {
   }
 };
 
-const survivesMutation = (original, numRuns = 400) =>
-  fc.assert(
+const holdsSomething = ({geometries, files}) =>
+  geometries.some(Boolean) || files?.size > 0;
+
+/** A reader must also take the original, and those copies whose damage is harmless. */
+const survivesMutation = async (original, numRuns = 400) => {
+  const [whole] = await layersOf(await open('file', original));
+  expect(holdsSomething(whole)).toBe(true);
+  let read = 0;
+  const count = layers => (read += layers.some(holdsSomething));
+  await fc.assert(
     fc.asyncProperty(
       fc.array(fc.oneof(splice, swapValue), {minLength: 1, maxLength: 3}),
       async edits => {
@@ -107,11 +116,13 @@ const survivesMutation = (original, numRuns = 400) =>
           (result, edit) => edit(result),
           Buffer.from(original).toString('latin1'),
         );
-        expect(await faultsOf(Buffer.from(text, 'latin1'))).toEqual([]);
+        expect(await faultsOf(Buffer.from(text, 'latin1'), count)).toEqual([]);
       },
     ),
     {seed: Number(process.env.SEED ?? 8), numRuns},
   );
+  expect(read / numRuns).toBeGreaterThan(0.02);
+};
 
 const KML = `<kml><Style id="s"><IconStyle><color>ff0000ff</color><Icon><href>a.png</href></Icon></IconStyle></Style>
   <Placemark><styleUrl>#s</styleUrl><gx:Track><when>2020-01-01T00:00:00Z</when><gx:coord>1 2 3</gx:coord></gx:Track></Placemark></kml>`;

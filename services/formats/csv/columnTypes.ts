@@ -1,64 +1,51 @@
-import {decimalOf, isCode} from '../numbers';
+import {exactNumber} from '../../attributes/exactNumbers';
+import {isNoValue} from '../../attributes/noValue';
+import {decimalOf, exactDecimal, isCode} from '../numbers';
 import type {Omissions} from '../omissions';
+import {plainDegrees, withDecimalComma, withDecimalPoint} from './cellNumbers';
+import type {Spelling} from './cellNumbers';
 import type {Layout} from './layout';
 
-type CellReader = (cell: string) => string | number | null;
+interface ColumnReader {
+  /** Takes a cell that is not blank. */
+  attributeOf(cell: string): string | number;
+  /** The number to shade by, also from $1,200 or 12%; otherwise NaN. */
+  amountOf(cell: string): number;
+}
 
-const NO_VALUE =
-  /^(n\/?a|#n\/a|#[a-z/0]+[!?]|nan|-?inf(inity)?|null|none|--?|\.\.?|\?|–|—)$/i;
-const GROUPED_WITH_POINT =
-  /^[+-]?[1-9]\d{0,2}((,\d\d)*(,\d{3})+|([\s'’]\d{3})+)(\.\d+)?$/;
-const GROUPED_WITH_COMMA = /^[+-]?[1-9]\d{0,2}([.\s]\d{3})+(,\d+)?$/;
-/** (3.25) and 3.25-. Without a mark, (1) may be a footnote and 2- a grade. */
-const LEDGER_NEGATIVE = /^\((\d+[.,][\d.,]+)\)$|^(\d+[.,][\d.,]+)-$/;
+export interface ColumnTypes {
+  observe(cells: string[]): void;
+  finish(omit: Omissions['add']): ColumnReader[];
+}
+
+/** Most cells are spelled so, and need no more than this one test. */
+const PLAIN_NUMBER = /^-?(0|[1-9]\d{0,14})(\.\d+)?$/;
+const UNIT_SIGN = /\s?[$€£¥%]\s?/;
 /** With more words than this, a column is plainly one of text. */
 const MOST_STRAYS = 20;
 
-const plainMinus = (cell: string): string => {
-  if (cell[0] === '(' || cell[cell.length - 1] === '-') {
-    return cell.replace(LEDGER_NEGATIVE, '-$1$2');
-  }
-  return cell[0] === '−' ? `-${cell.slice(1)}` : cell;
-};
+const amountIn = (cell: string, spelling: Spelling): number =>
+  decimalOf(spelling(cell.replace(UNIT_SIGN, '')));
 
-const withDecimalPoint = (cell: string): number => {
-  const text = plainMinus(cell);
-  const plain = decimalOf(text);
-  return Number.isNaN(plain) && GROUPED_WITH_POINT.test(text)
-    ? Number(text.replace(/[,\s'’]/g, ''))
-    : plain;
-};
-
-const withDecimalComma = (cell: string): number => {
-  const text = plainMinus(cell);
-  const bare = GROUPED_WITH_COMMA.test(text)
-    ? text.replace(/[.\s]/g, '')
-    : text;
-  return bare.includes('.') ? NaN : decimalOf(bare.replace(',', '.'));
-};
-
-/** Degrees have no thousands, so either mark is the decimal one. */
-export const coordinateOf = (cell: string): number =>
-  decimalOf(plainMinus(cell).replace(',', '.').replace(/°$/, ''));
+export const isNumberCell = (cell: string): boolean =>
+  [withDecimalPoint, withDecimalComma].some(spelling =>
+    Number.isFinite(amountIn(cell, spelling)),
+  );
 
 const areOddOnesOut = (strays: string[], numbers: number): boolean =>
   strays.length > 0 &&
   strays.length <= Math.min(MOST_STRAYS, numbers / 2) &&
   !strays.some(isCode);
 
-const asText: CellReader = cell => cell || null;
-
-const asNumber =
-  (parse: (cell: string) => number): CellReader =>
-  cell => {
-    const value = parse(cell);
-    return Number.isNaN(value) ? null : value;
-  };
-
-interface ColumnTypes {
-  observe(cells: string[]): void;
-  finish(omit: Omissions['add']): CellReader[];
-}
+const readerOf = (spelling: Spelling, isNumeric: boolean): ColumnReader => ({
+  attributeOf: isNumeric
+    ? cell =>
+        spelling !== withDecimalComma && PLAIN_NUMBER.test(cell)
+          ? exactNumber(cell)
+          : (exactDecimal(spelling(cell)) ?? cell)
+    : cell => cell,
+  amountOf: cell => amountIn(cell, spelling),
+});
 
 /** Settles from whole columns which hold numbers, and with which decimal mark. */
 export const createColumnTypes = (
@@ -86,17 +73,22 @@ export const createColumnTypes = (
           return;
         }
         if (state.isCoordinate) {
-          marks.add(/[.,]/.exec(cell)?.[0] ?? '');
-        } else if (!NO_VALUE.test(cell)) {
+          marks.add(cell.includes('.') ? '.' : cell.includes(',') ? ',' : '');
+        } else if (
+          PLAIN_NUMBER.test(cell) &&
+          (!state.fitsComma || !cell.includes('.'))
+        ) {
+          state.numbers++;
+        } else if (!isNoValue(cell)) {
           // A mark that has lost to the other is not tried again.
           const isOpen = state.fitsPoint === state.fitsComma;
           const point =
             (isOpen || state.fitsPoint) && !isCode(cell)
-              ? withDecimalPoint(cell)
+              ? decimalOf(withDecimalPoint(cell))
               : NaN;
           const comma =
             (isOpen || state.fitsComma) && !isCode(cell)
-              ? withDecimalComma(cell)
+              ? decimalOf(withDecimalComma(cell))
               : NaN;
           state.fitsPoint &&= Number.isFinite(point);
           state.fitsComma &&= Number.isFinite(comma);
@@ -125,16 +117,16 @@ export const createColumnTypes = (
           doubtful,
         }) => {
           if (isCoordinate) {
-            return asNumber(coordinateOf);
+            return readerOf(plainDegrees, true);
           }
-          const parse =
+          const spelling =
             fitsComma && (prefersComma || !fitsPoint)
               ? withDecimalComma
               : withDecimalPoint;
           if (fitsPoint && fitsComma && doubtful && !isSettled) {
             omit(
               'Nothing in the file settles the decimal mark',
-              `${name}, where ${doubtful} is read as ${parse(doubtful)}`,
+              `${name}, where ${doubtful} is read as ${spelling(doubtful)}`,
             );
           }
           if (areOddOnesOut(strays, numbers)) {
@@ -143,9 +135,7 @@ export const createColumnTypes = (
               `${name}, "${strays[0]}"`,
             );
           }
-          return numbers > 0 && (fitsPoint || fitsComma)
-            ? asNumber(parse)
-            : asText;
+          return readerOf(spelling, numbers > 0 && (fitsPoint || fitsComma));
         },
       );
     },

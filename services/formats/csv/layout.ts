@@ -1,13 +1,16 @@
 import type {ByteSource} from '../../../models/bytes';
 import {openText} from '../../text/decodeText';
 import {assertFieldCount} from '../../../utils/limits';
-import {coordinateColumns, distinctNames} from './columnNames';
+import {coordinatePairs, distinctNames} from './columnNames';
+import {isHeader} from './header';
 import {parseRows} from './rows';
 import type {Row} from './rows';
 
 /** A comma comes last, since it also turns up in numbers and names. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_ROWS = 200;
+const FEWEST_SAMPLE_LINES = 5;
+const MOST_SAMPLE_CHARACTERS = 2_000_000;
 const LONGEST_NAME = 40;
 
 export interface Layout {
@@ -38,7 +41,8 @@ const tryDelimiter = (text: string, delimiter: string, hasMore: boolean) => {
   const named = rows.findIndex(
     ({cells}) =>
       cells.length >= width - 1 &&
-      coordinateColumns(cells.filter(cell => cell.length <= LONGEST_NAME)),
+      coordinatePairs(cells.filter(cell => cell.length <= LONGEST_NAME))
+        .length > 0,
   );
   const wide = rows.findIndex(({cells}) => cells.length >= width);
   const isMostlyWide =
@@ -56,12 +60,21 @@ const tryDelimiter = (text: string, delimiter: string, hasMore: boolean) => {
   };
 };
 
-const looksLikeData = (cell: string): boolean =>
-  /^-?\d+[.,]\d\d+$|^\d{5}$/.test(cell);
+/** The sample's cells in one column, without the blank ones. */
+export const valuesAt = ({sample}: Layout, index: number): string[] =>
+  sample.map(({cells}) => cells[index]).filter(Boolean);
 
 export const readLayout = async (file: ByteSource): Promise<Layout> => {
   const reader = openText(file);
-  const text = (await reader.next()) ?? '';
+  let text = '';
+  // One cell of WKT can outgrow a chunk.
+  do {
+    text += (await reader.next()) ?? '';
+  } while (
+    reader.progress() < 1 &&
+    text.length < MOST_SAMPLE_CHARACTERS &&
+    text.split(/[\r\n]+/).length < FEWEST_SAMPLE_LINES
+  );
   const [{delimiter, rows, index}] = DELIMITERS.map(candidate =>
     tryDelimiter(text, candidate, reader.progress() < 1),
   ).sort((a, b) => b.score - a.score);
@@ -70,8 +83,7 @@ export const readLayout = async (file: ByteSource): Promise<Layout> => {
   }
   const {number, cells} = rows[index];
   assertFieldCount(cells.length);
-  const hasHeader =
-    coordinateColumns(cells) !== null || !cells.some(looksLikeData);
+  const hasHeader = await isHeader(cells, rows.slice(index + 1));
   const firstRow = hasHeader ? number + 1 : number;
   return {
     delimiter,

@@ -1,38 +1,48 @@
 import type {Geometry} from 'geojson';
 import type {CsvChoice} from '../../../models/csvMapping';
-import {coordinateOf} from './columnTypes';
+import {decimalOf} from '../numbers';
+import {axisReaders} from './axes';
+import {withDecimalComma, withDecimalPoint} from './cellNumbers';
+import type {Layout} from './layout';
+import {PROJECTED, shown} from './reasons';
 import {regionFinder} from './regions';
+import {byWholePlace} from './wholePlace';
 import {zipOf} from './zips';
 import type {ZipBook} from './zips';
 
 /** Gives a row's geometry, or the reason why it has none. */
 type Placer = (cells: string[]) => Geometry | string;
 
-const shown = (cell: string): string => `"${cell.slice(0, 60)}"`;
+const isBeyondDegrees = (cell = ''): boolean =>
+  Math.abs(
+    decimalOf(cell) ||
+      decimalOf(withDecimalComma(cell)) ||
+      decimalOf(withDecimalPoint(cell)),
+  ) > 360;
 
-const degrees = (label: string, limit: number, cell = ''): number | string => {
-  const value = coordinateOf(cell);
-  if (Math.abs(value) <= limit) {
-    return value;
+/** The same column twice holds the whole position or shape. */
+export const byColumns = async (
+  layout: Layout,
+  latCol: string,
+  lonCol: string,
+  notes: string[],
+): Promise<Placer> => {
+  const [y, x] = [latCol, lonCol].map(name => layout.columns.indexOf(name));
+  if (x === y) {
+    return byWholePlace(layout, x, notes);
   }
-  if (cell === '') {
-    return `${label} is blank`;
-  }
-  return `${label} ${shown(cell)} is ${Number.isNaN(value) ? 'not a number' : `outside -${limit} to ${limit}`}`;
-};
-
-const byCoordinates =
-  (latIndex: number, lonIndex: number): Placer =>
-  cells => {
-    const lat = degrees('Latitude', 90, cells[latIndex]);
-    const lon = degrees('Longitude', 180, cells[lonIndex]);
-    if (typeof lat === 'string') {
-      return lat;
+  const [latOf, lonOf] = axisReaders(layout, y, x);
+  return cells => {
+    const lat = latOf(cells);
+    const lon = lonOf(cells);
+    if (typeof lat === 'number' && typeof lon === 'number') {
+      return {type: 'Point', coordinates: [lon, lat]};
     }
-    return typeof lon === 'string'
-      ? lon
-      : {type: 'Point', coordinates: [lon, lat]};
+    return isBeyondDegrees(cells[x]) && isBeyondDegrees(cells[y])
+      ? `${shown(`${cells[x]} ${cells[y]}`)} ${PROJECTED}`
+      : String(typeof lat === 'string' ? lat : lon);
   };
+};
 
 const byZip =
   (index: number, zips: ZipBook): Placer =>
@@ -40,10 +50,10 @@ const byZip =
     const code = zipOf(cell);
     if (!code) {
       return cell
-        ? `${shown(cell)} is not a zip code`
+        ? `${shown(cell)} is not a US zip code`
         : 'The zip code is blank';
     }
-    return zips.pointOf(code) ?? `Zip code ${code} was not found`;
+    return zips.pointOf(code) ?? `US zip code ${code} was not found`;
   };
 
 const byRegion = async (
@@ -64,24 +74,26 @@ const byRegion = async (
   };
 };
 
-/** `lookUpZips` fills the zip book from the column with the given index. */
+/** `zips` must know the table's codes before a row is placed. */
 export const createPlacer = async (
   {latCol, lonCol, regionField, regionType}: CsvChoice,
-  columns: string[],
-  lookUpZips: (index: number) => Promise<ZipBook>,
+  layout: Layout,
+  zips: ZipBook,
+  notes: string[],
 ): Promise<Placer> => {
+  const {columns} = layout;
   const [lat, lon, region] = [latCol, lonCol, regionField].map(name =>
     columns.indexOf(name ?? ''),
   );
   let place: Placer;
   if (lat >= 0 && lon >= 0) {
-    place = byCoordinates(lat, lon);
+    place = await byColumns(layout, columns[lat], columns[lon], notes);
   } else if (region < 0 || !regionType) {
     throw new Error(
       'Choose the latitude and longitude columns, or a region field and its type.',
     );
   } else if (regionType === 'zip') {
-    place = byZip(region, await lookUpZips(region));
+    place = byZip(region, zips);
   } else {
     place = await byRegion(region, regionType);
   }

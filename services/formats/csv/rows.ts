@@ -23,19 +23,45 @@ interface ParsedRows {
 const cleanCell = (cell: string): string =>
   cell[0] === '=' ? cell.replace(/^="([^"]*)"$/, '$1') : cell.trim();
 
+/** Quotes the cells that merely start with a quoted word, as `"Big" tree` does. */
+const quoteLooseCells = (text: string, delimiter: string): string => {
+  const ends = `${delimiter}\n`;
+  const quoted = new RegExp(
+    `(^|[${ends}])("(?:[^"]*"")*[^"]*"(?!"))([^${ends}]*)`,
+    'g',
+  );
+  return text.replace(quoted, (whole, before, start: string, rest: string) => {
+    // In "He said "no" twice" and "12" pipe", the outer marks enclose the cell.
+    const isEnclosed =
+      rest.split('"').length % 2 === 0 ||
+      (start.endsWith(' "') && rest.endsWith('"'));
+    return !rest.trim() || isEnclosed || start.includes('\n')
+      ? whole
+      : `${before}"${(start + rest).replace(/"/g, '""')}"`;
+  });
+};
+
 export const parseRows = (
   text: string,
   delimiter: string,
   {before, hasMore}: {before: number; hasMore: boolean},
 ): ParsedRows => {
   // A last carriage return may be half of a line end.
-  const lines = text.replace(/\r\n|\r(?!$)/g, '\n');
-  const parser = new Papa.Parser({delimiter, newline: '\n'});
-  const {data, errors, meta}: Papa.ParseResult<string[]> = parser.parse(
-    hasMore ? lines : lines.trimEnd(),
-    0,
-    hasMore,
-  );
+  let lines = text.includes('\r') ? text.replace(/\r\n|\r(?!$)/g, '\n') : text;
+  const parse = (): Papa.ParseResult<string[]> =>
+    new Papa.Parser({delimiter, newline: '\n'}).parse(
+      hasMore ? lines : lines.trimEnd(),
+      0,
+      hasMore,
+    );
+  let parsed = parse();
+  if (parsed.errors.length > 0) {
+    // The last line may be cut short, and waits for its other half.
+    const cut = hasMore ? lines.lastIndexOf('\n') + 1 : lines.length;
+    lines = quoteLooseCells(lines.slice(0, cut), delimiter) + lines.slice(cut);
+    parsed = parse();
+  }
+  const {data, errors, meta} = parsed;
   const rows: Row[] = [];
   data.forEach((raw, index) => {
     const cells = raw.map(cleanCell);
@@ -46,10 +72,14 @@ export const parseRows = (
       rows.push({number: before + index + 1, cells});
     }
   });
-  const suspects = new Set(errors.map(({row = 0}) => row));
-  const broken = [...suspects].find(row =>
-    data[row]?.some(cell => cell.includes('\n')),
-  );
+  // An error's index is where its cell starts.
+  const broken = errors.find(({row = 0, index}) =>
+    data[row]?.some(
+      cell =>
+        cell.includes('\n') &&
+        lines.startsWith(cell.split(/["\n]/, 1)[0], index),
+    ),
+  )?.row;
   return {
     rows,
     count: data.length,

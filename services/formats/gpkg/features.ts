@@ -1,6 +1,7 @@
 import type {Position} from 'geojson';
 import type {Attributes, FeatureSink} from '../../../models/layerDraft';
 import type {SqlReader, SqlValue} from '../../../models/sql';
+import {EXACT_MARK} from '../../attributes/exactNumbers';
 import {isWkt} from '../../crs/crsCode';
 import {toWgs84} from '../../crs/toWgs84';
 import {createFeatureFlow} from '../featureFlow';
@@ -28,12 +29,12 @@ export const converterFor = (
     .catch(() => (isWkt(definition) ? toWgs84(definition, notes) : null))
     .catch(() => null);
 
-/** Long integers come as text, which keeps their digits; a blob as its size. */
+/** Long integers come as marked text, which keeps their digits; a blob as its size. */
 const selection = (name: string): string => {
   const column = quoted(name);
   return `CASE
     WHEN typeof(${column}) = 'blob' THEN '(' || length(${column}) || ' bytes, not imported)'
-    WHEN typeof(${column}) = 'integer' AND length(${column}) > 15 THEN ${column} || ''
+    WHEN typeof(${column}) = 'integer' AND length(${column}) > 15 THEN '${EXACT_MARK}' || ${column}
     ELSE ${column} END AS ${column}`;
 };
 

@@ -1,8 +1,9 @@
 import type {ByteSource} from '../../../models/bytes';
+import {markLongIntegers} from '../../attributes/exactNumbers';
 import {openText} from '../../text/decodeText';
 import {assertFeatureSize} from '../../../utils/limits';
 import {createEndFinder} from './valueEnd';
-import {listOf, parseJson, parseWithNonFinite} from './values';
+import {listOf, parseJson, parseWithNonFinite, recordOf} from './values';
 
 export interface JsonCursor {
   /** The next character that is not space; empty at the end of the file. */
@@ -14,7 +15,25 @@ export interface JsonCursor {
   items(onItems: (items: unknown[]) => void | Promise<void>): Promise<void>;
 }
 
+const LONG_INTEGER = /(^|[^.\d])\d{16}/;
 const CUT_SHORT = 'The JSON ends too soon: the file is incomplete.';
+
+const holdsLongInteger = (value: unknown): boolean =>
+  typeof value === 'object' && value !== null
+    ? Object.values(value).some(holdsLongInteger)
+    : typeof value === 'number' && Math.abs(value) > Number.MAX_SAFE_INTEGER;
+
+/** Looking at the attributes is far quicker than searching the text for long ids. */
+const parseItems = (list: string): unknown[] => {
+  const items = listOf(parseWithNonFinite(list));
+  const isRounded = items
+    .map(recordOf)
+    .some(
+      ({id, properties}) =>
+        holdsLongInteger(id) || holdsLongInteger(properties),
+    );
+  return isRounded ? listOf(parseWithNonFinite(markLongIntegers(list))) : items;
+};
 
 /**
  * Items of a list mostly open alike, so the last such opening is likely the
@@ -29,7 +48,7 @@ const guessWholeItems = (
   try {
     return length > 0
       ? {
-          items: listOf(parseWithNonFinite(`[${text.slice(0, length)}]`)),
+          items: parseItems(`[${text.slice(0, length)}]`),
           length,
         }
       : null;
@@ -95,7 +114,9 @@ export const openJson = (
     }
     const source = earlier + text.slice(at, end);
     at = end;
-    return parseJson(source);
+    return parseJson(
+      LONG_INTEGER.test(source) ? markLongIntegers(source) : source,
+    );
   };
 
   const someItems = async (): Promise<unknown[]> => {

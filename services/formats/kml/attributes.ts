@@ -2,7 +2,7 @@ import {kml} from '@tmcw/togeojson';
 import type {Attributes} from '../../../models/layerDraft';
 import {htmlToText} from '../../text/htmlToText';
 import {isRecord} from '../json/values';
-import {numberOrText} from '../numbers';
+import {attributeOf} from '../numbers';
 import {
   forEachLeaf,
   nodesIn,
@@ -61,7 +61,7 @@ export const placemarkAttributes = (
     if (attributes[name] !== value) {
       attributes[name in attributes ? `${name} (data)` : name] = isText
         ? value
-        : numberOrText(value);
+        : attributeOf(value);
     }
   };
   const converted = convert(

@@ -72,8 +72,17 @@ export const readKmlDocument = async (
 
   const take = (node: XmlNode, parent: XmlNode): boolean => {
     if (node.name === 'Placemark') {
+      const geometry = shapes.geometryOf(node);
+      if (!geometry) {
+        flow.omit(
+          textIn(node, 'address')
+            ? 'Placemarks with an address but no coordinates are listed but not drawn'
+            : 'Placemarks with no coordinates are listed but not drawn',
+          textIn(node, 'name') || textIn(node, 'address') || 'unnamed',
+        );
+      }
       ready.push({
-        geometry: shapes.geometryOf(node),
+        geometry,
         own: {
           ...placemarkAttributes(node, textFields),
           ...shapes.trackAttributes(),
