@@ -3,6 +3,7 @@ import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import TapShield from './components/common/TapShield';
 import {layout} from './components/common/theme';
 import NoticeSheet from './components/feedback/NoticeSheet';
 import StartUp from './components/feedback/StartUp';
@@ -44,13 +45,12 @@ const App = ({sharedViewId}: Props) => {
           <Provider store={store}>
             <CameraProvider>
               <SensorProvider>
-                <IsSharedView value={Boolean(sharedViewId)}>
-                  <RootStack />
-                </IsSharedView>
+<IsSharedView value={Boolean(sharedViewId)}><RootStack /></IsSharedView>
               </SensorProvider>
               <TaskCard />
               <NoticeSheet />
               <Toast />
+<TapShield />
             </CameraProvider>
           </Provider>
         ) : (

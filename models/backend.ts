@@ -34,6 +34,8 @@ export interface ConversionReport {
 export interface ShareLink {
   id: string;
   url: string;
+  /** Only its maker gets this. Null for a link from before there were keys. */
+  deleteKey: string | null;
 }
 
 export interface ShareRecord extends ShareLink {

@@ -8,14 +8,18 @@ import type {TileRecipe} from './tileRecipe';
 export interface Snapshot {
   mapState: MapState;
   layers: Layer[];
+  /** Where the time slider stood, if it was open. */
+  time?: {layerId: string; moment: number};
 }
 
 const MAX_LAYERS = 200;
 const MAX_JSON_DEPTH = 8;
+const LAST_MOMENT = 8.64e15;
 
 const id = z.string().regex(/^[\w-]{1,64}$/, 'Expected an id');
 const fraction = z.number().min(0).max(1);
 const latitude = z.number().min(-90).max(90);
+const moment = z.number().min(-LAST_MOMENT).max(LAST_MOMENT);
 const zoom = z.number().min(0).max(32);
 const webAddress = z
   .string()
@@ -103,6 +107,7 @@ const field = z.object({
   time: z
     .object({
       order: z.enum(['dayFirst', 'monthFirst', 'ambiguous']).optional(),
+      unit: z.enum(['year', 'yyyymmdd', 'spreadsheetDay', 'second', 'ms']).optional(),
       endField: z.string().optional(),
     })
     .optional(),
@@ -156,6 +161,7 @@ const layer = z.object({
 
 export const snapshotSchema: z.ZodType<Snapshot> = z.object({
   mapState,
+  time: z.object({layerId: id, moment}).optional(),
   layers: z
     .array(z.unknown())
     .max(MAX_LAYERS, `A link holds at most ${MAX_LAYERS} layers`)

@@ -1,59 +1,55 @@
-import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import AppButton from '../components/common/AppButton';
+import {useContext, useState} from 'react';
 import AppText from '../components/common/AppText';
-import Card from '../components/common/Card';
+import LoadStatus from '../components/common/LoadStatus';
 import Page from '../components/common/Page';
-import WebFrame from '../components/common/WebFrame';
-import CopyCard from '../components/share/CopyCard';
-import SnapshotSummary from '../components/share/SnapshotSummary';
-import type {ShareLink} from '../models/backend';
-import {createShareLink} from '../redux/actions/sharing';
-import {useAppDispatch, useAppSelector} from '../redux/hooks/storeHooks';
-import {selectSnapshot} from '../redux/selectors/snapshot';
-import {embedCode} from '../services/share/embedCode';
+import {IsSharedView} from '../components/share/IsSharedView';
+import LinkRow from '../components/share/LinkRow';
+import MadeLink from '../components/share/MadeLink';
+import NewLinkCard from '../components/share/NewLinkCard';
+import type {Snapshot} from '../models/snapshot';
+import {
+  createShareLink,
+  deleteShareLink,
+  listShareLinks,
+} from '../redux/actions/sharing';
+import {useAppDispatch} from '../redux/hooks/storeHooks';
+import {useLoaded} from '../redux/hooks/useLoaded';
 
 const ShareScreen = () => {
   const dispatch = useAppDispatch();
-  const draft = useAppSelector(selectSnapshot);
-  const [link, setLink] = useState<ShareLink>();
+  const isSharedView = useContext(IsSharedView);
+  const stored = useLoaded(listShareLinks);
+  const [madeId, setMadeId] = useState<string>();
+  const links = stored.value ?? [];
+  const made = links.find(({id}) => id === madeId);
+  const create = async (snapshot: Snapshot) => {
+    setMadeId((await dispatch(createShareLink(snapshot)))?.id);
+    stored.retry();
+  };
   return (
     <Page>
-      <Card>
-        <SnapshotSummary draft={draft} />
-        {!link && (
-          <AppButton
-            icon="link"
-            label="Create link"
-            onPress={() =>
-              dispatch(createShareLink(draft.snapshot)).then(setLink)
-            }
-          />
-        )}
-      </Card>
-      {link && (
-        <>
-          <CopyCard name="Link" text={link.url} />
-          <CopyCard name="Embed code" text={embedCode(link.url)} />
-          <AppText weight="bold" tone="navy">
-            Embed preview
-          </AppText>
-          <View style={styles.preview}>
-            <WebFrame url={link.url} title="Embed preview" />
-          </View>
-        </>
+      {isSharedView && (
+        <AppText>
+          This shared view is temporary: a link that you make here can be
+          deleted only until you leave.
+        </AppText>
       )}
+      {made ? <MadeLink url={made.url} /> : <NewLinkCard onCreate={create} />}
+      {links.length > 0 && (
+        <AppText role="heading" weight="bold" tone="navy">
+          Your links
+        </AppText>
+      )}
+      {links.map(link => (
+        <LinkRow
+          key={link.id}
+          link={link}
+          onDelete={() => dispatch(deleteShareLink(link)).then(stored.retry)}
+        />
+      ))}
+      <LoadStatus of={stored} />
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  preview: {
-    height: 480,
-    borderRadius: 12,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
-});
 
 export default ShareScreen;

@@ -2,7 +2,10 @@ import {mkdirSync} from 'node:fs';
 import path from 'node:path';
 import Sqlite, {type Database} from 'better-sqlite3';
 
-const SCHEMA = `
+/** Entry n takes a database from `user_version` n to n + 1. */
+const MIGRATIONS = [
+  // The first release made these tables and set no version.
+  `
   CREATE TABLE IF NOT EXISTS shares (
     id TEXT PRIMARY KEY,
     snapshot TEXT NOT NULL,
@@ -18,7 +21,10 @@ const SCHEMA = `
     resultBytes INTEGER NOT NULL DEFAULT 0,
     endedAt INTEGER
   ) STRICT;
-`;
+`,
+  `ALTER TABLE shares ADD COLUMN deleteKeyHash TEXT;
+   ALTER TABLE jobs ADD COLUMN origin TEXT;`,
+];
 
 export const openDatabase = (dataDir: string): Database => {
   mkdirSync(dataDir, {recursive: true});
@@ -26,5 +32,12 @@ export const openDatabase = (dataDir: string): Database => {
   database.pragma('journal_mode = WAL');
   // A link that was handed out must outlive a power cut.
   database.pragma('synchronous = FULL');
-  return database.exec(SCHEMA);
+  const version = database.pragma('user_version', {simple: true}) as number;
+  if (version < MIGRATIONS.length) {
+    database.transaction(() => {
+      MIGRATIONS.slice(version).forEach(step => database.exec(step));
+      database.pragma(`user_version = ${MIGRATIONS.length}`);
+    })();
+  }
+  return database;
 };

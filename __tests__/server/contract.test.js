@@ -140,6 +140,23 @@ describe.each([
     expect((await client.createShare(snapshot, signal)).id).not.toBe(id);
   });
 
+  test('its maker alone can delete a link', async () => {
+    const snapshot = {mapState, layers: []};
+    const link = await client.createShare(snapshot, signal);
+    const other = await client.createShare(snapshot, signal);
+    for (const deleteKey of [null, link.id, other.deleteKey]) {
+      await expect(
+        client.deleteShare({...link, deleteKey}, signal),
+      ).rejects.toMatchObject({status: 403});
+    }
+    expect(await client.readShare(link.id)).toEqual(snapshot);
+
+    await client.deleteShare(link, signal);
+    await client.deleteShare(link, signal);
+    await expect(client.readShare(link.id)).rejects.toMatchObject({status: 404});
+    expect(await client.readShare(other.id)).toEqual(snapshot);
+  });
+
   test('refuses a local layer, and knows no made-up link', async () => {
     const snapshot = {mapState, layers: [layer({source: 'roads.mbtiles'})]};
     await expect(client.createShare(snapshot, signal)).rejects.toMatchObject({

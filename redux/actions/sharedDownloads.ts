@@ -1,11 +1,13 @@
 import type {Layer} from '../../models/layer';
 import type {LayerDraft} from '../../models/layerDraft';
+import type {Snapshot} from '../../models/snapshot';
 import {withFileContents} from '../../services/layers/withFileContents';
 import {openResource} from '../../services/remote/openResource';
 import type {AsyncThunk} from '../store/createStore';
 import {putLayers} from './addLayers';
 import {csvTools} from './addTables';
 import {runTask, type Task} from './tasks';
+import {resumeTimeSlider} from './time';
 
 const download =
   (
@@ -43,7 +45,7 @@ const download =
 
 /** A link holds no features, so the visitor fetches them from their source. */
 export const downloadSharedLayers =
-  (layers: Layer[]): AsyncThunk =>
+  (layers: Layer[], time: Snapshot['time']): AsyncThunk =>
   async dispatch => {
     for (const layer of layers) {
       const wording = {
@@ -51,5 +53,9 @@ export const downloadSharedLayers =
         failure: `Could not load ${layer.name}`,
       };
       await dispatch(runTask(wording, task => download(layer, task)));
+    }
+    const timed = layers.find(({id}) => id === time?.layerId);
+    if (timed && time) {
+      await dispatch(resumeTimeSlider(timed, time.moment));
     }
   };

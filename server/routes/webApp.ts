@@ -16,6 +16,6 @@ export const webAppRoutes = async (
   );
   if (existsSync(webDir)) {
     await app.register(fastifyStatic, {root: webDir, preCompressed: true});
-    app.get('/s/:id', (_request, reply) => reply.sendFile('index.html'));
+    app.get('/s/*', (_request, reply) => reply.sendFile('index.html'));
   }
 };

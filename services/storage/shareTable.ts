@@ -6,4 +6,5 @@ export const shareTable = defineTable<ShareRecord>('shares', {
   url: 'plain',
   createdAt: 'plain',
   snapshot: 'json',
+  deleteKey: 'plain',
 });

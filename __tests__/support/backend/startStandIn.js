@@ -80,6 +80,7 @@ exports.startStandIn = async () => {
     // It serves no pages, so a browser always calls it from another origin.
     reply.header('access-control-allow-origin', '*');
     reply.header('access-control-allow-headers', '*');
+    reply.header('access-control-allow-methods', '*');
     reply.header('access-control-expose-headers', '*');
     if (request.method === 'OPTIONS') {
       return reply.code(204).send();
@@ -131,10 +132,19 @@ exports.startStandIn = async () => {
   );
 
   app.post('/share', async ({body}) => {
-    const id = keep(shares, parseInput(snapshotSchema, body));
-    return {id, url: `${url}/s/${id}`};
+    const snapshot = parseInput(snapshotSchema, body);
+    const deleteKey = randomUUID();
+    const id = keep(shares, {snapshot, deleteKey});
+    return {id, url: `${url}/s/${id}`, deleteKey};
   });
-  app.get('/share/:id', async request => find(shares, request));
+  app.get('/share/:id', async request => find(shares, request).snapshot);
+  app.delete('/share/:id', async ({params: {id}, headers}) => {
+    if (shares.has(id) && shares.get(id).deleteKey !== headers['x-delete-key']) {
+      throw new Refusal(403, 'This is not the key of the link.');
+    }
+    shares.delete(id);
+    return {};
+  });
 
   const url = await app.listen({host: '127.0.0.1', port: 0});
   return {

@@ -50,6 +50,17 @@ export const createBackend = (baseUrl: string | null) => {
     ): Promise<ShareLink> =>
       send({method: 'post', url: '/share', data: snapshot, signal}),
 
+    deleteShare: (
+      {id, deleteKey}: ShareLink,
+      signal: AbortSignal,
+    ): Promise<unknown> =>
+      send({
+        method: 'delete',
+        url: `/share/${encodeURIComponent(id)}`,
+        headers: {'X-Delete-Key': deleteKey},
+        signal,
+      }),
+
     readShare: (id: string): Promise<Snapshot> =>
       send({url: `/share/${encodeURIComponent(id)}`}),
   };
