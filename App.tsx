@@ -45,12 +45,14 @@ const App = ({sharedViewId}: Props) => {
           <Provider store={store}>
             <CameraProvider>
               <SensorProvider>
-<IsSharedView value={Boolean(sharedViewId)}><RootStack /></IsSharedView>
+                <IsSharedView value={Boolean(sharedViewId)}>
+                  <RootStack />
+                </IsSharedView>
               </SensorProvider>
               <TaskCard />
               <NoticeSheet />
               <Toast />
-<TapShield />
+              <TapShield />
             </CameraProvider>
           </Provider>
         ) : (

@@ -1,4 +1,5 @@
 import type {Extent} from './geo';
+import type {LayerFacts} from './layer';
 import type {Snapshot} from './snapshot';
 
 export const MAX_ZIP_BATCH = 50;
@@ -21,6 +22,9 @@ export interface ConversionProgress {
   uploaded: number;
 }
 
+/** What the upload was, before it became WGS84 GeoJSON. */
+export type ConversionOrigin = Pick<LayerFacts, 'format' | 'crs'>;
+
 /** The reply to `GET /convert/:id`. */
 export interface ConversionReport {
   status: ConversionStatus;
@@ -29,6 +33,7 @@ export interface ConversionReport {
   error: string | null;
   /** Whatever was skipped or assumed. */
   notes: string[];
+  origin: ConversionOrigin | null;
 }
 
 export interface ShareLink {

@@ -107,7 +107,9 @@ const field = z.object({
   time: z
     .object({
       order: z.enum(['dayFirst', 'monthFirst', 'ambiguous']).optional(),
-      unit: z.enum(['year', 'yyyymmdd', 'spreadsheetDay', 'second', 'ms']).optional(),
+      unit: z
+        .enum(['year', 'yyyymmdd', 'spreadsheetDay', 'second', 'ms'])
+        .optional(),
       endField: z.string().optional(),
     })
     .optional(),

@@ -1,3 +1,4 @@
+import {useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import CatalogList from '../components/addData/CatalogList';
 import PickCard from '../components/addData/PickCard';
@@ -17,10 +18,16 @@ const TABS = [
   {value: 'convert', label: 'Convert'},
 ] as const;
 
+/** The Basemaps screen leads to a tab, for a basemap's tiles. */
+type Params = {tab: 'service' | 'tiles'} | undefined;
+
 const AddDataScreen = () => {
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('file');
+  const params = useRoute().params as Params;
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>(
+    params?.tab ?? 'file',
+  );
   const [service, setService] = useState<ServiceEntry>({
-    service: 'wms',
+    service: params ? 'xyzRaster' : 'wms',
     url: '',
   });
   return (

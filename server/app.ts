@@ -1,7 +1,10 @@
+import {rmSync} from 'node:fs';
 import rateLimit from '@fastify/rate-limit';
 import fastify, {type FastifyInstance} from 'fastify';
 import type {Config} from './config';
+import {jobsFolder} from './convert/task';
 import {openDatabase} from './database';
+import {isDiskFull} from './fullDisk';
 import {Refusal, sendError} from './refusal';
 import {basemapRoutes} from './routes/basemaps';
 import {convertRoutes} from './routes/convert';
@@ -11,8 +14,21 @@ import {webAppRoutes} from './routes/webApp';
 
 const MINUTE_MS = 60_000;
 
+/** A job that was filling the disk when the server died must not keep it down. */
+const openMakingRoom = (dataDir: string) => {
+  try {
+    return openDatabase(dataDir);
+  } catch (error) {
+    if (!isDiskFull(error)) {
+      throw error;
+    }
+    rmSync(jobsFolder(dataDir), {recursive: true, force: true});
+    return openDatabase(dataDir);
+  }
+};
+
 export const createApp = async (config: Config): Promise<FastifyInstance> => {
-  const database = openDatabase(config.dataDir);
+  const database = openMakingRoom(config.dataDir);
   const app = fastify({
     forceCloseConnections: true,
     trustProxy: config.trustProxy,

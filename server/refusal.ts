@@ -1,5 +1,6 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import type {ZodType} from 'zod';
+import {DISK_FULL, isDiskFull} from './fullDisk';
 
 /** A request that is turned down, with a sentence for the user. */
 export class Refusal extends Error {
@@ -34,5 +35,7 @@ export const sendError = (
     return reply.code(statusCode).send({error: message});
   }
   console.error(error);
-  return reply.code(500).send({error: 'The server failed. Try again later.'});
+  return isDiskFull(error)
+    ? reply.code(507).send({error: DISK_FULL})
+    : reply.code(500).send({error: 'The server failed. Try again later.'});
 };

@@ -153,7 +153,9 @@ describe.each([
 
     await client.deleteShare(link, signal);
     await client.deleteShare(link, signal);
-    await expect(client.readShare(link.id)).rejects.toMatchObject({status: 404});
+    await expect(client.readShare(link.id)).rejects.toMatchObject({
+      status: 404,
+    });
     expect(await client.readShare(other.id)).toEqual(snapshot);
   });
 

@@ -39,7 +39,11 @@ const convert = async (name, content) => {
     () => {},
     new AbortController().signal,
   );
-  return {features: await featuresIn(result), notes: result.notes};
+  return {
+    features: await featuresIn(result),
+    notes: result.notes,
+    origin: result.origin,
+  };
 };
 
 const zipOf = files =>
@@ -124,6 +128,58 @@ test('notes name what was skipped or assumed, and no attribute is overwritten', 
   ]);
 });
 
+/** The .shp and .shx of one point, by Esri's technical description. */
+const pointShapefile = (name, x, y) => {
+  const [shp, shx] = [128, 108].map(size => {
+    const file = Buffer.alloc(size);
+    file.writeInt32BE(9994, 0);
+    file.writeInt32BE(size / 2, 24);
+    file.writeInt32LE(1000, 28);
+    file.writeInt32LE(1, 32);
+    [x, y, x, y].forEach((edge, at) => file.writeDoubleLE(edge, 36 + at * 8));
+    file.writeInt32BE(10, 104);
+    return file;
+  });
+  shp.writeInt32BE(1, 100);
+  shp.writeInt32LE(1, 108);
+  shp.writeDoubleLE(x, 112);
+  shp.writeDoubleLE(y, 120);
+  shx.writeInt32BE(50, 100);
+  return {[`${name}.shp`]: shp, [`${name}.shx`]: shx};
+};
+
+test('a zip gives its good datasets, with their formats and systems, and names the rest', async () => {
+  const {features, notes, origin} = await convert(
+    'survey.zip',
+    zipOf({
+      ...pointShapefile('bare', 500000, 4000000),
+      // UTM zone 32 has its false origin on the equator at 9° east.
+      'mast.mif': `Version 300
+        CoordSys Earth Projection 8, 104, "m", 9, 0, 0.9996, 500000, 0
+        Columns 1
+        name Char(9)
+        Data
+        Point 500000 0`.replace(/^ +/gm, ''),
+      'mast.mid': '"Mast"\n',
+      ...pointShapefile('wells', 1, 2),
+      'wells.prj':
+        'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137,298.257223563]],PRIMEM["Greenwich",0],UNIT["Degree",0.0174532925199433]]',
+    }),
+  );
+  expect(features).toMatchObject([
+    {geometry: {coordinates: [9, 0]}, properties: {name: 'Mast'}},
+    {geometry: {coordinates: [1, 2]}},
+  ]);
+  expect(notes).toEqual([
+    expect.stringMatching(/^Left out: "bare" names no coordinate system/),
+    '"wells" has no attributes, since wells.dbf is missing.',
+  ]);
+  expect(origin).toEqual({
+    format: 'MapInfo File, ESRI Shapefile',
+    crs: 'World Geodetic System 1984 / Transverse Mercator, EPSG:4326',
+  });
+});
+
 test('every layer of a streamed format is read', async () => {
   const {features} = await convert(
     'map.osm',
@@ -159,6 +215,16 @@ test.each([
   ['plain.csv', 'holds no points, lines or areas', 'a,b\n1,2\n'],
   ['empty.gml', 'not vector data', ''],
   ['roads.shp', 'Zip the .shp with its .shx', 'x'],
+  [
+    'no-index.zip',
+    'lacks Roads.shx.',
+    zipOf({'A read-me.doc': 'x', 'Roads.SHP': 'x', 'Roads.DBF': 'x'}),
+  ],
+  [
+    'no-shapes.zip',
+    'lacks roads.shp.',
+    zipOf({'roads.cpg': 'x', 'roads.dbf': 'x', 'roads.shx': 'x'}),
+  ],
   ['cut.zip', 'damaged', zipOf({'a.topojson': topoJson}).subarray(0, 80)],
   ['huge.zip', 'the limit of 1024 MB', zipClaiming(2 ** 31)],
   ['understated.zip', 'damaged', zipClaiming(10)],

@@ -24,7 +24,11 @@ const StartUp = ({error, isSharedView, onRetry}: Props) => (
         {isSharedView && (
           <AppButton label="Open my own map" onPress={openOwnMap} />
         )}
-        <AppButton label="Try again" look={isSharedView ? 'quiet' : 'main'} onPress={onRetry} />
+        <AppButton
+          label="Try again"
+          look={isSharedView ? 'quiet' : 'main'}
+          onPress={onRetry}
+        />
       </Card>
     ) : null}
   </Gradient>

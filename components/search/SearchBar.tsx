@@ -12,12 +12,16 @@ const SearchBar = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const found = useAppSelector(state => state.markers.found);
+  const unpin = () => dispatch(placePinned(null));
   return (
     <View style={[layout.row, layout.raised, styles.bar]}>
       <Pressable
         role="button"
         aria-label="Search places or coordinates"
-        onPress={() => navigation.navigate('Search')}
+        onPress={() => {
+          unpin();
+          navigation.navigate('Search');
+        }}
         style={pressable([layout.row, layout.fill, styles.field])}>
         <Icon name="search" tone="teal" />
         <AppText
@@ -29,11 +33,7 @@ const SearchBar = () => {
         </AppText>
       </Pressable>
       {found && (
-        <IconButton
-          icon="close"
-          label="Remove the pin"
-          onPress={() => dispatch(placePinned(null))}
-        />
+        <IconButton icon="close" label="Remove the pin" onPress={unpin} />
       )}
     </View>
   );

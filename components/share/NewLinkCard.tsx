@@ -25,7 +25,9 @@ const NewLinkCard = ({onCreate}: Props) => {
     offers.filter(offer => offer.startsTicked).map(({layer}) => layer.id),
   );
   const offered = offers.map(({layer}) => layer);
-  const local = map.layers.filter(own => !offered.some(({id}) => id === own.id));
+  const local = map.layers.filter(
+    own => !offered.some(({id}) => id === own.id),
+  );
   const snapshot = buildSnapshot(
     map,
     offered.filter(({id}) => ticked.includes(id)).reverse(),

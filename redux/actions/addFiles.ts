@@ -2,24 +2,19 @@ import type {ByteSource} from '../../models/bytes';
 import type {Resource} from '../../models/catalog';
 import type {LonLat} from '../../models/geo';
 import type {LayerDraft} from '../../models/layerDraft';
+import {NeedsConversion} from '../../services/formats/otherFormats';
 import {pickFile} from '../../services/device/picker';
 import type {PickedFile} from '../../services/device/types';
 import {placedModel} from '../../services/layers/placedModel';
 import {withFileContents} from '../../services/layers/withFileContents';
+import {CancelledError} from '../../utils/errors';
 import type {AsyncThunk} from '../store/createStore';
 import {addLayers} from './addLayers';
 import type {AddStep} from './addSteps';
 import {addCatalog} from './catalogs';
-import {reporting} from './notices';
-import {requireConnection, runTask, type Task} from './tasks';
-
-const CONVERSION_LABELS = {
-  uploading: 'Uploading',
-  queued: 'Queued',
-  converting: 'Converting',
-  done: 'Done. Adding the layer',
-  failed: 'Failed',
-};
+import {convertToDrafts} from './convert';
+import {confirm, reporting} from './notices';
+import {runTask, type Task} from './tasks';
 
 /** `sublayers` names the part of `resource` that each draft came from. */
 export const addDrafts =
@@ -42,12 +37,8 @@ export const addDrafts =
       : dispatch(addLayers(arrivals, task));
   };
 
-export const addFile =
-  (
-    file: ByteSource & {notes?: string[]},
-    task: Task,
-    resource?: Resource,
-  ): AsyncThunk<AddStep> =>
+const addReadable =
+  (file: ByteSource, task: Task, resource?: Resource): AsyncThunk<AddStep> =>
   dispatch =>
     withFileContents(file, task.signal, async (contents): Promise<AddStep> => {
       switch (contents.type) {
@@ -59,9 +50,34 @@ export const addFile =
             catalogId: await dispatch(addCatalog(contents.text, file.name)),
           };
         case 'layers':
-          contents.drafts[0].notes.push(...(file.notes ?? []));
           return dispatch(addDrafts(contents.drafts, task, resource));
       }
+    });
+
+const addConverted =
+  (file: ByteSource, task: Task, resource?: Resource): AsyncThunk<AddStep> =>
+  async dispatch =>
+    dispatch(
+      addDrafts(await dispatch(convertToDrafts(file, task)), task, resource),
+    );
+
+/** A file that only Convert reads leaves the device once the user has agreed. */
+export const addFile =
+  (file: ByteSource, task: Task, resource?: Resource): AsyncThunk<AddStep> =>
+  dispatch =>
+    dispatch(addReadable(file, task, resource)).catch(async error => {
+      if (!(error instanceof NeedsConversion)) {
+        throw error;
+      }
+      const question = confirm(
+        `Convert ${file.name}?`,
+        'This format is read by the FieldGlobe server. The file is uploaded, and comes back as a layer.',
+        {label: 'Convert'},
+      );
+      if (!(await dispatch(question))) {
+        throw new CancelledError();
+      }
+      return dispatch(addConverted(file, task, resource));
     });
 
 const withPickedFile = (
@@ -89,25 +105,7 @@ export const addPickedFile = (): AsyncThunk<AddStep | undefined> =>
   withPickedFile('open', addFile);
 
 export const convertPickedFile = (): AsyncThunk<AddStep | undefined> =>
-  withPickedFile(
-    'convert',
-    (file, task) =>
-      async (dispatch, _getState, {backend}) => {
-        dispatch(requireConnection());
-        const converted = await (
-          await backend()
-        ).convertFile(
-          file,
-          ({status, uploaded}) =>
-            task.onProgress(
-              status === 'uploading' ? uploaded : null,
-              CONVERSION_LABELS[status],
-            ),
-          task.signal,
-        );
-        return dispatch(addFile(converted, task));
-      },
-  );
+  withPickedFile('convert', addConverted);
 
 export const placeModel = (
   draft: LayerDraft,

@@ -1,11 +1,13 @@
 import type {Layer} from '../../models/layer';
 import type {LayerDraft} from '../../models/layerDraft';
 import type {Snapshot} from '../../models/snapshot';
+import {NeedsConversion} from '../../services/formats/otherFormats';
 import {withFileContents} from '../../services/layers/withFileContents';
 import {openResource} from '../../services/remote/openResource';
 import type {AsyncThunk} from '../store/createStore';
 import {putLayers} from './addLayers';
 import {csvTools} from './addTables';
+import {convertToDrafts} from './convert';
 import {runTask, type Task} from './tasks';
 import {resumeTimeSlider} from './time';
 
@@ -40,7 +42,12 @@ const download =
       contents.type === 'table' && csv
         ? put([contents.table.toDraft(csv, dispatch(csvTools(task.signal)))])
         : put(contents.type === 'layers' ? contents.drafts : []),
-    );
+    ).catch(async error => {
+      if (!(error instanceof NeedsConversion)) {
+        throw error;
+      }
+      await put(await dispatch(convertToDrafts(opened.file, task)));
+    });
   };
 
 /** A link holds no features, so the visitor fetches them from their source. */

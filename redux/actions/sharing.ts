@@ -79,7 +79,10 @@ export const openSharedView =
       const {downloadSharedLayers} = await import('./sharedDownloads');
       // Not awaited: the downloads need the screens, for their progress and questions.
       dispatch(
-        downloadSharedLayers(layers.filter(layer => !streamed.includes(layer)), time),
+        downloadSharedLayers(
+          layers.filter(layer => !streamed.includes(layer)),
+          time,
+        ),
       );
     }
   };

@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import type {Place} from '../../models/backend';
 import type {Marker} from '../../models/marker';
+import {viewChanged} from './mapSlice';
 
 export const markerAdapter = createEntityAdapter<Marker>();
 
@@ -21,6 +22,13 @@ const markersSlice = createSlice({
       state.found = payload;
     },
   },
+  // In a tool, the pin would be taken for one of the tool's own marks.
+  extraReducers: builder =>
+    builder.addCase(viewChanged, (state, {payload: {tool = 'browse'}}) => {
+      if (tool !== 'browse') {
+        state.found = null;
+      }
+    }),
 });
 
 export const {markersPut, markerRemoved, placePinned} = markersSlice.actions;

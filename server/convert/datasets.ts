@@ -4,13 +4,11 @@ import {pipeline} from 'node:stream/promises';
 import {openPromise, type Entry} from 'yauzl';
 import {archiveErrors} from '../../services/device/archiveRules';
 import {MAX_UNPACKED_BYTES, MAX_ZIP_ENTRIES, MB} from '../limits';
+import {datasetsAmong, type Dataset} from './fileSets';
 import {jobPaths, UnfitFile, type Task} from './task';
 
 const FOLDER_OR_CLUTTER = /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$)/;
 const GEODATABASE = /^.*\.gdb(?=[\\/][^\\/]+$)/i;
-/** GDAL reads these by way of the main file, whose name they share. */
-const SIDECAR =
-  /\.(shx|dbf|prj|cpg|cst|sb[nx]|qix|qpj|qmd|shp\.xml|dat|map|id|ind|mid|xsd|gfs|csvt)$/i;
 
 /** Writes plain files only, and yauzl refuses false sizes and escaping paths. */
 const unzip = async (file: string, folder: string): Promise<string[]> => {
@@ -52,27 +50,16 @@ const unzip = async (file: string, folder: string): Promise<string[]> => {
   }
 };
 
-const withoutSidecars = (files: string[]): string[] => {
-  const stems = new Set(
-    files
-      .filter(file => !SIDECAR.test(file))
-      .map(file => file.replace(/\.\w+$/, '')),
-  );
-  return files.filter(
-    file => !(SIDECAR.test(file) && stems.has(file.replace(SIDECAR, ''))),
-  );
-};
-
-/** The paths that GDAL should open: the upload, or what a zip of them holds. */
+/** What GDAL should open: the upload, or what a zip of them holds. */
 export const findDatasets = async ({
   folder,
   fileName,
-}: Task): Promise<string[]> => {
+}: Task): Promise<Dataset[]> => {
   const {upload, unpacked} = jobPaths(folder);
   const file = path.join(upload, fileName);
   const {name, ext} = path.parse(fileName);
   if (ext.toLowerCase() !== '.zip') {
-    return [file];
+    return datasetsAmong([file]);
   }
   // Named as the zip is, since "roads.gdb.zip" may hold the tables directly.
   const files = await unzip(file, path.join(unpacked, name)).catch(error => {
@@ -80,7 +67,7 @@ export const findDatasets = async ({
       ? error
       : new UnfitFile(archiveErrors.damaged(fileName).message);
   });
-  return withoutSidecars([
+  return datasetsAmong([
     ...new Set(files.map(each => GEODATABASE.exec(each)?.[0] ?? each)),
   ]);
 };

@@ -1,4 +1,4 @@
-import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {appendFileSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import type initGdalJs from 'gdal3.js';
 import {decodeText} from '../../services/text/decodeText';
@@ -7,17 +7,37 @@ import {UnfitFile} from './task';
 /** The package's types describe its browser build, which has the same calls. */
 const initGdal: typeof initGdalJs = require('gdal3.js/node');
 
+const DISK_BLOCK_BYTES = 64 * 1024;
 const UNSUPPORTED_SHAPE = /unsupported as a GeoJSON geometry/;
+
+/** The part of PROJJSON that names a system. */
+export interface Crs {
+  name?: string;
+  id?: {authority: string; code: string | number};
+  source_crs?: Crs;
+  base_crs?: Crs;
+  datum?: {name: string};
+  conversion?: {name: string; method: {name: string}};
+}
 
 /** The part of `ogrinfo -json` that is used here. */
 interface LayerInfo {
   name: string;
   /** Negative for a format that is read as one stream, such as OSM. */
   featureCount: number;
-  geometryFields: {extent?: number[]; coordinateSystem: object | null}[];
+  geometryFields: {
+    extent?: number[];
+    coordinateSystem: {projjson?: Crs} | null;
+  }[];
+}
+
+interface DatasetInfo {
+  driverShortName?: string;
+  layers?: LayerInfo[];
 }
 
 export interface SourceLayer extends LayerInfo {
+  format: string;
   /** WGS84 GeoJSON, a feature to a line. */
   read(options: string[]): Promise<string>;
 }
@@ -56,6 +76,8 @@ export const startGdal = async (layerFile: string) => {
       .catch(() => {
         fault ??= 'It may be damaged.';
       });
+    // GDAL may not notice a full disk. This write does.
+    appendFileSync(layerFile, '\n'.repeat(DISK_BLOCK_BYTES));
     // The triangles of a multipatch show only now, and GeoJSON has none.
     if (UNSUPPORTED_SHAPE.test(fault ?? '') && !options.includes('-nlt')) {
       return readLayer(dataset, name, [...options, '-nlt', 'MULTIPOLYGON']);
@@ -72,9 +94,17 @@ export const startGdal = async (layerFile: string) => {
 
   const layersOf = async (file: string): Promise<SourceLayer[]> => {
     let dataset = await open(file);
-    const {layers = []}: {layers?: LayerInfo[]} = await gdal.ogrinfo(dataset);
+    const {driverShortName: format = '', layers = []}: DatasetInfo =
+      await gdal.ogrinfo(dataset);
+    // A MIF tells its coordinate system only to a query.
+    if (/\.mif$/i.test(file)) {
+      const sql = `SELECT * FROM ${JSON.stringify(layers[0].name)} LIMIT 0`;
+      const queried: DatasetInfo = await gdal.ogrinfo(dataset, ['-sql', sql]);
+      layers[0].geometryFields = (queried.layers ?? layers)[0].geometryFields;
+    }
     return layers.map(layer => ({
       ...layer,
+      format,
       read: async options => {
         // The layer before has used the stream up.
         if (layer.featureCount < 0) {

@@ -1,70 +1,67 @@
 import type {Database} from 'better-sqlite3';
 import type {ConversionStatus} from '../../models/backend';
-import type {Outcome} from './task';
 
-/** A file that brings the server down must not do so on every start. */
-const MAX_ATTEMPTS = 2;
-
-interface JobRow {
+export interface Job {
   id: string;
   fileName: string;
   status: ConversionStatus;
   attempts: number;
   error: string | null;
+  /** JSON, as is `origin`. */
   notes: string;
+  origin: string | null;
+  resultBytes: number;
+  endedAt: number | null;
 }
 
+/**
+ * Jobs live in memory, so that one can still fail and say why on a full disk.
+ * The database has a copy for the next start.
+ */
 export const createJobStore = (database: Database) => {
-  const rows = <Row = JobRow>(sql: string, ...values: unknown[]) =>
-    database.prepare<unknown[], Row>(sql).all(...values);
-  const run = (sql: string, ...values: unknown[]) => {
-    database.prepare(sql).run(...values);
+  const jobs = new Map(
+    database
+      .prepare<[], Job>('SELECT * FROM jobs')
+      .all()
+      .map(job => [job.id, job]),
+  );
+  const copy = (sql: string, job: Job) => {
+    try {
+      database.prepare(sql).run(job);
+    } catch (error) {
+      console.error(`A job was not recorded. ${error}`);
+    }
+  };
+  const save = (job: Job) => {
+    jobs.set(job.id, job);
+    const columns = Object.keys(job);
+    copy(
+      `REPLACE INTO jobs (${columns}) VALUES (${columns.map(name => `:${name}`)})`,
+      job,
+    );
   };
 
-  const end = (id: string, outcome: Outcome) =>
-    'error' in outcome
-      ? run(
-          "UPDATE jobs SET status = 'failed', error = ?, endedAt = ? WHERE id = ?",
-          outcome.error,
-          Date.now(),
-          id,
-        )
-      : run(
-          "UPDATE jobs SET status = 'done', notes = ?, resultBytes = ?, endedAt = ? WHERE id = ?",
-          JSON.stringify(outcome.notes),
-          outcome.resultBytes,
-          Date.now(),
-          id,
-        );
-
   return {
-    end,
+    /** Oldest first. */
+    all: () => [...jobs.values()],
+    find: (id: string) => jobs.get(id),
     add: (id: string, fileName: string) =>
-      run('INSERT INTO jobs (id, fileName) VALUES (?, ?)', id, fileName),
-    find: (id: string) => rows('SELECT * FROM jobs WHERE id = ?', id).at(0),
-    takeNext: () =>
-      rows(
-        `UPDATE jobs SET status = 'converting', attempts = attempts + 1
-         WHERE rowid = (SELECT min(rowid) FROM jobs WHERE status = 'queued')
-         RETURNING *`,
-      ).at(0),
-    load: () =>
-      rows<{open: number; keptBytes: number}>(
-        'SELECT total(endedAt IS NULL) AS open, total(resultBytes) AS keptBytes FROM jobs',
-      )[0],
-    removeEndedBefore: (time: number) =>
-      rows('DELETE FROM jobs WHERE endedAt < ? RETURNING *', time),
-    requeueInterrupted: database.transaction(() =>
-      rows(
-        "UPDATE jobs SET status = 'queued' WHERE status = 'converting' RETURNING *",
-      )
-        .filter(({attempts}) => attempts >= MAX_ATTEMPTS)
-        .forEach(({id}) =>
-          end(id, {
-            error:
-              'The server stopped during this conversion. Upload the file again.',
-          }),
-        ),
-    ),
+      save({
+        id,
+        fileName,
+        status: 'queued',
+        attempts: 0,
+        error: null,
+        notes: '[]',
+        origin: null,
+        resultBytes: 0,
+        endedAt: null,
+      }),
+    change: (job: Job, changes: Partial<Job>) =>
+      save(Object.assign(job, changes)),
+    remove: (job: Job) => {
+      jobs.delete(job.id);
+      copy('DELETE FROM jobs WHERE id = :id', job);
+    },
   };
 };

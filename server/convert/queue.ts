@@ -1,4 +1,10 @@
-import {createWriteStream, mkdirSync, readdirSync, rmSync} from 'node:fs';
+import {
+  createWriteStream,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  rmSync,
+} from 'node:fs';
 import path from 'node:path';
 import type {Writable} from 'node:stream';
 import type {Database} from 'better-sqlite3';
@@ -10,11 +16,15 @@ import {
 } from '../limits';
 import {newId} from '../newId';
 import {Refusal} from '../refusal';
-import {createJobStore} from './jobStore';
+import {createJobStore, type Job} from './jobStore';
 import {runInWorker} from './runInWorker';
-import {jobPaths} from './task';
+import {jobPaths, jobsFolder, type Outcome} from './task';
 
 const SWEEP_S = 60;
+/** A file that brings the server down must not do so on every start. */
+const MAX_ATTEMPTS = 2;
+const INTERRUPTED =
+  'The server stopped during this conversion. Upload the file again.';
 
 const remove = (folder: string) =>
   rmSync(folder, {recursive: true, force: true});
@@ -28,36 +38,69 @@ const safeName = (name: string): string =>
 
 export const createQueue = (database: Database, config: Config) => {
   const store = createJobStore(database);
-  const root = path.join(config.dataDir, 'conversion-jobs');
+  const root = jobsFolder(config.dataDir);
   const folderOf = (id: string) => path.join(root, id);
   const stopping = new AbortController();
   const running = new Set<Promise<void>>();
   let uploading = 0;
   let sweeper: ReturnType<typeof setInterval> | undefined;
 
-  const convert = async (id: string, fileName: string) => {
-    const folder = folderOf(id);
-    const {upload, work, result} = jobPaths(folder);
+  // Files go first, since recording the end needs room on the disk.
+  const end = (job: Job, outcome: Outcome) => {
+    const folder = folderOf(job.id);
+    const endedAt = Date.now();
+    if ('error' in outcome) {
+      remove(folder);
+      store.change(job, {...outcome, status: 'failed', endedAt});
+    } else {
+      const {upload, work} = jobPaths(folder);
+      [upload, work].forEach(remove);
+      store.change(job, {
+        status: 'done',
+        notes: JSON.stringify(outcome.notes),
+        origin: JSON.stringify(outcome.origin),
+        resultBytes: outcome.resultBytes,
+        endedAt,
+      });
+    }
+  };
+
+  const convert = async (job: Job) => {
+    const folder = folderOf(job.id);
+    const {work, result} = jobPaths(folder);
     // An interrupted attempt may have left some of these.
     [work, result].forEach(remove);
+    store.change(job, {status: 'converting', attempts: job.attempts + 1});
     const outcome = await runInWorker(
-      {folder, fileName, maxResultBytes: config.maxFileBytes},
+      {folder, fileName: job.fileName, maxResultBytes: config.maxFileBytes},
       config.convertTimeoutS,
       stopping.signal,
     );
     if (!stopping.signal.aborted) {
-      store.end(id, outcome);
-      ('error' in outcome ? [folder] : [upload, work]).forEach(remove);
+      end(job, outcome);
+    }
+  };
+
+  const resume = (job: Job) => {
+    const {upload, result} = jobPaths(folderOf(job.id));
+    if (job.status === 'done' && !existsSync(result)) {
+      store.remove(job);
+    } else if (!job.endedAt) {
+      if (job.attempts < MAX_ATTEMPTS && existsSync(upload)) {
+        store.change(job, {status: 'queued'});
+      } else {
+        end(job, {error: INTERRUPTED});
+      }
     }
   };
 
   const startWaitingJobs = () => {
     while (running.size < MAX_RUNNING_JOBS && !stopping.signal.aborted) {
-      const job = store.takeNext();
+      const job = store.all().find(({status}) => status === 'queued');
       if (!job) {
         return;
       }
-      const run = convert(job.id, job.fileName).finally(() => {
+      const run = convert(job).finally(() => {
         running.delete(run);
         startWaitingJobs();
       });
@@ -65,10 +108,15 @@ export const createQueue = (database: Database, config: Config) => {
     }
   };
 
-  const removeExpired = () =>
-    store
-      .removeEndedBefore(Date.now() - config.resultLifetimeS * 1000)
-      .forEach(({id}) => remove(folderOf(id)));
+  const removeExpired = () => {
+    const oldest = Date.now() - config.resultLifetimeS * 1000;
+    for (const job of store.all()) {
+      if (job.endedAt && job.endedAt < oldest) {
+        remove(folderOf(job.id));
+        store.remove(job);
+      }
+    }
+  };
 
   return {
     find: store.find,
@@ -79,7 +127,9 @@ export const createQueue = (database: Database, config: Config) => {
       name: string,
       write: (file: Writable) => Promise<void>,
     ): Promise<string> => {
-      const {open, keptBytes} = store.load();
+      const jobs = store.all();
+      const open = jobs.filter(({endedAt}) => !endedAt).length;
+      const keptBytes = jobs.reduce((sum, job) => sum + job.resultBytes, 0);
       if (
         open + uploading >= MAX_OPEN_JOBS ||
         keptBytes >= MAX_KEPT_RESULT_BYTES
@@ -106,14 +156,16 @@ export const createQueue = (database: Database, config: Config) => {
 
     start: () => {
       mkdirSync(root, {recursive: true});
-      const brokenUploads = readdirSync(root).filter(id => !store.find(id));
-      brokenUploads.map(folderOf).forEach(remove);
+      const leftovers = readdirSync(root).filter(
+        id => (store.find(id)?.status ?? 'failed') === 'failed',
+      );
+      leftovers.map(folderOf).forEach(remove);
       removeExpired();
       sweeper = setInterval(
         removeExpired,
         Math.min(SWEEP_S, config.resultLifetimeS) * 1000,
       );
-      store.requeueInterrupted();
+      store.all().forEach(resume);
       startWaitingJobs();
     },
 

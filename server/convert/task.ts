@@ -1,4 +1,5 @@
 import path from 'node:path';
+import type {ConversionOrigin} from '../../models/backend';
 import {MB} from '../limits';
 
 export interface Task {
@@ -7,7 +8,12 @@ export interface Task {
   maxResultBytes: number;
 }
 
-export type Outcome = {notes: string[]; resultBytes: number} | {error: string};
+export type Outcome =
+  | {notes: string[]; origin: ConversionOrigin; resultBytes: number}
+  | {error: string};
+
+export const jobsFolder = (dataDir: string): string =>
+  path.join(dataDir, 'conversion-jobs');
 
 /** Only the result outlives the conversion. */
 export const jobPaths = (folder: string) => ({

@@ -2,6 +2,7 @@ import {appendFileSync} from 'node:fs';
 import type {Feature, Geometry} from 'geojson';
 import {findDatasets} from './datasets';
 import {startGdal, type SourceLayer} from './gdal';
+import {crsNameOf, projectionOptions} from './projection';
 import {
   jobPaths,
   resultTooLarge,
@@ -11,34 +12,6 @@ import {
 } from './task';
 
 const FLUSH_LENGTH = 1_000_000;
-
-const fitsDegrees = (extent: number[]): boolean =>
-  extent.every(
-    (value, index) => Math.abs(value) < (index % 2 ? 90.01 : 180.01),
-  );
-
-const projectionOptions = (layer: SourceLayer, notes: string[]): string[] => {
-  const [geometry, ...others] = layer.geometryFields;
-  if (others.length > 0) {
-    notes.push(
-      `"${layer.name}" has several geometry columns. Only the first was read.`,
-    );
-  }
-  if (geometry?.coordinateSystem) {
-    return ['-t_srs', 'EPSG:4326'];
-  }
-  if (geometry?.extent) {
-    if (!fitsDegrees(geometry.extent)) {
-      throw new UnfitFile(
-        `"${layer.name}" names no coordinate system, and its coordinates are not degrees. Save it with one (for a shapefile, the .prj file).`,
-      );
-    }
-    notes.push(
-      `"${layer.name}" names no coordinate system, so it was read as WGS 84.`,
-    );
-  }
-  return [];
-};
 
 const createResult = (task: Task) => {
   let pending = '';
@@ -72,50 +45,80 @@ const nameSource = (feature: Feature<Geometry | null>, layerName: string) => {
 
 /** Writes every layer of the upload into one WGS84 feature collection. */
 export const toGeoJson = async (task: Task): Promise<Outcome> => {
-  if (/\.shp$/i.test(task.fileName)) {
-    throw new UnfitFile(
-      'A shapefile is several files. Zip the .shp with its .shx, .dbf and .prj, and convert the zip.',
-    );
-  }
-  const files = await findDatasets(task);
+  const datasets = await findDatasets(task);
   const openDataset = await startGdal(jobPaths(task.folder).layerFile);
   const result = createResult(task);
   const notes: string[] = [];
   const skipped: string[] = [];
+  /** Often just a read-me, so it is the cause of a failure only if nothing else is. */
+  const unread: string[] = [];
+  const drawn = new Set<SourceLayer>();
   let separator = '';
-  let hasShapes = false;
+
+  /** One bad layer does not cost the others. */
+  const linesOf = async (layer: SourceLayer): Promise<string | undefined> => {
+    try {
+      return await layer.read(projectionOptions(layer, notes));
+    } catch (error) {
+      if (!(error instanceof UnfitFile)) {
+        throw error;
+      }
+      skipped.push(error.message);
+    }
+  };
+
+  const copy = (layer: SourceLayer, lines: string, isOneOfMany: boolean) => {
+    let count = 0;
+    for (const [line] of lines.matchAll(/[^\n]+/g)) {
+      const feature: Feature<Geometry | null> = JSON.parse(line);
+      if (isOneOfMany) {
+        nameSource(feature, layer.name);
+      }
+      result.write(separator + JSON.stringify(feature));
+      separator = ',\n';
+      if (feature.geometry) {
+        drawn.add(layer);
+      }
+      count++;
+    }
+    if (count < layer.featureCount) {
+      notes.push(
+        `"${layer.name}" claims ${layer.featureCount} features, and ${count} were found.`,
+      );
+    }
+  };
 
   result.write('{"type":"FeatureCollection","features":[');
-  for (const file of files) {
+  for (const {file, fault, note} of datasets) {
+    if (fault) {
+      skipped.push(fault);
+      continue;
+    }
     const {layers, complaint} = await openDataset(file);
     if (complaint) {
-      skipped.push(complaint);
+      unread.push(complaint);
     }
     for (const layer of layers) {
-      const lines = await layer.read(projectionOptions(layer, notes));
-      let count = 0;
-      for (const [line] of lines.matchAll(/[^\n]+/g)) {
-        const feature: Feature<Geometry | null> = JSON.parse(line);
-        if (files.length > 1 || layers.length > 1) {
-          nameSource(feature, layer.name);
-        }
-        result.write(separator + JSON.stringify(feature));
-        separator = ',\n';
-        hasShapes ||= feature.geometry !== null;
-        count++;
-      }
-      if (count < layer.featureCount) {
-        notes.push(
-          `"${layer.name}" claims ${layer.featureCount} features, and ${count} were found.`,
-        );
+      const lines = await linesOf(layer);
+      if (lines !== undefined) {
+        notes.push(...(note ? [note] : []));
+        copy(layer, lines, datasets.length > 1 || layers.length > 1);
       }
     }
   }
-  if (!hasShapes) {
+  if (drawn.size === 0) {
     throw new UnfitFile(
-      skipped[0] ?? `"${task.fileName}" holds no points, lines or areas.`,
+      skipped[0] ??
+        unread[0] ??
+        `"${task.fileName}" holds no points, lines or areas. If it is a table, open it on the File tab, unzipped and saved as CSV.`,
     );
   }
   result.write(']}');
-  return {notes: [...skipped, ...notes], resultBytes: result.flush()};
+  const listed = (nameOf: (layer: SourceLayer) => string) =>
+    [...new Set([...drawn].map(nameOf))].join(', ');
+  return {
+    notes: [...skipped.map(cause => `Left out: ${cause}`), ...unread, ...notes],
+    origin: {format: listed(({format}) => format), crs: listed(crsNameOf)},
+    resultBytes: result.flush(),
+  };
 };

@@ -1,4 +1,5 @@
 import {parentPort, workerData} from 'node:worker_threads';
+import {DISK_FULL, isDiskFull} from '../fullDisk';
 import {UnfitFile} from './task';
 import {toGeoJson} from './toGeoJson';
 
@@ -7,6 +8,9 @@ toGeoJson(workerData)
   .catch(error => {
     if (error instanceof UnfitFile) {
       return {error: error.message};
+    }
+    if (isDiskFull(error)) {
+      return {error: DISK_FULL};
     }
     throw error;
   })

@@ -75,13 +75,20 @@ export const convertRoutes = async (
   app.post(
     '/convert',
     {config: {rateLimit: {max: UPLOADS_PER_MINUTE}}},
-    async request => ({id: await receive(request)}),
+    async request => {
+      try {
+        return {id: await receive(request)};
+      } finally {
+        // A sender that is cut short hears no refusal until the rest is taken.
+        request.raw.unpipe().resume();
+      }
+    },
   );
 
   app.get<ById>(
     '/convert/:id',
     async (request, reply): Promise<ConversionReport> => {
-      const {id, status, error, notes} = findJob(request.params.id);
+      const {id, status, error, notes, origin} = findJob(request.params.id);
       const url = `${linkBase(config, request)}/convert/${id}/result.geojson`;
       reply.header('cache-control', 'no-store');
       return {
@@ -89,6 +96,7 @@ export const convertRoutes = async (
         url: status === 'done' ? url : null,
         error,
         notes: JSON.parse(notes),
+        origin: JSON.parse(origin ?? 'null'),
       };
     },
   );

@@ -19,7 +19,8 @@ export const shareRoutes = async (
     .prepare<[string], string>('SELECT snapshot FROM shares WHERE id = ?')
     .pluck();
   const remove = database.prepare(
-'DELETE FROM shares WHERE id = ? AND deleteKeyHash = ?');
+    'DELETE FROM shares WHERE id = ? AND deleteKeyHash = ?',
+  );
 
   app.setErrorHandler((error: FastifyError) => {
     throw error.statusCode === 413
@@ -39,7 +40,12 @@ export const shareRoutes = async (
     async (request): Promise<ShareLink> => {
       const snapshot = parseInput(snapshotSchema, request.body);
       const [id, deleteKey] = [newId(), newId()];
-      insert.run(id, JSON.stringify(snapshot), new Date().toISOString(), hashOf(deleteKey));
+      insert.run(
+        id,
+        JSON.stringify(snapshot),
+        new Date().toISOString(),
+        hashOf(deleteKey),
+      );
       return {id, url: `${linkBase(config, request)}/s/${id}`, deleteKey};
     },
   );
@@ -47,9 +53,15 @@ export const shareRoutes = async (
   app.get<ById>('/share/:id', async (request, reply) => {
     const snapshot = select.get(request.params.id);
     if (!snapshot) {
-      throw new Refusal(404, 'No shared map has this link. It may have been deleted, or copied only in part.');
+      throw new Refusal(
+        404,
+        'No shared map has this link. It may have been deleted, or copied only in part.',
+      );
     }
-    return reply.type('application/json').header('cache-control', 'no-store').send(snapshot);
+    return reply
+      .type('application/json')
+      .header('cache-control', 'no-store')
+      .send(snapshot);
   });
 
   // A link that is already gone counts as deleted, so a retry succeeds.

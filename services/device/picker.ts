@@ -1,5 +1,6 @@
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
+import type {ByteSource} from '../../models/bytes';
 import {assertFileSize} from '../../utils/limits';
 import {nullIfCancelled} from './phone/dialogs';
 import {
@@ -8,6 +9,7 @@ import {
   makeWayFor,
   newScratchPath,
   parentOf,
+  placeOnDisk,
   removeIfPresent,
   urlOf,
 } from './phone/disk';
@@ -31,6 +33,17 @@ const copyPick = async (uri: string, target: string): Promise<void> => {
   }
 };
 
+/** A phone's forms take only files that are on disk. */
+export const forUpload = async (source: ByteSource): Promise<PickedFile> => {
+  const {path, release} = await placeOnDisk(source);
+  const formPart = {
+    uri: urlOf(absolutePath(path)),
+    name: source.name,
+    type: 'application/octet-stream',
+  };
+  return {...source, formPart, release};
+};
+
 /** Offers every file, since phones know few of the types that maps use. */
 export const pickFile = async (): Promise<PickedFile | null> => {
   const picked = (await pick().catch(nullIfCancelled))?.[0];
@@ -48,12 +61,7 @@ export const pickFile = async (): Promise<PickedFile | null> => {
     const source = await diskSource(path, name);
     // Some providers give no size beforehand.
     assertFileSize(name, source.size);
-    const formPart = {
-      uri: urlOf(absolute),
-      name,
-      type: 'application/octet-stream',
-    };
-    return {...source, formPart, release};
+    return {...(await forUpload(source)), release};
   } catch (error) {
     await release();
     return explainFullDisk(error);

@@ -1,6 +1,13 @@
+import type {ByteSource} from '../../models/bytes';
 import {assertFileSize} from '../../utils/limits';
-import {blobSource} from './browser/blobs.web';
+import {blobOf, blobSource} from './browser/blobs.web';
 import type {PickedFile} from './types';
+
+export const forUpload = async (source: ByteSource): Promise<PickedFile> => ({
+  ...source,
+  formPart: new File([await blobOf(source)], source.name),
+  release: async () => {},
+});
 
 export const pickFile = async (): Promise<PickedFile | null> => {
   const input = document.createElement('input');
@@ -19,9 +26,5 @@ export const pickFile = async (): Promise<PickedFile | null> => {
     return null;
   }
   assertFileSize(file.name, file.size);
-  return {
-    ...blobSource(file, file.name),
-    formPart: file,
-    release: async () => {},
-  };
+  return forUpload(blobSource(file, file.name));
 };

@@ -1,5 +1,5 @@
 import type {ByteSource} from '../../models/bytes';
-import {CONVERT_HINT} from './drafts';
+import {otherFormatError} from './otherFormats';
 import {readHead} from './fileHead';
 import type {FileHead} from './fileHead';
 import {assertFileSize} from '../../utils/limits';
@@ -9,12 +9,15 @@ interface Format {
   matches?(head: FileHead): boolean;
   /** JSON formats embed one another, so the first such key in a file decides. */
   jsonKeys?: string[];
+  /** Other formats look the same, and only the file's ending tells them apart. */
+  isVague?: true;
   load(): Promise<FormatReader>;
 }
 
 const FORMATS: Format[] = [
   {
     matches: ({magic, text}) => magic.startsWith('PK') && !text,
+    isVague: true,
     load: async () => (await import('./zip')).readZip,
   },
   {
@@ -66,6 +69,7 @@ const FORMATS: Format[] = [
       !xmlRoot &&
       jsonKeys.length === 0 &&
       (/^(csv|tsv|txt|)$/.test(extension) || /^.*[,;\t|]/.test(text)),
+    isVague: true,
     load: async () => (await import('./csv/csv')).readCsv,
   },
 ];
@@ -88,10 +92,16 @@ export const readFile = async (
   if (file.size === 0) {
     throw new Error(`${file.name} is empty.`);
   }
-  const format = formatOf(await readHead(file));
+  const head = await readHead(file);
+  const format = formatOf(head);
+  const extension = format && !format.isVague ? '' : head.extension;
+  const refusal = otherFormatError(file.name, {...head, extension});
+  if (refusal) {
+    throw refusal;
+  }
   if (!format) {
     throw new Error(
-      `${file.name} is not in a format that opens here. ${CONVERT_HINT}`,
+      `${file.name} is not in a format that opens here. Save it as GeoJSON, KML, GPX, CSV or a GeoPackage, and open that.`,
     );
   }
   return (await format.load())(file, context);

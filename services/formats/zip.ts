@@ -1,5 +1,5 @@
 import type {ByteSource} from '../../models/bytes';
-import {CONVERT_HINT} from './drafts';
+import {NeedsConversion} from './otherFormats';
 import {createCheckpoint} from './featureFlow';
 import {plainPath} from './paths';
 import {tilesetLayer} from './tileset';
@@ -8,6 +8,22 @@ import type {FormatReader} from './types';
 /** What macOS adds to an archive. */
 const isLitter = (path: string): boolean =>
   /(^|\/)(__MACOSX\/|\._|\.DS_Store$)/.test(path);
+
+const FOR_CONVERT =
+  /\.(sh[px]|gdbtable|tab|mi[fd]|gml|fgb|dxf|dgn|osm|gpkg|gpx|(geo|topo)json)$/i;
+const OPENS_UNZIPPED = /\.(csv|tsv|kmz|czml|json|mbtiles|glb)$/i;
+
+const refusal = (name: string, paths: string[]): Error => {
+  if (paths.some(path => FOR_CONVERT.test(path))) {
+    return new NeedsConversion(name);
+  }
+  const inside = paths.find(path => OPENS_UNZIPPED.test(path));
+  return new Error(
+    inside
+      ? `Unzip ${name}, and open ${inside}.`
+      : `${name} holds nothing that opens from a zip. Unzip it, and open the file inside.`,
+  );
+};
 
 /** A zip is a KMZ or a folder of 3D Tiles. */
 export const readZip: FormatReader = async (file, {openArchive, signal}) => {
@@ -29,8 +45,9 @@ export const readZip: FormatReader = async (file, {openArchive, signal}) => {
     return tilesetLayer(file, {address: plainPath(root.path), tileset}, files);
   }
   if (documents.length === 0) {
-    throw new Error(
-      `${file.name} holds no KML file and no tileset.json. ${CONVERT_HINT}`,
+    throw refusal(
+      file.name,
+      entries.map(({path}) => path),
     );
   }
   return (await import('./kml/kmz')).kmzLayer(file, archive, documents, signal);

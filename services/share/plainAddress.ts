@@ -14,7 +14,8 @@ const TAG = /^([a-z\d]{1,4}|[A-Z\d]{1,4}|[A-Z][a-z])$/;
 const MOST_TAGS = 3;
 
 const ONE_SOUND = /s?ch|[gpstw]h|ck|n[dg]|s[cpt]|ts|([flmnprst])\1/gi;
-const UNSPEAKABLE = /[b-df-hj-np-tv-xz]{4}|^[b-df-hj-np-tv-xz]*$|q[^u]/i;
+const UNSPEAKABLE =
+  /[b-df-hj-np-tv-xz]{4}|^[b-df-hj-np-tv-xz]*$|q[^u]|j[^aeiou]/i;
 const LONGEST_WORD = 15;
 
 const isWord = (word: string): boolean =>

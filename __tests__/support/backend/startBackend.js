@@ -9,11 +9,13 @@ const root = path.join(__dirname, '../../..');
 
 /**
  * Starts the real backend on a free loopback port. With no `dataDir` it gets a
- * temporary one, which `stop` removes. `stop` gives the exit code.
+ * temporary one, which `stop` removes. `stop` gives the exit code. A `wrapper`
+ * is a command that ends by running the server in its own place.
  */
-exports.startBackend = async ({dataDir, env} = {}) => {
+exports.startBackend = async ({dataDir, env, wrapper = []} = {}) => {
   const folder = dataDir ?? mkdtempSync(path.join(tmpdir(), 'fieldglobe-'));
-  const child = spawn(process.execPath, ['server/cli.js'], {
+  const [command, ...args] = [...wrapper, process.execPath, 'server/cli.js'];
+  const child = spawn(command, args, {
     cwd: root,
     env: {
       ...process.env,

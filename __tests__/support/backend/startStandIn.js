@@ -124,6 +124,7 @@ exports.startStandIn = async () => {
       url: status === 'done' ? `${url}${request.url}/result.geojson` : null,
       error: status === 'failed' ? 'The file holds no vector data.' : null,
       notes: [],
+      origin: status === 'done' ? {format: 'TopoJSON', crs: 'EPSG:4326'} : null,
     };
   });
   app.get(
@@ -139,7 +140,10 @@ exports.startStandIn = async () => {
   });
   app.get('/share/:id', async request => find(shares, request).snapshot);
   app.delete('/share/:id', async ({params: {id}, headers}) => {
-    if (shares.has(id) && shares.get(id).deleteKey !== headers['x-delete-key']) {
+    if (
+      shares.has(id) &&
+      shares.get(id).deleteKey !== headers['x-delete-key']
+    ) {
       throw new Refusal(403, 'This is not the key of the link.');
     }
     shares.delete(id);

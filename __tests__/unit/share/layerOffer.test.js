@@ -17,11 +17,20 @@ test.each([
   ['xyzVector', 'http://192.168.1.20:48211/data/v3/{z}/{x}/{-y}.pbf'],
   ['xyzRaster', 'https://a.example/ows?SERVICE=WMTS&TileMatrix={z}&LAYER=a'],
   ['wms', 'https://sgx.geodatenzentrum.example/wms_topplus_open'],
-  ['wms', 'https://a.example/cgi-bin/mapserv?LAYERS=a:b_3f9&STYLES=&CRS=EPSG:3857&FORMAT=image/png%3B%20mode%3D8bit&bbox={bbox-epsg-3857}'],
-  ['wmts', 'https://a.example/wmts/1.0.0/relief/default/2024-03-01/EPSG:25832/GoogleMapsCompatible/{z}/{y}/{x}.jpeg'],
+  [
+    'wms',
+    'https://a.example/cgi-bin/mapserv?LAYERS=a:b_3f9&STYLES=&CRS=EPSG:3857&FORMAT=image/png%3B%20mode%3D8bit&bbox={bbox-epsg-3857}',
+  ],
+  [
+    'wmts',
+    'https://a.example/wmts/1.0.0/relief/default/2024-03-01/EPSG:25832/GoogleMapsCompatible/{z}/{y}/{x}.jpeg',
+  ],
   ['wmts', 'https://a.example/wmts/1.0.0/WMTSCapabilities.xml'],
   ['wfs', 'https://a.example/geoserver/wfs?VERSION=2.0.0&TYPENAME=topp:states'],
-  ['esri', 'https://services1.a.example/arcgis/rest/services/USA_2020_Census_Tracts_v2/FeatureServer/0'],
+  [
+    'esri',
+    'https://services1.a.example/arcgis/rest/services/USA_2020_Census_Tracts_v2/FeatureServer/0',
+  ],
   ['file', 'https://s3.eu-west-1.a.example/open%20data/Bäume.geojson'],
   ['tiles3d', 'https://a.example/buildings/lod2/tileset.json'],
 ])('a layer of kind %s at %s starts ticked', (kind, source) => {
@@ -40,15 +49,21 @@ test.each([
   ['wms', 'https://a.example/482913/wms'],
   ['wms', 'https://k3y9f8e7d6.a.example/wms'],
   ['xyzRaster', 'https://a.example/{z}/{x}/{y}?version=sesame'],
-  ['file', 'https://a.example/dataset/5c1b2a90-7e4d-4f3a-9b61-0d8e2c7f4a13/a.csv'],
+  [
+    'file',
+    'https://a.example/dataset/5c1b2a90-7e4d-4f3a-9b61-0d8e2c7f4a13/a.csv',
+  ],
   ['esri', 'https://a.example/P3ePLMYs2RVChkJx/arcgis/rest/services/Roads'],
-])('a layer of kind %s at %s waits for a tick, and then goes whole', (kind, source) => {
-  expect(offerAt(kind, source)).toMatchObject({
-    startsTicked: false,
-    addresses: [source],
-    layer: {source},
-  });
-});
+])(
+  'a layer of kind %s at %s waits for a tick, and then goes whole',
+  (kind, source) => {
+    expect(offerAt(kind, source)).toMatchObject({
+      startsTicked: false,
+      addresses: [source],
+      layer: {source},
+    });
+  },
+);
 
 const LOWER = 'abcdefghijklmnopqrstuvwxyz';
 const UPPER = LOWER.toUpperCase();
@@ -96,7 +111,10 @@ test.each([
   ['https://ann:SESAME@a.example/wms?map=x', 'https://a.example/wms?map=x'],
   ['https://ann@b.example:p@SESAME@a.example/wms', 'https://a.example/wms'],
   ['https://a.example/wms?user=ann&Password=SESAME', 'https://a.example/wms'],
-  ['https://a.example/?pwd=SESAME&a=1&username=ann&b=2', 'https://a.example/?a=1&b=2'],
+  [
+    'https://a.example/?pwd=SESAME&a=1&username=ann&b=2',
+    'https://a.example/?a=1&b=2',
+  ],
   [
     'https://a.example/?url=https%3A%2F%2Fann%3ASESAME%40b.example%2F',
     'https://a.example/?url=https%3A%2F%2Fb.example%2F',

@@ -14,10 +14,7 @@ const SLOWEST_POLL_MS = 1000;
 
 type Upload = Pick<PickedFile, 'name' | 'size' | 'formPart'>;
 
-export interface ConvertedFile extends ByteSource {
-  /** Whatever the backend skipped or assumed. */
-  notes: string[];
-}
+type ConvertedFile = ByteSource & Pick<ConversionReport, 'notes' | 'origin'>;
 
 export const convertFileWith =
   (send: Send) =>
@@ -54,7 +51,7 @@ export const convertFileWith =
 
     for (let waitMs = FIRST_POLL_MS; ; waitMs *= 1.2) {
       await pause(Math.min(waitMs, SLOWEST_POLL_MS), signal);
-      const {status, url, error, notes} = await waitingOutRateLimit(
+      const {status, url, error, notes, origin} = await waitingOutRateLimit(
         () => send<ConversionReport>({url: `/convert/${id}`, signal}),
         signal,
       );
@@ -71,7 +68,7 @@ export const convertFileWith =
           signal,
         });
         const name = `${file.name.replace(/\.\w+$/, '')}.geojson`;
-        return {...memoryFile(name, new Uint8Array(bytes)), notes};
+        return {...memoryFile(name, new Uint8Array(bytes)), notes, origin};
       }
     }
   };
