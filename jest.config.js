@@ -6,6 +6,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      setupFiles: ['<rootDir>/__tests__/support/loopbackOnly.js'],
       // Looking a global up through Jest's sandbox is slow.
       sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/__tests__/{unit,server}/**/*.test.{js,ts}'],

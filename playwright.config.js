@@ -13,12 +13,17 @@ module.exports = defineConfig({
     viewport: {width: 390, height: 844},
     actionTimeout: 30_000,
     permissions: ['clipboard-read', 'clipboard-write'],
+    // Or every test would store the whole app. The offline test allows them again.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     // Camera flights cost many frames under software rendering.
     contextOptions: {reducedMotion: 'reduce'},
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      ],
     },
   },
 });

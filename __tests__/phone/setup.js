@@ -1,5 +1,6 @@
 // Libraries run their own JavaScript here, over doubles of their native modules.
 import 'react-native-gesture-handler/jestSetup';
+import '../support/loopbackOnly';
 import {NativeModules} from 'react-native';
 import {RNFSManager, removeSandbox} from './doubles/fs';
 import * as documents from './doubles/documents';
