@@ -6,6 +6,7 @@ import type {Viewpoint} from '../models/mapState';
 import type {Scene, SceneEntry} from '../models/scene';
 import {useAppStore} from '../redux/hooks/storeHooks';
 import {toViewpoint} from '../services/geometry/camera';
+import {TOP_OVERLAYS} from '../services/scene/liveEntries';
 import {createLiveValue} from '../utils/liveValue';
 
 export type PaneName = 'left3d' | 'rightMap' | 'right3d';
@@ -18,6 +19,10 @@ const createCamera = (start: Viewpoint) => {
   const mapSize = createLiveValue<Size>(Dimensions.get('window'));
   return {
     viewpoint,
+    /** When the user last moved the map by hand. */
+    movedAt: createLiveValue(0),
+    /** Where a mouse rests over the map. */
+    pointer: createLiveValue<MapPress | null>(null),
     /** Null until the map is ready. */
     map: createLiveValue<MapHandle | null>(null),
     mapSize,
@@ -46,7 +51,9 @@ const createCamera = (start: Viewpoint) => {
       overlays.set(
         shown.some(({id}) => id === entry.id)
           ? shown.map(other => (other.id === entry.id ? entry : other))
-          : [...shown, entry],
+          : [...shown, entry].sort(
+              (a, b) => TOP_OVERLAYS.indexOf(a.id) - TOP_OVERLAYS.indexOf(b.id),
+            ),
       );
     },
     hideOverlay: (id: string) =>

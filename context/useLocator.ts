@@ -1,72 +1,36 @@
-import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useCamera} from './CameraContext';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {explainAccess, obtainAccess} from '../redux/actions/access';
 import {tell} from '../redux/actions/notices';
 import {useAppDispatch} from '../redux/hooks/storeHooks';
 import {toastShown} from '../redux/slices/feedbackSlice';
 import {checkAccess} from '../services/device/permissions';
-import {watchPosition} from '../services/device/position';
-import type {Access, Fix, PositionProblem} from '../services/device/types';
-import {positionEntry} from '../services/scene/liveEntries';
-import {createLiveValue, type LiveValue} from '../utils/liveValue';
+import type {Access, Fix} from '../services/device/types';
+import {useFixes, type Fixes} from './useFixes';
 import {useIsForeground} from './useIsForeground';
 
-const PATIENCE_MS = 30_000;
-
-export interface Locator {
-  fix: LiveValue<Fix | null>;
+export interface Locator extends Fixes {
   /** Null until the user first asks for their position. */
   access: Access | null;
   /** Asks for access, and follows the position from then on. */
   start(): Promise<Access>;
+  /** The same, and explains a refusal. Tells whether access was given. */
+  demand(): Promise<boolean>;
   stop(): void;
   /** Hands the position to `take`, or explains why there is none. */
   locate(take: (fix: Fix) => void): Promise<void>;
 }
 
-/** Shows the user's position on the map while the app is in the foreground. */
+/** Follows the user's position, once they allow it, while the app is in the foreground. */
 export const useLocator = (): Locator => {
   const dispatch = useAppDispatch();
-  const camera = useCamera();
   const isForeground = useIsForeground();
   const [access, setAccess] = useState<Access | null>(null);
   const [waiting, setWaiting] = useState<{take(fix: Fix): void} | null>(null);
-  const [latest] = useState(() => createLiveValue<Fix | null>(null));
   const wasAsked = useRef(false);
-
-  const onFix = useEffectEvent((fix: Fix) => {
-    latest.set(fix);
-    camera.showOverlay(positionEntry(fix));
-    waiting?.take(fix);
-    setWaiting(null);
-  });
-  const forgetFix = useEffectEvent(() => {
-    latest.set(null);
-    camera.hideOverlay('position');
-  });
-  const onProblem = useEffectEvent((problem: PositionProblem) => {
-    forgetFix();
-    if (problem !== 'noFix') {
-      setAccess(problem);
-      setWaiting(null);
-      if (waiting) {
-        dispatch(explainAccess('location', problem));
-      }
-    }
-  });
-
-  useEffect(() => {
-    if (isForeground && access === 'granted') {
-      const stopWatching = watchPosition(
-        fix => onFix(fix),
-        problem => onProblem(problem),
-      );
-      return () => {
-        stopWatching();
-        forgetFix();
-      };
-    }
-  }, [isForeground, access]);
+  const {fix, isSilent} = useFixes(
+    isForeground && access === 'granted',
+    setAccess,
+  );
 
   // The user may come back from the settings with another answer.
   useEffect(() => {
@@ -76,19 +40,29 @@ export const useLocator = (): Locator => {
   }, [isForeground]);
 
   useEffect(() => {
-    if (waiting) {
-      const timer = setTimeout(() => {
-        setWaiting(null);
-        dispatch(
-          tell(
-            'No position yet',
-            'Move to where more of the sky is in view, then try again.',
-          ),
-        );
-      }, PATIENCE_MS);
-      return () => clearTimeout(timer);
+    if (waiting && access === 'granted' && !isSilent) {
+      const deliver = () => {
+        const found = fix.get();
+        if (found) {
+          setWaiting(null);
+          waiting.take(found);
+        }
+      };
+      deliver();
+      return fix.subscribe(deliver);
     }
-  }, [dispatch, waiting]);
+    if (waiting && access) {
+      setWaiting(null);
+      dispatch(
+        access === 'granted'
+          ? tell(
+              'No position yet',
+              'Move to where more of the sky is in view, then try again.',
+            )
+          : explainAccess('location', access),
+      );
+    }
+  }, [dispatch, fix, waiting, access, isSilent]);
 
   const start = useCallback(async () => {
     const answer = await obtainAccess('location');
@@ -97,23 +71,27 @@ export const useLocator = (): Locator => {
     return answer;
   }, []);
 
+  const demand = useCallback(async () => {
+    const answer = await start();
+    if (answer !== 'granted') {
+      dispatch(explainAccess('location', answer));
+    }
+    return answer === 'granted';
+  }, [dispatch, start]);
+
   const stop = useCallback(() => {
     wasAsked.current = false;
     setAccess(null);
   }, []);
 
   const locate = async (take: (fix: Fix) => void) => {
-    const answer = await start();
-    const fix = latest.get();
-    if (answer !== 'granted') {
-      await dispatch(explainAccess('location', answer));
-    } else if (fix) {
-      take(fix);
-    } else {
-      dispatch(toastShown('Finding your position'));
+    if (await demand()) {
       setWaiting({take});
+      if (!fix.get()) {
+        dispatch(toastShown('Finding your position'));
+      }
     }
   };
 
-  return {fix: latest, access, start, stop, locate};
+  return {fix, isSilent, access, start, demand, stop, locate};
 };

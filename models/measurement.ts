@@ -93,3 +93,11 @@ export interface UnitChoice {
   /** A unit's id, or null to scale with the figure. */
   pinned: Record<Quantity, string | null>;
 }
+
+/** Something on the draft that can be tapped or dragged. */
+export interface Handle extends Place {
+  part: 'vertex' | 'midpoint';
+  position: LonLat;
+}
+
+export type WalkPhase = 'off' | 'ready' | 'recording' | 'paused';

@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import AppButton from '../components/common/AppButton';
+import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
 import FactRow from '../components/common/FactRow';
 import Page from '../components/common/Page';
 import TextField from '../components/common/TextField';
+import {useCamera} from '../context/CameraContext';
 import {addTypedVertices} from '../redux/actions/draft';
 import {useAppDispatch, useAppSelector} from '../redux/hooks/storeHooks';
 import {coordinatesTyped} from '../redux/slices/draftSlice';
@@ -13,11 +15,12 @@ import {messageOf} from '../utils/errors';
 const TypeCoordinatesScreen = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const camera = useCamera();
   const text = useAppSelector(state => state.draft.typedText);
   const [error, setError] = useState<string>();
   const add = () => {
     try {
-      dispatch(addTypedVertices());
+      dispatch(addTypedVertices(camera.centre().position));
       navigation.goBack();
     } catch (problem) {
       setError(messageOf(problem));
@@ -27,7 +30,7 @@ const TypeCoordinatesScreen = () => {
     <Page>
       <Card>
         <TextField
-          label="Positions, one per line, latitude first"
+          label="A position, or a bearing and distance, per line"
           value={text}
           onChangeText={typed => dispatch(coordinatesTyped(typed))}
           error={error}
@@ -40,9 +43,14 @@ const TypeCoordinatesScreen = () => {
         <AppButton icon="add" label="Add points" onPress={add} />
       </Card>
       <Card>
-        <FactRow label="Degrees" value="48.1372, 11.5756" />
+        <FactRow label="Latitude, longitude" value="48.1372, 11.5756" />
         <FactRow label="DMS" value={'48°08\'14"N 11°34\'32"E'} />
         <FactRow label="UTM" value="32N 691611 5334758" />
+        <FactRow label="Deed" value="N 45°30' E 660 ft" />
+        <FactRow label="Azimuth" value="135.5° 201.17 m" />
+        <AppText size="small" tone="muted">
+          Bearings start from the last point, or else from the crosshair.
+        </AppText>
       </Card>
     </Page>
   );

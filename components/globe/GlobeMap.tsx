@@ -1,28 +1,43 @@
 import {View, type LayoutChangeEvent} from 'react-native';
 import {useCamera} from '../../context/CameraContext';
+import type {Viewpoint} from '../../models/mapState';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
+import {selectHandles} from '../../redux/selectors/draft';
 import {selectMode} from '../../redux/selectors/mode';
 import {selectScene} from '../../redux/selectors/scene';
 import {layout} from '../common/theme';
 import MapCanvas from '../map/MapCanvas';
 import type {MapCanvasProps} from '../map/mapCanvasProps';
+import type {DraftTouches} from '../measure/useDraftTouches';
 import {useCanvasSettings} from './useCanvasSettings';
 import {useFlights} from './useFlights';
 import {useMapScale} from './useMapScale';
 import {useRememberedCamera} from './useRememberedCamera';
 import {useTileChecks} from './useTileChecks';
 
-type Props = Pick<MapCanvasProps, 'onTap' | 'onLongPress'>;
+interface Props {
+  presses: Pick<MapCanvasProps, 'onTap' | 'onLongPress'>;
+  touches: DraftTouches;
+}
 
-const GlobeMap = (presses: Props) => {
+const GlobeMap = ({presses, touches}: Props) => {
   const camera = useCamera();
   const scene = useAppSelector(selectScene);
-  const {editsDraft} = useAppSelector(selectMode);
+  const handles = useAppSelector(
+    state => selectMode(state).editsDraft && selectHandles(state),
+  );
   const settings = useCanvasSettings();
   const rememberCamera = useRememberedCamera();
   const checkTiles = useTileChecks();
   useFlights();
   useMapScale();
+
+  const follow = (viewpoint: Viewpoint, isByHand: boolean) => {
+    if (isByHand) {
+      camera.movedAt.set(Date.now());
+    }
+    camera.viewpoint.set(viewpoint);
+  };
 
   const keepSize = ({
     nativeEvent: {
@@ -35,11 +50,11 @@ const GlobeMap = (presses: Props) => {
       {settings.localOrigin !== '' && (
         <MapCanvas
           {...settings}
-          {...presses}
+          {...(handles ? {editing: {...touches, handles}} : presses)}
           scene={scene}
-          wantsEveryTap={editsDraft}
+          wantsEveryTap={Boolean(handles)}
           onReady={camera.map.set}
-          onMove={camera.viewpoint.set}
+          onMove={follow}
           onRest={rememberCamera}
           onTileError={checkTiles}
         />

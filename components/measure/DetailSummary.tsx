@@ -1,16 +1,19 @@
 import {StyleSheet, View} from 'react-native';
-import {chooseUnit} from '../../redux/actions/draft';
+import {chooseUnit} from '../../redux/actions/chooseUnit';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
-import {selectOutline} from '../../redux/selectors/draft';
+import {selectOutline, selectUnits} from '../../redux/selectors/draft';
+import {formatAreaLike} from '../../services/measure/units';
 import AppText from '../common/AppText';
+import FactRow from '../common/FactRow';
 import {layout} from '../common/theme';
-import FigureRows from './FigureRows';
 import SegmentRow, {SEGMENT_COLUMNS} from './SegmentRow';
 
+/** What the card does not show. */
 const DetailSummary = () => {
   const dispatch = useAppDispatch();
-  const outline = useAppSelector(selectOutline);
-  if (outline.parts[0].edges.length === 0) {
+  const {parts, areaM2, ellipsoidAreaM2} = useAppSelector(selectOutline);
+  const units = useAppSelector(selectUnits);
+  if (parts[0].edges.length === 0) {
     return (
       <AppText size="small" tone="muted" style={[layout.ruled, styles.hint]}>
         Each segment is listed here with its length, true bearing and running
@@ -18,13 +21,25 @@ const DetailSummary = () => {
       </AppText>
     );
   }
+  const row = (label: string, value: number | null) =>
+    value !== null && (
+      <FactRow
+        key={label}
+        label={label}
+        value={formatAreaLike(value, areaM2 ?? value, units)}
+        onPress={() => dispatch(chooseUnit('area', value))}
+      />
+    );
+  const hasCutOuts = parts.some(({isClosed}, ring) => ring > 0 && isClosed);
   return (
     <>
       <View style={[layout.ruled, styles.figures]}>
-        <FigureRows
-          figures={outline}
-          onPress={(quantity, value) => dispatch(chooseUnit(quantity, value))}
-        />
+        {hasCutOuts &&
+          parts.map((part, ring) =>
+            row(ring === 0 ? 'Gross area' : `Cut-out ${ring}`, part.areaM2),
+          )}
+        {hasCutOuts && row('Net area', areaM2)}
+        {row('Area (WGS84 ellipsoid)', ellipsoidAreaM2)}
       </View>
       <SegmentRow cells={SEGMENT_COLUMNS} />
     </>

@@ -1,15 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {editDraft} from '../../redux/actions/draft';
+import {finishWalk} from '../../redux/actions/draftGps';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
-import {selectMovingVertex, selectOutline} from '../../redux/selectors/draft';
+import {
+  selectIsRecording,
+  selectIsWalking,
+  selectOutline,
+} from '../../redux/selectors/draft';
 import {editRedone, editUndone} from '../../redux/slices/draftSlice';
 import {clearDraft} from '../../services/measure/edits';
 import {canRedo, canUndo} from '../../services/measure/history';
+import {pointCount} from '../../services/measure/outline';
 import {whatIsMissing} from '../../services/measure/summary';
 import IconButton from '../common/IconButton';
-import RoundAction from '../common/RoundAction';
 import {layout} from '../common/theme';
+import MainAction from './MainAction';
 
 interface Props {
   onAdd(): void;
@@ -20,52 +26,51 @@ const EditBar = ({onAdd}: Props) => {
   const navigation = useNavigation();
   const history = useAppSelector(state => state.draft.history);
   const outline = useAppSelector(selectOutline);
-  const isMoving = useAppSelector(selectMovingVertex) !== null;
+  const isWalking = useAppSelector(selectIsWalking);
+  const isRecording = useAppSelector(selectIsRecording);
   return (
     <View style={layout.bar}>
       <IconButton
         icon="undo"
         label="Undo"
         caption="Undo"
-        isDisabled={!canUndo(history)}
+        isRepeatable
+        isDisabled={isRecording || !canUndo(history)}
         onPress={() => dispatch(editUndone())}
       />
       <IconButton
         icon="redo"
         label="Redo"
         caption="Redo"
-        isDisabled={!canRedo(history)}
+        isRepeatable
+        isDisabled={isRecording || !canRedo(history)}
         onPress={() => dispatch(editRedone())}
       />
-      {isMoving ? (
-        <RoundAction
-          icon="check"
-          caption="Place"
-          label="Place at the crosshair"
-          onPress={onAdd}
-        />
-      ) : (
-        <RoundAction
-          icon="add"
-          caption="Add"
-          label="Add at the crosshair"
-          onPress={onAdd}
-        />
-      )}
+      <MainAction onAdd={onAdd} />
       <IconButton
         icon="clear"
         label="Clear"
         caption="Clear"
-        isDisabled={outline.rings[0].length === 0}
+        isDisabled={isRecording || pointCount(outline) === 0}
         onPress={() => dispatch(editDraft(clearDraft))}
       />
-      <IconButton
-        icon="save"
-        label="Save"
-        caption="Save"
-        isDisabled={whatIsMissing(outline) !== null}
-        onPress={() => navigation.navigate('SaveMeasurement')}
-      />
+      {isWalking ? (
+        <IconButton
+          icon="finish"
+          label="Finish"
+          caption="Finish"
+          tone="tealText"
+          onPress={() => dispatch(finishWalk())}
+        />
+      ) : (
+        <IconButton
+          icon="save"
+          label="Save"
+          caption="Save"
+          isDisabled={whatIsMissing(outline) !== null}
+          onPress={() => navigation.navigate('SaveMeasurement')}
+        />
+      )}
     </View>
   );
 };

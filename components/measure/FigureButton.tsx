@@ -1,9 +1,9 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import type {Quantity} from '../../models/measurement';
-import {chooseUnit} from '../../redux/actions/draft';
+import {chooseUnit} from '../../redux/actions/chooseUnit';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectUnits} from '../../redux/selectors/draft';
-import {formatFigure} from '../../services/measure/units';
+import {formatArea, formatFigure} from '../../services/measure/units';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import {layout, pressable} from '../common/theme';
@@ -12,15 +12,20 @@ interface Props {
   name: string;
   quantity: Quantity;
   value: number;
+  marginM2?: number | null;
   isHeadline?: boolean;
 }
 
 const LONGEST_HEADLINE = 12;
 
 /** A figure that offers its units when it is tapped. */
-const FigureButton = ({name, quantity, value, isHeadline}: Props) => {
+const FigureButton = ({name, quantity, value, marginM2, isHeadline}: Props) => {
   const dispatch = useAppDispatch();
-  const text = formatFigure(quantity, value, useAppSelector(selectUnits));
+  const units = useAppSelector(selectUnits);
+  const text = marginM2
+    ? formatArea(value, marginM2, units)
+    : formatFigure(quantity, value, units);
+  const [figure, margin] = text.split(/(?= ±)/);
   return (
     <Pressable
       role="button"
@@ -31,13 +36,22 @@ const FigureButton = ({name, quantity, value, isHeadline}: Props) => {
         <View style={[layout.row, styles.close]}>
           <AppText
             testID="headline"
-            size={text.length > LONGEST_HEADLINE ? 'title' : 'headline'}
+            size={
+              figure.length + (margin?.length ?? 0) / 2 > LONGEST_HEADLINE
+                ? 'title'
+                : 'headline'
+            }
             weight="bold"
             tone="navy"
             aria-live="polite"
             isCompact
             style={layout.shrink}>
-            {text}
+            {figure}
+            {margin && (
+              <AppText weight="medium" tone="navy" isCompact>
+                {margin}
+              </AppText>
+            )}
           </AppText>
           <Icon name="down" tone="teal" size={16} />
         </View>

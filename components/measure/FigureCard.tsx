@@ -1,18 +1,24 @@
-import {StyleSheet, View} from 'react-native';
 import {editDraft} from '../../redux/actions/draft';
 import {copy} from '../../redux/actions/notices';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
-import {selectOutline, selectUnits} from '../../redux/selectors/draft';
+import {
+  selectDraft,
+  selectIsRecording,
+  selectIsWalking,
+  selectOutline,
+  selectUnits,
+} from '../../redux/selectors/draft';
 import {switchType} from '../../services/measure/edits';
 import {resultText, whatIsMissing} from '../../services/measure/summary';
 import AppText from '../common/AppText';
-import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import Segmented from '../common/Segmented';
-import {TARGET, layout} from '../common/theme';
+import {layout} from '../common/theme';
 import ToolCard from '../globe/ToolCard';
 import AimFigures from './AimFigures';
-import FigureButton from './FigureButton';
+import CardFigures from './CardFigures';
+import RemoveLoopsButton from './RemoveLoopsButton';
+import WalkStatus from './WalkStatus';
 
 const SHAPE_TYPES = [
   {value: 'line', label: 'Line'},
@@ -22,78 +28,46 @@ const SHAPE_TYPES = [
 const FigureCard = () => {
   const dispatch = useAppDispatch();
   const outline = useAppSelector(selectOutline);
+  const {openRing} = useAppSelector(selectDraft);
   const units = useAppSelector(selectUnits);
-  const {type, lengthM, areaM2, flaws} = outline;
-  const missing = whatIsMissing(outline);
-  const isLine = type === 'line';
+  const isWalking = useAppSelector(selectIsWalking);
+  const isRecording = useAppSelector(selectIsRecording);
   return (
     <ToolCard
       name="Measure"
       heading={
-        <Segmented
-          label="What to measure"
-          options={SHAPE_TYPES}
-          value={type}
-          onChange={chosen => dispatch(editDraft(switchType(chosen)))}
-          style={layout.fill}
-        />
+        openRing > 0 ? (
+          <AppText
+            role="heading"
+            weight="bold"
+            tone="navy"
+            isCompact
+            style={layout.fill}>
+            Cut-out {openRing}
+          </AppText>
+        ) : (
+          <Segmented
+            label="What to measure"
+            options={SHAPE_TYPES}
+            value={outline.type}
+            onChange={chosen => dispatch(editDraft(switchType(chosen)))}
+            style={layout.fill}
+          />
+        )
       }
       action={
         <IconButton
           icon="copy"
           label="Copy result"
-          isDisabled={missing !== null}
+          isDisabled={isWalking || whatIsMissing(outline) !== null}
           onPress={() => dispatch(copy(resultText(outline, units)))}
         />
       }>
-      <View style={styles.figures}>
-        {missing && (
-          <AppText weight="medium" tone="navy" isCompact>
-            {missing}
-          </AppText>
-        )}
-        {areaM2 !== null && (
-          <FigureButton name="Area" quantity="area" value={areaM2} isHeadline />
-        )}
-        {flaws.length > 0 && (
-          <View role="alert" style={[layout.row, layout.fill]}>
-            <Icon name="warning" tone="danger" />
-            <AppText
-              size="small"
-              weight="medium"
-              tone="danger"
-              isCompact
-              style={layout.fill}>
-              No area: the outline crosses itself
-            </AppText>
-          </View>
-        )}
-        {!missing && (
-          <FigureButton
-            name={isLine ? 'Length' : 'Perimeter'}
-            quantity="length"
-            value={lengthM}
-            isHeadline={isLine}
-          />
-        )}
-      </View>
-      <AimFigures />
+      <CardFigures />
+      {isRecording ? <WalkStatus /> : <AimFigures />}
+      {outline.selfIntersects && !isWalking && <RemoveLoopsButton />}
     </ToolCard>
   );
 };
-
-const styles = StyleSheet.create({
-  figures: {
-    minHeight: TARGET + 4,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: 8,
-    paddingHorizontal: 12,
-    paddingTop: 4,
-  },
-});
 
 export default FigureCard;

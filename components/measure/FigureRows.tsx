@@ -1,37 +1,33 @@
-import type {Quantity} from '../../models/measurement';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectUnits} from '../../redux/selectors/draft';
-import type {Figures} from '../../services/measure/outline';
-import {formatFigure} from '../../services/measure/units';
+import type {Figures, Flaw} from '../../services/measure/outline';
+import {FLAW_TEXTS} from '../../services/measure/summary';
+import {formatArea, formatFigure} from '../../services/measure/units';
 import FactRow from '../common/FactRow';
 
 interface Props {
-  figures: Figures;
-  onPress?(quantity: Quantity, value: number): void;
+  figures: Figures & {flaws?: Flaw[]};
 }
 
-const FigureRows = ({figures, onPress}: Props) => {
+const FigureRows = ({figures}: Props) => {
   const units = useAppSelector(selectUnits);
-  const row = (label: string, quantity: Quantity, value: number | null) =>
-    value !== null && (
-      <FactRow
-        label={label}
-        value={formatFigure(quantity, value, units)}
-        onPress={onPress && (() => onPress(quantity, value))}
-      />
-    );
+  const {isArea, selfIntersects, lengthM, areaM2, areaMarginM2, flaws} =
+    figures;
   return (
     <>
-      {figures.selfIntersects && (
-        <FactRow label="Area" value="None: the outline crosses itself" />
+      {selfIntersects && (
+        <FactRow
+          label="Area"
+          value={`None: ${FLAW_TEXTS[flaws?.[0].kind ?? 'crossing']}`}
+        />
       )}
-      {row('Area (sphere)', 'area', figures.areaM2)}
-      {row('Area (WGS84 ellipsoid)', 'area', figures.ellipsoidAreaM2)}
-      {row(
-        figures.isArea ? 'Perimeter' : 'Length (geodesic)',
-        'length',
-        figures.lengthM,
+      {areaM2 !== null && (
+        <FactRow label="Area" value={formatArea(areaM2, areaMarginM2, units)} />
       )}
+      <FactRow
+        label={isArea ? 'Perimeter' : 'Length'}
+        value={formatFigure('length', lengthM, units)}
+      />
     </>
   );
 };

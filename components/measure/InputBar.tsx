@@ -1,48 +1,57 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
-import {
-  settingsChanged,
-  unitSystemChosen,
-} from '../../redux/slices/settingsSlice';
+import {selectIsWalking} from '../../redux/selectors/draft';
+import {fixAwaited} from '../../redux/slices/draftSlice';
+import {walkPhaseChanged} from '../../redux/slices/walkSlice';
 import IconButton from '../common/IconButton';
 import {layout} from '../common/theme';
-import GpsButton from './GpsButton';
+import {useSidePanel} from '../globe/useSidePanel';
+import CutOutButton from './CutOutButton';
+import UnitsButton from './UnitsButton';
 
 interface Props {
   isExpanded: boolean;
   onToggleDetails(): void;
+  onAdd(): void;
 }
 
-const InputBar = ({isExpanded, onToggleDetails}: Props) => {
+const InputBar = ({isExpanded, onToggleDetails, onAdd}: Props) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const {snaps, units} = useAppSelector(state => state.settings);
-  const isMetric = units.system === 'metric';
-  const otherSystem = isMetric ? 'imperial' : 'metric';
-  const systemName = isMetric ? 'Metric' : 'Imperial';
+  const isWalking = useAppSelector(selectIsWalking);
+  const hasRoom = useSidePanel() === null;
   return (
     <View style={layout.bar}>
-      <GpsButton />
+      <IconButton
+        icon="pin"
+        label="Add at my GPS position"
+        caption="GPS"
+        onPress={() => dispatch(fixAwaited(true))}
+      />
+      {isWalking ? (
+        <IconButton
+          icon="add"
+          label="Add at the crosshair"
+          caption="Add"
+          onPress={onAdd}
+        />
+      ) : (
+        <IconButton
+          icon="walk"
+          label="Walk"
+          caption="Walk"
+          onPress={() => dispatch(walkPhaseChanged('ready'))}
+        />
+      )}
       <IconButton
         icon="keyboard"
         label="Type coordinates"
         caption="Type"
         onPress={() => navigation.navigate('TypeCoordinates')}
       />
-      <IconButton
-        icon="snap"
-        label="Snap to layers"
-        caption="Snap"
-        isOn={snaps}
-        onPress={() => dispatch(settingsChanged({snaps: !snaps}))}
-      />
-      <IconButton
-        icon="ruler"
-        label={`${systemName}. Switch to ${otherSystem}`}
-        caption={systemName}
-        onPress={() => dispatch(unitSystemChosen(otherSystem))}
-      />
+      {hasRoom && <CutOutButton />}
+      <UnitsButton />
       <IconButton
         icon={isExpanded ? 'down' : 'list'}
         label="Details"

@@ -1,12 +1,15 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import {useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
+import {selectFollowsWalker} from '../../redux/selectors/draft';
 import {colors, layout} from '../common/theme';
 import EditBar from './EditBar';
+import FixWaitBar from './FixWaitBar';
 import InputBar from './InputBar';
 import SegmentList from './SegmentList';
 import VertexBar from './VertexBar';
+import WalkBar from './WalkBar';
 
 interface Props {
   lowHeight: number;
@@ -29,6 +32,19 @@ const MeasureSheet = ({
 }: Props) => {
   const sheet = useRef<BottomSheet>(null);
   const selection = useAppSelector(state => state.draft.selection);
+  const isAwaitingFix = useAppSelector(state => state.draft.isAwaitingFix);
+  const followsWalker = useAppSelector(selectFollowsWalker);
+  const taskBar =
+    (isAwaitingFix && <FixWaitBar />) ||
+    (selection && selection.part !== 'segment' && (
+      <VertexBar selection={selection} />
+    )) ||
+    (followsWalker && <WalkBar />);
+  useEffect(() => {
+    if (followsWalker) {
+      sheet.current?.collapse();
+    }
+  }, [followsWalker]);
   const snapPoints = useMemo(
     () => [lowHeight, highHeight],
     [lowHeight, highHeight],
@@ -54,18 +70,17 @@ const MeasureSheet = ({
           {height: (isExpanded ? CONTROLS_HEIGHT : lowHeight) - HANDLE_HEIGHT},
         ]}>
         <EditBar onAdd={onAdd} />
-        {selection && selection.part !== 'segment' ? (
-          <VertexBar selection={selection} />
-        ) : (
+        {taskBar || (
           <InputBar
             isExpanded={isExpanded}
             onToggleDetails={() =>
               sheet.current?.snapToIndex(isExpanded ? 0 : 1)
             }
+            onAdd={onAdd}
           />
         )}
       </View>
-      <SegmentList />
+      {!followsWalker && <SegmentList />}
     </BottomSheet>
   );
 };

@@ -10,10 +10,14 @@ import {
   selectOutline,
   selectUnits,
 } from '../../redux/selectors/draft';
-import type {Edge} from '../../services/measure/edge';
-import {runningTotals, whatIsMissing} from '../../services/measure/summary';
-import {formatBearing, formatFigure} from '../../services/measure/units';
+import {segmentsOf, type Segment} from '../../services/measure/segments';
+import {whatIsMissing} from '../../services/measure/summary';
+import {
+  formatExactBearing,
+  formatExactLength,
+} from '../../services/measure/units';
 import AppButton from '../common/AppButton';
+import CutOutHeading from './CutOutHeading';
 import DetailSummary from './DetailSummary';
 import SegmentRow from './SegmentRow';
 
@@ -24,24 +28,31 @@ const SegmentList = () => {
   const units = useAppSelector(selectUnits);
   const name = useAppSelector(selectDraftName);
   const selection = useAppSelector(state => state.draft.selection);
-  const totals = useMemo(() => runningTotals(outline.parts[0]), [outline]);
+  const segments = useMemo(() => segmentsOf(outline), [outline]);
 
-  const renderSegment = ({item: edge, index}: ListRenderItemInfo<Edge>) => (
-    <SegmentRow
-      cells={[
-        `${index + 1}–${((index + 1) % outline.rings[0].length) + 1}`,
-        formatFigure('length', edge.lengthM, units),
-        formatBearing(edge.bearing),
-        formatFigure('length', totals[index], units),
-      ]}
-      isSelected={selection?.part === 'segment' && selection.index === index}
-      onPress={() => dispatch(showSegment(index))}
-    />
+  const renderSegment = ({item}: ListRenderItemInfo<Segment>) => (
+    <>
+      {item.ring > 0 && item.index === 0 && <CutOutHeading ring={item.ring} />}
+      <SegmentRow
+        cells={[
+          `${item.fromPoint}–${item.toPoint}`,
+          formatExactLength(item.edge.lengthM, units),
+          formatExactBearing(item.edge.bearing),
+          formatExactLength(item.totalM, units),
+        ]}
+        isSelected={
+          selection?.part === 'segment' &&
+          selection.ring === item.ring &&
+          selection.index === item.index
+        }
+        onPress={() => dispatch(showSegment(item))}
+      />
+    </>
   );
 
   return (
     <BottomSheetFlatList
-      data={outline.parts[0].edges}
+      data={segments}
       renderItem={renderSegment}
       windowSize={5}
       contentContainerStyle={{paddingBottom: bottom}}

@@ -19,11 +19,7 @@ const SegmentRow = ({cells, isSelected, onPress}: Props) => {
       size={onPress ? 'small' : 'caption'}
       weight={onPress && column === 1 ? 'bold' : 'regular'}
       isCompact
-      style={
-        column % 2 === 0
-          ? [styles.narrow, column > 0 && styles.figure]
-          : [styles.wide, styles.figure]
-      }>
+      style={column === 0 ? styles.name : styles.figure}>
       {cell}
     </AppText>
   ));
@@ -50,9 +46,8 @@ const SegmentRow = ({cells, isSelected, onPress}: Props) => {
 const styles = StyleSheet.create({
   row: {paddingHorizontal: 16, paddingVertical: 6},
   selected: {backgroundColor: colors.tealTint},
-  narrow: {flex: 3},
-  wide: {flex: 4},
-  figure: {textAlign: 'right'},
+  name: {flex: 2},
+  figure: {flex: 3, textAlign: 'right'},
 });
 
 export default SegmentRow;

@@ -1,47 +1,56 @@
-import {StyleSheet, View} from 'react-native';
 import type {DraftSelection} from '../../models/measurement';
 import {editDraft, startMoving} from '../../redux/actions/draft';
-import {useAppDispatch} from '../../redux/hooks/storeHooks';
-import {partSelected} from '../../redux/slices/draftSlice';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
+import {selectDraft} from '../../redux/selectors/draft';
+import {fixAwaited, partSelected} from '../../redux/slices/draftSlice';
+import {formatLatLon, formatUtm} from '../../services/coordinates/format';
 import {deleteVertex} from '../../services/measure/edits';
-import AppText from '../common/AppText';
+import {pointNumber} from '../../services/measure/outline';
+import {formatAccuracy} from '../../services/measure/units';
 import IconButton from '../common/IconButton';
-import {colors, layout} from '../common/theme';
-import GpsButton from './GpsButton';
+import TaskBar from './TaskBar';
+import {useWayTo} from './useFixText';
 
 interface Props {
   selection: DraftSelection;
 }
 
-const VertexBar = ({selection: {part, index}}: Props) => {
+const VertexBar = ({selection}: Props) => {
   const dispatch = useAppDispatch();
-  const leave = part === 'moving' ? 'Cancel' : 'Done';
+  const draft = useAppSelector(selectDraft);
+  const {units, coordFormat} = useAppSelector(state => state.settings);
+  const {position, accuracyM} = draft.rings[selection.ring][selection.index];
+  const isMoving = selection.part === 'moving';
+  const leave = isMoving ? 'Cancel' : 'Done';
+  const accuracy = accuracyM ? `, ${formatAccuracy(accuracyM, units)}` : '';
   return (
-    <View style={[layout.bar, styles.bar]}>
-      <AppText
-        size="small"
-        weight="bold"
-        tone="navy"
-        isCompact
-        style={styles.name}>
-        Point {index + 1}
-      </AppText>
-      {part === 'moving' ? (
-        <GpsButton />
+    <TaskBar
+      title={`Point ${pointNumber(draft, selection)}${accuracy}`}
+      lines={[
+        (coordFormat === 'utm' ? formatUtm : formatLatLon)(position),
+        useWayTo(position),
+      ]}>
+      {isMoving ? (
+        <IconButton
+          icon="pin"
+          label="Add at my GPS position"
+          caption="GPS"
+          onPress={() => dispatch(fixAwaited(true))}
+        />
       ) : (
         <>
           <IconButton
             icon="move"
             label="Move point"
             caption="Move"
-            onPress={() => dispatch(startMoving(index))}
+            onPress={() => dispatch(startMoving(selection))}
           />
           <IconButton
             icon="remove"
             label="Delete point"
             caption="Delete"
             tone="danger"
-            onPress={() => dispatch(editDraft(deleteVertex({ring: 0, index})))}
+            onPress={() => dispatch(editDraft(deleteVertex(selection)))}
           />
         </>
       )}
@@ -51,13 +60,8 @@ const VertexBar = ({selection: {part, index}}: Props) => {
         caption={leave}
         onPress={() => dispatch(partSelected(null))}
       />
-    </View>
+    </TaskBar>
   );
 };
-
-const styles = StyleSheet.create({
-  bar: {borderRadius: 8, backgroundColor: colors.tealTint},
-  name: {flexGrow: 1, paddingLeft: 14},
-});
 
 export default VertexBar;

@@ -1,22 +1,19 @@
 import type {Extent, LonLat} from '../../models/geo';
-import type {Draft, Quantity} from '../../models/measurement';
-import {parsePositions} from '../../services/coordinates/parse';
+import type {Draft, Place, Vertex} from '../../models/measurement';
+import {addTyped, isWholeRing} from '../../services/measure/addTyped';
 import {
   appendVertices,
   assertVertexCount,
   moveVertex,
   replaceDraft,
-  splitSegment,
   type DraftChange,
 } from '../../services/measure/edits';
-import {handleAt, type Tap} from '../../services/measure/nearest';
 import {
   edgesExtent,
   outlineExtent,
 } from '../../services/measure/outlineGeometry';
-import {midpointOf} from '../../services/measure/path';
-import {vertexAt} from '../../services/measure/vertices';
-import {UNITS, formatIn} from '../../services/measure/units';
+import {closureText} from '../../services/measure/summary';
+import {readTyped} from '../../services/measure/typed/readTyped';
 import {
   selectDraft,
   selectMovingVertex,
@@ -30,17 +27,22 @@ import {
 } from '../slices/draftSlice';
 import {toastShown} from '../slices/feedbackSlice';
 import {flightRequested, viewChanged} from '../slices/mapSlice';
-import {unitPinned} from '../slices/settingsSlice';
-import type {AppThunk, AsyncThunk} from '../store/createStore';
-import {reportError, showMenu} from './notices';
+import {walkPhaseChanged} from '../slices/walkSlice';
+import type {AppThunk} from '../store/createStore';
+import {reportError} from './notices';
 
-/** Tells whether the draft changed. */
+const REPLACED = 'Undo brings back your earlier draft';
+
+/** Gives false where the change was refused, which the user is told. */
 export const editDraft =
   (change: DraftChange): AppThunk<boolean> =>
   (dispatch, getState) => {
     try {
       const edit = change(selectDraft(getState()));
-      return edit !== null && Boolean(dispatch(draftEdited(edit)));
+      if (edit) {
+        dispatch(draftEdited(edit));
+      }
+      return true;
     } catch (error) {
       dispatch(reportError('Could not change the measurement', error));
       return false;
@@ -49,71 +51,33 @@ export const editDraft =
 
 /** Puts down the vertex that is being moved, or else a new one. */
 export const placeVertex =
-  (position: LonLat): AppThunk =>
+  (vertex: Vertex): AppThunk =>
   (dispatch, getState) => {
     const moving = selectMovingVertex(getState());
     dispatch(partSelected(null));
     dispatch(
-      editDraft(
-        moving === null
-          ? appendVertices([vertexAt(position)])
-          : moveVertex({ring: 0, index: moving}, vertexAt(position)),
-      ),
+      editDraft(moving ? moveVertex(moving, vertex) : appendVertices([vertex])),
     );
-  };
-
-/** Selects the vertex under a tap, making one of a midpoint. Tells whether it hit either. */
-export const pressHandle =
-  (tap: Tap): AppThunk<boolean> =>
-  (dispatch, getState) => {
-    const isMoving = selectMovingVertex(getState()) !== null;
-    const outline = selectOutline(getState());
-    const handle = isMoving ? null : handleAt(outline, tap);
-    if (handle?.part === 'vertex') {
-      dispatch(partSelected({part: 'vertex', ring: 0, index: handle.index}));
-    } else if (
-      handle &&
-      dispatch(
-        editDraft(
-          splitSegment(
-            {ring: 0, index: handle.index},
-            {
-              position: midpointOf(
-                outline.parts[0].edges[handle.index],
-                outline.type,
-              ),
-            },
-          ),
-        ),
-      )
-    ) {
-      dispatch(
-        partSelected({part: 'vertex', ring: 0, index: handle.index + 1}),
-      );
-    }
-    return handle !== null;
   };
 
 export const startMoving =
-  (index: number): AppThunk =>
+  ({ring, index}: Place): AppThunk =>
   (dispatch, getState) => {
-    dispatch(
-      flightRequested({
-        position: selectDraft(getState()).rings[0][index].position,
-      }),
-    );
-    dispatch(partSelected({part: 'moving', ring: 0, index}));
+    const {position} = selectDraft(getState()).rings[ring][index];
+    dispatch(flightRequested({position}));
+    dispatch(partSelected({part: 'moving', ring, index}));
   };
 
 export const showSegment =
-  (index: number): AppThunk =>
+  ({ring, index}: Place): AppThunk =>
   (dispatch, getState) => {
-    const {
-      parts: [{edges}],
-      type,
-    } = selectOutline(getState());
-    dispatch(partSelected({part: 'segment', ring: 0, index}));
-    dispatch(flightRequested({extent: edgesExtent([[edges[index]]], type)}));
+    const {parts, type} = selectOutline(getState());
+    dispatch(partSelected({part: 'segment', ring, index}));
+    dispatch(
+      flightRequested({
+        extent: edgesExtent([[parts[ring].edges[index]]], type),
+      }),
+    );
   };
 
 /** Labels stand outside the shape, and are wide. */
@@ -122,57 +86,59 @@ const withLabelRoom = ([west, south, east, north]: Extent): Extent => {
   return [west - room, south, east + room, north];
 };
 
-const showDraft = (): AppThunk => (dispatch, getState) => {
+export const showDraft = (): AppThunk => (dispatch, getState) => {
   const outline = selectOutline(getState());
-  dispatch(
-    flightRequested(
-      outline.parts[0].edges.length > 0
-        ? {extent: withLabelRoom(outlineExtent(outline))}
-        : {position: outline.rings[0][0].position},
-    ),
-  );
+  const [first, second] = outline.rings[0];
+  if (first) {
+    dispatch(
+      flightRequested(
+        second
+          ? {extent: withLabelRoom(outlineExtent(outline))}
+          : {position: first.position},
+      ),
+    );
+  }
 };
 
 /** Throws for a bad line, and then leaves the text as it is. */
-export const addTypedVertices = (): AppThunk => (dispatch, getState) => {
-  const {typedText} = getState().draft;
-  const lineCount = typedText.match(/\d.*/g)?.length ?? 0;
-  assertVertexCount(selectDraft(getState()).rings[0].length + lineCount);
-  dispatch(editDraft(appendVertices(parsePositions(typedText).map(vertexAt))));
-  dispatch(coordinatesTyped(''));
-  dispatch(showDraft());
-};
-
-/** An edit like any other, so Undo brings back what it replaced. */
-export const openAsDraft =
-  (draft: Partial<Draft>): AppThunk =>
+export const addTypedVertices =
+  (crosshair: LonLat): AppThunk =>
   (dispatch, getState) => {
-    const replaces = selectDraft(getState()).rings[0].length > 0;
-    if (dispatch(editDraft(replaceDraft(draft)))) {
-      dispatch(viewChanged({tool: 'measure'}));
-      dispatch(showDraft());
-      if (replaces) {
-        dispatch(toastShown('Undo brings back your earlier draft'));
-      }
+    const {typedText} = getState().draft;
+    const draft = selectDraft(getState());
+    const ring = draft.rings[draft.openRing];
+    assertVertexCount(typedText.match(/\d.*/g)?.length ?? 0);
+    const typed = readTyped(typedText, ring.at(-1)?.position ?? crosshair);
+    const edit = addTyped(typed)(draft);
+    if (edit) {
+      dispatch(draftEdited(edit));
+    }
+    dispatch(coordinatesTyped(''));
+    dispatch(showDraft());
+    if (typed.closure && draft.openRing > 0) {
+      dispatch(
+        toastShown(
+          `Misclosure ${closureText(typed.closure, selectUnits(getState()))}`,
+        ),
+      );
+    } else if (isWholeRing(typed) && ring.length > 1) {
+      dispatch(toastShown(REPLACED));
     }
   };
 
-export const chooseUnit =
-  (quantity: Quantity, value: number): AsyncThunk =>
+/** An edit like any other, so Undo brings back what it replaced. Tells whether it opened. */
+export const openAsDraft =
+  (draft: Partial<Draft>): AppThunk<boolean> =>
   (dispatch, getState) => {
-    const pinned = selectUnits(getState()).pinned[quantity];
-    const option = (id: string | null, label: string, detail?: string) => ({
-      label,
-      detail,
-      isSelected: id === pinned,
-      run: () => dispatch(unitPinned({quantity, id})),
-    });
-    return dispatch(
-      showMenu(`Unit of ${quantity}`, [
-        option(null, 'Automatic'),
-        ...UNITS[quantity].map(unit =>
-          option(unit.id, unit.name, formatIn(value, unit)),
-        ),
-      ]),
-    );
+    const replaces = selectDraft(getState()).rings[0].length > 0;
+    if (!dispatch(editDraft(replaceDraft(draft)))) {
+      return false;
+    }
+    if (replaces) {
+      dispatch(toastShown(REPLACED));
+    }
+    dispatch(walkPhaseChanged('off'));
+    dispatch(viewChanged({tool: 'measure'}));
+    dispatch(showDraft());
+    return true;
   };

@@ -7,10 +7,10 @@ import {
   storeMeasurement,
   type SaveChoice,
 } from '../../services/layers/storeMeasurement';
-import {clearDraft} from '../../services/measure/edits';
-import {measureShape} from '../../services/measure/outline';
+import {replaceDraft} from '../../services/measure/edits';
+import {measureShape, wholeRings} from '../../services/measure/outline';
 import type {Shape} from '../../models/measurement';
-import {selectEditedLayer, selectOutline} from '../selectors/draft';
+import {selectDraft} from '../selectors/draft';
 import {toastShown} from '../slices/feedbackSlice';
 import {layersPut} from '../slices/layersSlice';
 import type {AppThunk, AsyncThunk} from '../store/createStore';
@@ -42,19 +42,14 @@ export const saveDraft = (
   reporting(
     'Could not save the measurement',
     async (dispatch, getState, {db}) => {
-      const outline = selectOutline(getState());
-      const isNamesake =
-        choice.layerId === null &&
-        choice.name === selectEditedLayer(getState())?.name;
-      const name = isNamesake ? `${choice.name} copy` : choice.name;
       const {layer, measurement} = await storeMeasurement(
         db,
-        outline,
-        {...choice, name},
+        selectDraft(getState()),
+        choice,
         getState().layers.items,
       );
       dispatch(layersPut({layers: [layer], measurements: [measurement]}));
-      dispatch(editDraft(clearDraft));
+      dispatch(editDraft(replaceDraft({})));
       dispatch(toastShown('Saved to Layers'));
       return true;
     },
@@ -74,7 +69,13 @@ export const shareShape =
       const file: Outgoing = {
         name: `${name}.${extension}`,
         mimeType,
-        write: append => append(text(name, measureShape(shape))),
+        write: append =>
+          append(
+            text(
+              name,
+              measureShape({...shape, rings: wholeRings(shape.rings)}),
+            ),
+          ),
       };
       return {...option, run: () => dispatch(deliverFile(file, 'share'))};
     });

@@ -1,21 +1,38 @@
 import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import type {LonLat} from '../../models/geo';
 import type {
   DraftEdit,
   DraftHistory,
   DraftSelection,
+  Place,
 } from '../../models/measurement';
+import type {HandleView} from '../../services/measure/handles';
 import {record, redo, replay, undo} from '../../services/measure/history';
+
+/** A handle under the finger, with the edit that letting go would make. */
+interface Drag {
+  place: Place;
+  edit: DraftEdit;
+  snapped: LonLat | null;
+}
 
 interface DraftState {
   history: DraftHistory;
   selection: DraftSelection | null;
+  drag: Drag | null;
+  handleView: HandleView | null;
+  /** The GPS button was pressed, and no good fix has come yet. */
+  isAwaitingFix: boolean;
   /** Coordinates that were typed and not yet added. */
   typedText: string;
 }
 
+const AT_REST = {selection: null, drag: null, isAwaitingFix: false};
+
 const initialState: DraftState = {
+  ...AT_REST,
   history: replay([], 0),
-  selection: null,
+  handleView: null,
   typedText: '',
 };
 
@@ -25,11 +42,7 @@ const stepped = (
   step: (history: DraftHistory) => DraftHistory,
 ): DraftState => {
   const plain = original(state) ?? state;
-  return {
-    ...plain,
-    history: Object.freeze(step(plain.history)),
-    selection: null,
-  };
+  return {...plain, ...AT_REST, history: Object.freeze(step(plain.history))};
 };
 
 const draftSlice = createSlice({
@@ -43,7 +56,16 @@ const draftSlice = createSlice({
     editUndone: state => stepped(state, undo),
     editRedone: state => stepped(state, redo),
     partSelected: (state, {payload}: PayloadAction<DraftSelection | null>) => {
-      state.selection = payload;
+      Object.assign(state, AT_REST, {selection: payload});
+    },
+    handleDragged: (state, {payload}: PayloadAction<Drag | null>) => {
+      Object.assign(state, AT_REST, {drag: payload});
+    },
+    handleViewChanged: (state, {payload}: PayloadAction<HandleView>) => {
+      state.handleView = payload;
+    },
+    fixAwaited: (state, {payload}: PayloadAction<boolean>) => {
+      state.isAwaitingFix = payload;
     },
     coordinatesTyped: (state, {payload}: PayloadAction<string>) => {
       state.typedText = payload;
@@ -57,6 +79,9 @@ export const {
   editUndone,
   editRedone,
   partSelected,
+  handleDragged,
+  handleViewChanged,
+  fixAwaited,
   coordinatesTyped,
 } = draftSlice.actions;
 

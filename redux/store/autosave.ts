@@ -1,10 +1,23 @@
+import {createStructuredSelector} from 'reselect';
 import {writeSettings} from '../../services/device/settings';
 import type {SqlDatabase} from '../../models/sql';
 import {putAppState} from '../../services/storage/appState';
-import {writeDraftHistory} from '../../services/storage/draftHistory';
+import {putDraftHistory} from '../../services/storage/draftHistory';
+import {putWalk} from '../../services/storage/draftWalk';
 import {coalesce} from '../../utils/coalesce';
 import {reportError} from '../actions/notices';
+import {createLatestSelector} from '../selectors/createLatestSelector';
 import type {AppStore, RootState} from './createStore';
+
+/** Stored together, since a pause moves vertices from the trail to the draft. */
+const selectMeasuring = createStructuredSelector(
+  {
+    history: (state: RootState) => state.draft.history,
+    phase: (state: RootState) => state.walk.phase,
+    trail: (state: RootState) => state.walk.trail,
+  },
+  createLatestSelector,
+);
 
 /** Keeps the draft, the view and the settings stored as they change. */
 export const autosave = (store: AppStore, db: SqlDatabase): void => {
@@ -38,10 +51,11 @@ export const autosave = (store: AppStore, db: SqlDatabase): void => {
     });
   };
 
-  keep(
-    'the measurement',
-    state => state.draft.history,
-    (history, stored) => writeDraftHistory(db, history, stored),
+  keep('the measurement', selectMeasuring, (next, stored) =>
+    db.write([
+      ...putDraftHistory(next.history, stored.history),
+      ...putWalk(next, stored.trail),
+    ]),
   );
   keep(
     'the map view',

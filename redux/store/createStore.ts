@@ -18,6 +18,7 @@ import layers from '../slices/layersSlice';
 import map from '../slices/mapSlice';
 import markers from '../slices/markersSlice';
 import settings from '../slices/settingsSlice';
+import walk from '../slices/walkSlice';
 
 const reducer = combineReducers({
   atlas,
@@ -29,6 +30,7 @@ const reducer = combineReducers({
   map,
   markers,
   settings,
+  walk,
 });
 
 /** What thunks work with that cannot be serialised. */

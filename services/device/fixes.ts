@@ -1,6 +1,8 @@
 import type {Fix, PositionProblem} from './types';
 
-const FIRST_FIX_MS = 20_000;
+const FRESH_MS = 10_000;
+const WORST_CLOCK_MS = 600_000;
+const STEP_SLACK_MS = 500;
 
 interface Reading {
   coords: {
@@ -9,6 +11,7 @@ interface Reading {
     accuracy: number;
     altitude: number | null;
   };
+  timestamp: number;
 }
 
 type Watch<Value> = (
@@ -16,28 +19,30 @@ type Watch<Value> = (
   onProblem: (problem: PositionProblem) => void,
 ) => () => void;
 
-/** Reports `noFix` if a watch stays silent. The watch goes on after a problem. */
+/** Dates each reading, since a watch may begin with a cached one. It goes on after a problem. */
 export const watchingFixes =
   (watchReadings: Watch<Reading>): Watch<Fix> =>
   (onFix, onProblem) => {
-    const silence = setTimeout(() => onProblem('noFix'), FIRST_FIX_MS);
-    const stop = watchReadings(
-      ({coords}) => {
-        clearTimeout(silence);
+    let last = {time: NaN, lag: NaN};
+    return watchReadings(({coords, timestamp: time}) => {
+      const now = Date.now();
+      const lag = now - time;
+      // Stamps that keep pace with a clock that is set ahead are live.
+      const keepsPace =
+        time - last.time > STEP_SLACK_MS &&
+        Math.abs(lag - last.lag) < STEP_SLACK_MS &&
+        lag < WORST_CLOCK_MS;
+      last = {time, lag};
+      // iOS marks a position that is not valid with a negative accuracy.
+      if (coords.accuracy >= 0) {
         onFix({
           lon: coords.longitude,
           lat: coords.latitude,
           accuracyM: coords.accuracy,
           altitudeM: coords.altitude,
+          time,
+          freshUntil: (keepsPace ? now : Math.min(now, time)) + FRESH_MS,
         });
-      },
-      problem => {
-        clearTimeout(silence);
-        onProblem(problem);
-      },
-    );
-    return () => {
-      clearTimeout(silence);
-      stop();
-    };
+      }
+    }, onProblem);
   };

@@ -46,6 +46,10 @@ export interface Fix {
   lat: number;
   accuracyM: number;
   altitudeM: number | null;
+  /** When the receiver made it, in milliseconds since 1970. */
+  time: number;
+  /** By the device's clock. Later, it no longer says where the user is. */
+  freshUntil: number;
 }
 
 export type PositionProblem = 'denied' | 'off' | 'noFix';
@@ -58,3 +62,5 @@ export interface PdfPage {
   /** The height of the blank band at the top of the image. */
   titleBandPt: number;
 }
+
+export type Shortcut = 'undo' | 'redo' | 'delete' | 'escape';

@@ -1,4 +1,5 @@
 import {area} from '@turf/area';
+import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import type {LonLat} from '../../models/geo';
 import {cutLine} from './dateLine';
 import {SPHERE_AREA_M2} from './sphere';
@@ -65,27 +66,53 @@ const reversed = (path: Path): Path => path.slice().reverse();
 const areaOf = (coordinates: Path[][]): number =>
   area({type: 'MultiPolygon', coordinates});
 
-const uncutPolygon = (ring: Path): Path[] => {
-  const size = flatArea(ring);
-  const anticlockwise = size < 0 ? reversed(ring) : ring;
-  const isHole =
-    Math.abs(size) > HALF_GLOBE_SQUARE_DEGREES &&
-    areaOf([[ring]]) > SPHERE_AREA_M2 / 2;
-  return isHole ? [WORLD, reversed(anticlockwise)] : [anticlockwise];
-};
+interface Boundary {
+  /** Paths that begin and end at 180°. */
+  parts: Path[];
+  /** Closed rings that do not cross it. */
+  rings: Path[];
+}
 
-/** RFC 7946 polygons for the smaller side of a closed path that never meets itself. */
-export const cutRing = (ring: Path): Path[][] => {
+const turned = ({parts, rings}: Boundary): Boundary => ({
+  parts: parts.map(reversed),
+  rings: rings.map(reversed),
+});
+
+/** Runs so that the ring's smaller side lies to its left. */
+const boundaryOf = (ring: Path): Boundary => {
   const parts = cutLine(ring);
   const tail = parts[parts.length - 1];
   if (lastOf(tail)[0] === parts[0][0][0]) {
     if (parts.length === 1) {
-      return [uncutPolygon(tail)];
+      const size = flatArea(tail);
+      const isHole =
+        Math.abs(size) > HALF_GLOBE_SQUARE_DEGREES &&
+        areaOf([[tail]]) > SPHERE_AREA_M2 / 2;
+      return {parts: [], rings: [size < 0 === isHole ? tail : reversed(tail)]};
     }
     parts.pop();
     parts[0] = tail.concat(parts[0].slice(1));
   }
-  const left = stitch(parts);
-  const right = stitch(parts.map(reversed));
-  return areaOf(left) <= areaOf(right) ? left : right;
+  const left = {parts, rings: []};
+  const right = turned(left);
+  return areaOf(stitch(parts)) <= areaOf(stitch(right.parts)) ? left : right;
+};
+
+/** RFC 7946 polygons for the smaller side of a closed path, less its holes. None may cross. */
+export const cutRing = (outline: Path, holes: Path[] = []): Path[][] => {
+  const boundaries = [
+    boundaryOf(outline),
+    ...holes.map(hole => turned(boundaryOf(hole))),
+  ];
+  const polygons = stitch(boundaries.flatMap(({parts}) => parts));
+  for (const ring of boundaries.flatMap(({rings}) => rings)) {
+    if (polygons.length === 0) {
+      polygons.push(flatArea(ring) < 0 ? [WORLD, ring] : [ring]);
+    } else {
+      const holds = ([shell]: Path[]) =>
+        booleanPointInPolygon(ring[0], {type: 'Polygon', coordinates: [shell]});
+      (polygons.slice(1).find(holds) ?? polygons[0]).push(ring);
+    }
+  }
+  return polygons;
 };

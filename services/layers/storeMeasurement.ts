@@ -1,11 +1,12 @@
 import type {Layer} from '../../models/layer';
-import type {Measurement} from '../../models/measurement';
+import type {Draft, Measurement} from '../../models/measurement';
 import type {SqlDatabase} from '../../models/sql';
+import {unusedName} from '../../utils/unusedName';
 import {measurementAttributes} from '../download/measurementFiles';
-import type {Outline} from '../measure/outline';
+import {measureShape, wholeRings} from '../measure/outline';
 import {outlineExtent} from '../measure/outlineGeometry';
 import {layerTable, measurementTable} from '../storage/tables';
-import {assertRoomFor, newLayer} from './newLayer';
+import {assertRoomFor, freshColor, newLayer} from './newLayer';
 
 export interface SaveChoice {
   name: string;
@@ -29,13 +30,37 @@ const blankLayer = (layers: Layer[]): Layer => {
   );
 };
 
+/** A new layer takes no other's name, nor the colour of the one that it copies. */
+const distinct = (
+  choice: SaveChoice,
+  layers: Layer[],
+  copiedId: string | null,
+): SaveChoice => {
+  const isFree = (name: string) => layers.every(layer => layer.name !== name);
+  const copy = `${choice.name} copy`;
+  const copied = layers.find(({id}) => id === copiedId);
+  return {
+    ...choice,
+    name: [choice.name, copy].find(isFree) ?? unusedName(copy, layers, 2),
+    color:
+      choice.color === copied?.style.color
+        ? freshColor([...layers, copied])
+        : choice.color,
+  };
+};
+
 export const storeMeasurement = async (
   db: SqlDatabase,
-  outline: Outline,
-  {name, color, layerId}: SaveChoice,
+  draft: Draft,
+  choice: SaveChoice,
   layers: Layer[],
 ): Promise<{layer: Layer; measurement: Measurement}> => {
-  const base = layers.find(({id}) => id === layerId) ?? blankLayer(layers);
+  const outline = measureShape({...draft, rings: wholeRings(draft.rings)});
+  const replaced = layers.find(({id}) => id === choice.layerId);
+  const base = replaced ?? blankLayer(layers);
+  const {name, color} = replaced
+    ? choice
+    : distinct(choice, layers, draft.layerId);
   const attributes = measurementAttributes(name, outline);
   const layer: Layer = {
     ...base,
@@ -60,7 +85,7 @@ export const storeMeasurement = async (
     lengthM,
     areaM2,
     areaMarginM2,
-    closure: null,
+    closure: draft.closure,
   };
   await db.write([
     layerTable.put([layer]),

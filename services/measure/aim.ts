@@ -1,7 +1,8 @@
 import type {LonLat} from '../../models/geo';
+import type {Place} from '../../models/measurement';
 import {sumOf} from '../../utils/numbers';
 import {createEdge, type Edge} from './edge';
-import {measureShape, type Outline} from './outline';
+import {measureShape, pointCount, type Outline} from './outline';
 
 /** Beyond this, an area for every frame would make the map stutter. */
 const MOST_VERTICES_FOR_LIVE_AREA = 2000;
@@ -10,19 +11,19 @@ const MOST_VERTICES_FOR_LIVE_AREA = 2000;
 export interface AimPreview {
   /** The rubber band: the edges that would reach and leave the vertex. */
   legs: Edge[];
+  /** Of the vertex's own ring. */
   lengthM: number;
   areaM2: number | null;
 }
 
-/** `moving` is the index of the vertex to move; null adds one at the end. */
+/** The place is that of the vertex to move, or one past the end of its ring. */
 export const previewAim = (
   outline: Outline,
   aim: LonLat,
-  moving: number | null,
+  {ring, index}: Place,
 ): AimPreview => {
   const {type} = outline;
-  const {vertices, edges} = outline.parts[0];
-  const index = moving ?? vertices.length;
+  const {vertices, edges, lengthM} = outline.parts[ring];
   const count = Math.max(vertices.length, index + 1);
   const closes = type === 'area' && count >= 3;
   const before = closes ? (index + count - 1) % count : index - 1;
@@ -36,12 +37,20 @@ export const previewAim = (
   const areaWithAim = () => {
     const placed = vertices.slice();
     placed[index] = {position: aim};
-    return measureShape({type, rings: [placed]}, outline).areaM2;
+    return measureShape(
+      {
+        type,
+        rings: outline.rings.map(old => (old === vertices ? placed : old)),
+      },
+      outline,
+    ).areaM2;
   };
   return {
     legs,
-    lengthM: Math.max(0, outline.lengthM - lengthOf(replaced) + lengthOf(legs)),
+    lengthM: Math.max(0, lengthM - lengthOf(replaced) + lengthOf(legs)),
     areaM2:
-      closes && count <= MOST_VERTICES_FOR_LIVE_AREA ? areaWithAim() : null,
+      type === 'area' && pointCount(outline) <= MOST_VERTICES_FOR_LIVE_AREA
+        ? areaWithAim()
+        : null,
   };
 };

@@ -1,20 +1,21 @@
 import type {Geometry, Position} from 'geojson';
 import type {Shape, Vertex} from '../../models/measurement';
 import {sumOf} from '../../utils/numbers';
+import {asDrawn, wideRing} from './asDrawn';
 import type {Figures} from './outline';
 import {measureRing, type MeasuredRing} from './ring';
 import {seamLength} from './seamLength';
 import {coincide, vertexAt, withoutRepeats} from './vertices';
 
 interface GeometryFigures extends Figures {
-  /** Set where the geometry is one line, or one ring without holes. */
+  /** Set where the geometry is one line, or one polygon. */
   simpleShape: Shape | null;
 }
 
-interface Part {
-  type: Shape['type'];
-  outline: MeasuredRing;
-  isHole: boolean;
+interface Part extends MeasuredRing {
+  role: 'line' | 'outline' | 'hole';
+  /** A draft with the same vertices would have another area. */
+  isBeyondDraft?: boolean;
 }
 
 /**
@@ -41,67 +42,87 @@ const ringVertices = (positions: Position[]): Vertex[] => {
   return ring.slice(start, end);
 };
 
-const linePart = (positions: Position[]): Part => ({
-  type: 'line',
-  outline: measureRing(withoutRepeats(positions.map(vertexAt)), 'line'),
-  isHole: false,
-});
+/** How a file's edges run: as the map draws them, or the shortest way. */
+type Course = 'drawn' | 'shortest';
 
-const polygonParts = (rings: Position[][]): Part[] =>
-  rings.map((ring, index) => ({
-    type: 'area',
-    outline: measureRing(ringVertices(ring), 'area'),
-    isHole: index > 0,
-  }));
+const linePart = (positions: Position[], course: Course): Part => {
+  const path = course === 'drawn' ? asDrawn(positions) : positions;
+  return {
+    role: 'line',
+    ...measureRing(withoutRepeats(path.map(vertexAt)), 'line'),
+  };
+};
 
-const partsOf = (geometry: Geometry): Part[] => {
+const polygonParts = (rings: Position[][], course: Course): Part[] =>
+  rings.map((ring, index) => {
+    const drawn = course === 'drawn' ? asDrawn(ring) : null;
+    const measured = measureRing(ringVertices(drawn ?? ring), 'area');
+    const wide = drawn && wideRing(drawn, measured);
+    return {
+      ...(wide ?? measured),
+      role: index > 0 ? 'hole' : 'outline',
+      isBeyondDraft:
+        wide !== null &&
+        !(Math.abs(Number(measured.areaM2) / Number(wide.areaM2) - 1) < 1e-3),
+    };
+  });
+
+const partsOf = (geometry: Geometry, course: Course): Part[] => {
   switch (geometry.type) {
     case 'LineString':
-      return [linePart(geometry.coordinates)];
+      return [linePart(geometry.coordinates, course)];
     case 'MultiLineString':
-      return geometry.coordinates.map(linePart);
+      return geometry.coordinates.map(line => linePart(line, course));
     case 'Polygon':
-      return polygonParts(geometry.coordinates);
+      return polygonParts(geometry.coordinates, course);
     case 'MultiPolygon':
-      return geometry.coordinates.flatMap(polygonParts);
+      return geometry.coordinates.flatMap(rings => polygonParts(rings, course));
     case 'GeometryCollection':
-      return geometry.geometries.flatMap(partsOf);
+      return geometry.geometries.flatMap(member => partsOf(member, course));
     default:
       return [];
   }
 };
 
+const shapeOf = (parts: Part[]): Shape | null =>
+  parts.every(
+    (part, at) => !part.isBeyondDraft && (at === 0 || part.role === 'hole'),
+  )
+    ? {
+        type: parts[0].role === 'line' ? 'line' : 'area',
+        rings: parts.map(({vertices}) => vertices),
+      }
+    : null;
+
 /** Parts are summed and holes subtracted. Null for points. */
-export const measureGeometry = (geometry: Geometry): GeometryFigures | null => {
-  const parts = partsOf(geometry);
+export const measureGeometry = (
+  geometry: Geometry,
+  course: Course = 'shortest',
+): GeometryFigures | null => {
+  const parts = partsOf(geometry, course);
   if (parts.length === 0) {
     return null;
   }
-  const rings = parts.filter(({type}) => type === 'area');
-  const selfIntersects = rings.some(
-    ({outline}) => outline.crossings.length > 0,
-  );
+  const rings = parts.filter(({role}) => role !== 'line');
+  const selfIntersects = rings.some(({crossings}) => crossings.length > 0);
   const netArea = (figure: 'areaM2' | 'ellipsoidAreaM2'): number | null =>
     rings.length === 0 || selfIntersects
       ? null
       : Math.abs(
           sumOf(
             rings,
-            ({outline, isHole}) => (isHole ? -1 : 1) * (outline[figure] ?? 0),
+            ring => (ring.role === 'hole' ? -1 : 1) * (ring[figure] ?? 0),
           ),
         );
   return {
     lengthM:
-      sumOf(parts, ({outline}) => outline.lengthM) -
-      seamLength(rings.flatMap(({outline}) => outline.edges)),
+      sumOf(parts, ({lengthM}) => lengthM) -
+      seamLength(rings.flatMap(({edges}) => edges)),
     areaM2: netArea('areaM2'),
     ellipsoidAreaM2: netArea('ellipsoidAreaM2'),
     areaMarginM2: null,
     isArea: rings.length === parts.length,
     selfIntersects,
-    simpleShape:
-      parts.length === 1
-        ? {type: parts[0].type, rings: [parts[0].outline.vertices]}
-        : null,
+    simpleShape: shapeOf(parts),
   };
 };

@@ -94,9 +94,16 @@ export const record = (
   history: DraftHistory,
   edit: DraftEdit,
 ): DraftHistory => {
-  const all = [...history.edits.slice(0, history.applied), edit];
+  const draft = applyEdit(history.draft, edit);
+  const base =
+    edit.isWalk && history.edits[history.applied - 1]?.isWalk
+      ? undo(history)
+      : history;
+  const step =
+    base === history ? edit : {...edit, ...editBetween(base.draft, draft)};
+  const all = [...base.edits.slice(0, base.applied), step];
   const edits = all.length > 2 * KEPT_STEPS ? foldOldest(all) : all;
-  return {draft: applyEdit(history.draft, edit), edits, applied: edits.length};
+  return {draft, edits, applied: edits.length};
 };
 
 export const canUndo = ({applied}: DraftHistory): boolean => applied > 0;
@@ -121,3 +128,9 @@ export const redo = (history: DraftHistory): DraftHistory => {
     ? {draft: applyEdit(draft, edits[applied]), edits, applied: applied + 1}
     : history;
 };
+
+/** The draft as it was before a saved measurement was opened in its place. */
+export const draftBeforeEditing = (history: DraftHistory): Draft =>
+  history.draft.layerId === null
+    ? history.draft
+    : draftBeforeEditing(undo(history));

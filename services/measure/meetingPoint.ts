@@ -9,7 +9,7 @@ const isBetweenEnds = (edge: Edge, point: Vector): boolean =>
   dot(minus(point, edge.start), minus(point, edge.end)) <=
   ON_CIRCLE * edge.angle;
 
-const liesOn = (edge: Edge, point: Vector): boolean =>
+export const liesOn = (edge: Edge, point: Vector): boolean =>
   Math.abs(dot(edge.normal, point)) <= ON_CIRCLE && isBetweenEnds(edge, point);
 
 /** Where two great-circle edges cross or touch, if they do. */

@@ -1,7 +1,9 @@
 import type {LonLat} from '../../models/geo';
-import type {Place, Shape} from '../../models/measurement';
+import type {Place, Shape, Vertex} from '../../models/measurement';
 import {sumOf} from '../../utils/numbers';
+import {straysFrom} from './cutOuts';
 import {measureRing, type MeasuredRing} from './ring';
+import {areaMargin} from './walk/margin';
 
 export interface Figures {
   isArea: boolean;
@@ -28,13 +30,33 @@ export interface Outline extends Shape, Figures {
   flaws: Flaw[];
 }
 
-const flawsOf = (parts: MeasuredRing[]): Flaw[] =>
-  parts.flatMap(({crossings}, ring) =>
-    crossings.map(({position}): Flaw => ({
-      kind: ring === 0 ? 'crossing' : 'crossedCutOut',
-      position,
-    })),
+const marked = (kind: Flaw['kind'], positions: LonLat[]): Flaw[] =>
+  positions.map(position => ({kind, position}));
+
+const flawsOf = (parts: MeasuredRing[]): Flaw[] => {
+  const crossings = parts.flatMap((part, ring) =>
+    marked(
+      ring === 0 ? 'crossing' : 'crossedCutOut',
+      part.crossings.map(({position}) => position),
+    ),
   );
+  if (crossings.length > 0 || parts[0].areaM2 === null) {
+    return crossings;
+  }
+  const cutOuts = parts.slice(1).filter(({areaM2}) => areaM2 !== null);
+  return cutOuts.flatMap(cutOut => [
+    ...marked('outside', straysFrom(cutOut, parts[0], 'inside')),
+    ...cutOuts.flatMap(other =>
+      other === cutOut
+        ? []
+        : marked('overlap', straysFrom(cutOut, other, 'outside')),
+    ),
+  ]);
+};
+
+/** Without a cut-out that is still being started. */
+export const wholeRings = (rings: Vertex[][]): Vertex[][] =>
+  rings.filter(({length}, ring) => ring === 0 || length >= 3);
 
 /** `previous` only saves work. A line has no cut-outs. */
 export const measureShape = (shape: Shape, previous?: Outline): Outline => {
@@ -50,6 +72,7 @@ export const measureShape = (shape: Shape, previous?: Outline): Outline => {
       ? null
       : gross - sumOf(parts.slice(1), cutOut => cutOut[figure] ?? 0);
   };
+  const areaM2 = net('areaM2');
   return {
     type,
     rings,
@@ -57,18 +80,19 @@ export const measureShape = (shape: Shape, previous?: Outline): Outline => {
     flaws,
     isArea: parts[0].isClosed,
     selfIntersects: flaws.length > 0,
-    lengthM: sumOf(parts, part => part.lengthM),
-    areaM2: net('areaM2'),
+    lengthM: sumOf(
+      parts.filter((part, ring) => ring === 0 || part.isClosed),
+      part => part.lengthM,
+    ),
+    areaM2,
     ellipsoidAreaM2: net('ellipsoidAreaM2'),
-    areaMarginM2: null,
+    areaMarginM2: areaM2 === null ? null : areaMargin(wholeRings(rings)),
   };
 };
 
 /** Points count from 1 along the outline, and on through the cut-outs. */
 export const pointNumber = ({rings}: Shape, {ring, index}: Place): number =>
-  sumOf(rings.slice(0, ring), ({length}) => length) +
-  (index % rings[ring].length) +
-  1;
+  sumOf(rings.slice(0, ring), ({length}) => length) + index + 1;
 
 export const pointCount = ({rings}: Shape): number =>
   sumOf(rings, ({length}) => length);

@@ -8,15 +8,15 @@ import type {Edge} from './edge';
 import type {Outline} from './outline';
 import {pathOf} from './path';
 
-export const lineGeometry = (path: LonLat[]): Geometry => {
-  const parts = cutLine(path);
+export const lineGeometry = (...paths: LonLat[][]): Geometry => {
+  const parts = paths.flatMap(cutLine);
   return parts.length === 1
     ? {type: 'LineString', coordinates: parts[0]}
     : {type: 'MultiLineString', coordinates: parts};
 };
 
-export const fillGeometry = (ring: LonLat[]): Geometry => {
-  const parts = cutRing(ring);
+export const fillGeometry = ([outline, ...holes]: LonLat[][]): Geometry => {
+  const parts = cutRing(outline, holes);
   return parts.length === 1
     ? {type: 'Polygon', coordinates: parts[0]}
     : {type: 'MultiPolygon', coordinates: parts};
@@ -26,10 +26,14 @@ export const fillGeometry = (ring: LonLat[]): Geometry => {
 export const outlineGeometry = (
   outline: Outline,
 ): {line: Geometry; fill: Geometry | null} => {
-  const path = pathOf(outline.parts[0].edges, outline.type);
+  const {parts, type, areaM2} = outline;
+  const paths = parts.map(({edges}) => pathOf(edges, type));
   return {
-    line: lineGeometry(path),
-    fill: outline.areaM2 === null ? null : fillGeometry(path),
+    line: lineGeometry(...paths),
+    fill:
+      areaM2 === null
+        ? null
+        : fillGeometry(paths.filter((_, ring) => parts[ring].areaM2 !== null)),
   };
 };
 

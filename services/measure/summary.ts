@@ -1,36 +1,40 @@
-import type {Measurement, UnitChoice} from '../../models/measurement';
-import {counted} from '../../utils/numbers';
-import type {Outline} from './outline';
-import type {MeasuredRing} from './ring';
-import {formatFigure} from './units';
+import type {Closure, Measurement, UnitChoice} from '../../models/measurement';
+import {counted, grouped} from '../../utils/numbers';
+import type {Flaw, Outline} from './outline';
+import {formatArea, formatExactLength, formatFigure} from './units';
+
+export const FLAW_TEXTS: Record<Flaw['kind'], string> = {
+  crossing: 'the outline crosses itself',
+  crossedCutOut: 'a cut-out crosses itself',
+  outside: 'a cut-out leaves the outline',
+  overlap: 'cut-outs overlap',
+};
+
+/** Below what a deed's hundredths can show. */
+const EXACT_CLOSURE_M = 0.0015;
 
 /** What the user has still to do before there is a result, if anything. */
 export const whatIsMissing = (outline: Outline): string | null => {
-  const {
-    type,
-    rings: [vertices],
-    areaM2,
-    flaws,
-  } = outline;
-  if (vertices.length === 0) {
+  const {type, areaM2, flaws} = outline;
+  const {length} = outline.rings[0];
+  if (length === 0) {
     return 'Tap the map to start';
   }
   if (type === 'line') {
-    return vertices.length < 2 ? 'Add 1 more point for a length' : null;
+    return length < 2 ? 'Add 1 more point for a length' : null;
   }
-  const lacking = Math.max(1, 3 - vertices.length);
   return areaM2 === null && flaws.length === 0
-    ? `Add ${counted(lacking, 'more point')} for an area`
+    ? `Add ${counted(Math.max(1, 3 - length), 'more point')} for an area`
     : null;
 };
 
 /** The one figure that stands for a measurement in a list or on the map. */
 export const headlineOf = (
-  {type, lengthM, areaM2}: Omit<Measurement, 'id' | 'closure'>,
+  {type, lengthM, areaM2, areaMarginM2}: Omit<Measurement, 'id' | 'closure'>,
   units: UnitChoice,
 ): string => {
   if (areaM2 !== null) {
-    return formatFigure('area', areaM2, units);
+    return formatArea(areaM2, areaMarginM2, units);
   }
   const length = formatFigure('length', lengthM, units);
   return type === 'area' ? `Perimeter ${length}` : length;
@@ -42,13 +46,16 @@ export const resultText = (outline: Outline, units: UnitChoice): string => {
   if (outline.type === 'line') {
     return `Length ${length}`;
   }
-  return outline.areaM2 === null
-    ? `Perimeter ${length} (no area: the outline crosses itself)`
+  return outline.flaws.length > 0
+    ? `Perimeter ${length} (no area: ${FLAW_TEXTS[outline.flaws[0].kind]})`
     : `Area ${headlineOf(outline, units)}, perimeter ${length}`;
 };
 
-/** The distance from the first vertex to the end of each segment. */
-export const runningTotals = ({edges}: MeasuredRing): number[] => {
-  let total = 0;
-  return edges.map(edge => (total += edge.lengthM));
-};
+/** "0.50 ft, 1:3,959" */
+export const closureText = (
+  {misclosureM, traverseM}: Closure,
+  units: UnitChoice,
+): string =>
+  misclosureM < EXACT_CLOSURE_M
+    ? formatExactLength(0, units)
+    : `${formatExactLength(misclosureM, units)}, 1:${grouped(Math.round(traverseM / misclosureM))}`;

@@ -5,11 +5,18 @@ import type {ShapeType} from '../../models/measurement';
 import type {SceneEntry} from '../../models/scene';
 import type {Fix} from '../device/types';
 import type {Edge} from '../measure/edge';
+import type {Flaw} from '../measure/outline';
 import {fillGeometry, lineGeometry} from '../measure/outlineGeometry';
 import {pathOf} from '../measure/path';
 import {dot, feature, fill, hasRole, inlineEntry, point, stroke} from './parts';
 
+/** The overlays that must not be hidden, bottom first. Any other lies beneath them. */
+export const TOP_OVERLAYS = ['handles', 'position', 'snap', 'flaws'];
+
 const CIRCLE_STEP_DEGREES = 6;
+
+/** Some browsers claim an accuracy of 0. */
+const SMALLEST_CIRCLE_M = 0.1;
 
 const BAND_PARTS = [
   stroke(hasRole('band'), colors.white, 4, {'line-opacity': 0.7}),
@@ -25,11 +32,20 @@ const SNAP_PARTS = [
   }),
 ];
 
+const FLAW_PARTS = [
+  dot(hasRole('flaw'), {
+    radius: 8,
+    color: colors.danger,
+    ring: colors.white,
+    ringWidth: 3,
+  }),
+];
+
 const POSITION_PARTS = [
-  fill(hasRole('accuracy'), colors.position, 0.18),
+  fill(hasRole('accuracy'), ['get', 'color'], 0.18),
   dot(hasRole('fix'), {
     radius: 7,
-    color: colors.position,
+    color: ['get', 'color'],
     ring: colors.white,
     ringWidth: 3,
   }),
@@ -51,7 +67,18 @@ export const snapEntry = (position: LonLat | null): SceneEntry =>
     SNAP_PARTS,
   );
 
-export const positionEntry = ({lon, lat, accuracyM}: Fix): SceneEntry => {
+export const flawEntry = (flaws: Flaw[]): SceneEntry =>
+  inlineEntry(
+    'flaws',
+    flaws.map(({position}) => point(position, {role: 'flaw'})),
+    FLAW_PARTS,
+  );
+
+export const positionEntry = (
+  {lon, lat, accuracyM}: Fix,
+  isFresh: boolean,
+): SceneEntry => {
+  const color = isFresh ? colors.position : colors.muted;
   const circle = Array.from(
     {length: 360 / CIRCLE_STEP_DEGREES + 1},
     (_, step): LonLat => {
@@ -60,7 +87,7 @@ export const positionEntry = ({lon, lat, accuracyM}: Fix): SceneEntry => {
         lat,
         lon,
         bearing,
-        accuracyM,
+        Math.max(accuracyM, SMALLEST_CIRCLE_M),
       );
       return [lon2, lat2];
     },
@@ -68,8 +95,8 @@ export const positionEntry = ({lon, lat, accuracyM}: Fix): SceneEntry => {
   return inlineEntry(
     'position',
     [
-      feature(fillGeometry(circle), {role: 'accuracy'}),
-      point([lon, lat], {role: 'fix'}),
+      feature(fillGeometry([circle]), {role: 'accuracy', color}),
+      point([lon, lat], {role: 'fix', color}),
     ],
     POSITION_PARTS,
   );

@@ -61,7 +61,7 @@ export const stroke = (
 interface Dot {
   radius: unknown;
   color: unknown;
-  ring: string;
+  ring: unknown;
   ringWidth: number;
   opacity?: number;
 }

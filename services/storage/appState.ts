@@ -1,10 +1,12 @@
 import type {MapView} from '../../models/mapState';
+import type {WalkPhase} from '../../models/measurement';
 import type {SqlReader, SqlStatement} from '../../models/sql';
 import {defineTable} from './defineTable';
 
 interface AppState {
   mapView: MapView;
   appliedDraftEdits: number;
+  walkPhase: WalkPhase;
 }
 
 const table = defineTable<{name: string; value: unknown}>('appState', {

@@ -1,10 +1,10 @@
 import type {DraftHistory} from '../../models/measurement';
-import type {SqlDatabase} from '../../models/sql';
+import type {SqlReader, SqlStatement} from '../../models/sql';
 import {replay} from '../measure/history';
 import {putAppState, readAppState} from './appState';
 
 export const readDraftHistory = async (
-  db: SqlDatabase,
+  db: SqlReader,
 ): Promise<DraftHistory> => {
   const [rows, applied = 0] = await Promise.all([
     db.all<{edit: string}>('SELECT edit FROM draftEdits ORDER BY step'),
@@ -17,14 +17,13 @@ export const readDraftHistory = async (
 };
 
 /** Writes only the steps that `stored` lacks, so an edit costs the same at any size. */
-export const writeDraftHistory = (
-  db: SqlDatabase,
+export const putDraftHistory = (
   {edits, applied}: DraftHistory,
   stored: DraftHistory,
-): Promise<void> => {
+): SqlStatement[] => {
   const firstNew = edits.findIndex((edit, step) => edit !== stored.edits[step]);
   const kept = firstNew < 0 ? edits.length : firstNew;
-  return db.write([
+  return [
     {sql: 'DELETE FROM draftEdits WHERE step >= ?', rows: [[kept]]},
     {
       sql: 'INSERT INTO draftEdits VALUES (?, ?)',
@@ -33,5 +32,5 @@ export const writeDraftHistory = (
         .map((edit, at) => [kept + at, JSON.stringify(edit)]),
     },
     putAppState('appliedDraftEdits', applied),
-  ]);
+  ];
 };

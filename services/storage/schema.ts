@@ -43,7 +43,13 @@ const MIGRATIONS: Step[][] = [
     'CREATE TABLE draftEdits (step INTEGER PRIMARY KEY, edit TEXT NOT NULL)',
     'CREATE TABLE appState (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
-  [vertexRings, addFeatureExtras, addShareKeys, periodsAndPaths],
+  [
+    'CREATE TABLE walkedVertices (step INTEGER PRIMARY KEY, vertex TEXT NOT NULL)',
+    vertexRings,
+    addFeatureExtras,
+    addShareKeys,
+    periodsAndPaths,
+  ],
 ];
 
 export const migrate = async (db: SqlDatabase): Promise<void> => {

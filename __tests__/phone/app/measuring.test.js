@@ -1,6 +1,5 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {sharedFiles} from '../doubles/documents';
-import {sendFix} from '../doubles/location';
 import {NitroSQLite} from '../doubles/sqlite';
 import {system} from '../doubles/system';
 import {describeApp, launch, pause, press, restart} from './phoneApp';
@@ -53,13 +52,13 @@ describeApp(() => {
     await map.panTo([0, 1]);
     await press('Place at the crosshair');
     expectHeadline('110.6 km');
-    expect(map.drawn('draft', 'vertices')).toEqual([
+    expect(map.vertices()).toEqual([
       [0, 0],
       [0, 1],
     ]);
     await press('Undo');
     expectHeadline('111.3 km');
-    expect(map.drawn('draft', 'vertices')).toEqual([
+    expect(map.vertices()).toEqual([
       [0, 0],
       [1, 0],
     ]);
@@ -98,13 +97,42 @@ describeApp(() => {
     }
   });
 
-  test('a vertex is added at the GPS position, with its accuracy', async () => {
+  // Planimeter gives 15,454.7 and 18,545.9 km² on the sphere.
+  test('a corner and a midpoint are dragged, with live figures, as one step each', async () => {
     const map = await measuring();
-    await press('Add at my GPS position');
-    await act(async () =>
-      sendFix({longitude: 0.5, latitude: 0.25, accuracy: 3.2}),
-    );
-    expect(map.drawn('draft', 'vertices')).toEqual([[0.5, 0.25]]);
-    expect(screen.getByText('±4 m')).toBeVisible();
+    await press('Area', 'radio');
+    await map.tap([0, 0], [1, 0], [1, 1], [0, 1]);
+    const corner = await map.touch([1.1, 1]);
+    await corner.moveTo([1.1, 1.2]);
+    await corner.moveTo([1.1, 1.5]);
+    expectHeadline('15,455 km²');
+    await corner.lift();
+    const midpoint = await map.touch([0.5, 0]);
+    await midpoint.moveTo([0.5, -0.5]);
+    await midpoint.lift();
+    const interrupted = await map.touch([0, 0]);
+    await interrupted.moveTo([-1, 0]);
+    await interrupted.lift('CANCELLED');
+    expectHeadline('18,546 km²');
+    await press('Undo');
+    expectHeadline('15,455 km²');
+    await press('Undo');
+    expectHeadline('12,364 km²');
+  });
+
+  test('zooming with one finger leaves no vertex', async () => {
+    const map = await measuring();
+    await map.tap([0, 0], [1, 0]);
+    jest.useFakeTimers({
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    });
+    await map.tap([1, 1]);
+    jest.useRealTimers();
+    const finger = await map.touch([1, 1], /^zoom$/);
+    await finger.moveTo([1, 0]);
+    await finger.lift();
+    expect(map.lastCameraStop().zoom).toBeCloseTo(7.1);
+    expect(map.vertices()).toHaveLength(2);
+    expect(screen.getByRole('button', {name: 'Redo'})).toBeDisabled();
   });
 });

@@ -1,4 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {DeviceEventEmitter, StyleSheet} from 'react-native';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import {modules} from '../doubles/mapbox';
 
 const POINTS_PER_DEGREE = 100;
@@ -48,27 +54,91 @@ export const mountMap = async () => {
       }
     };
   const map = {
-    tap: press('onPress'),
+    /** Mapbox reports a tap only where no other follows at once. */
+    tap: async (...positions) => {
+      await act(async () =>
+        positions
+          .map(pointOf)
+          .forEach(([x, y]) =>
+            fireGestureHandler(getByGestureTestId('tap'), [{x, y}]),
+          ),
+      );
+      if (positions.length === 1) {
+        await press('onPress')(...positions);
+      }
+    },
+    /** Puts a finger on the topmost pad at a position. Gives the ways to move and lift it. */
+    touch: async (position, pads = /^handle-/) => {
+      const [x, y] = pointOf(position);
+      const {testID, left, top} = await waitFor(() => {
+        const under = screen
+          .getAllByTestId(pads)
+          .map(({props}) => ({...props, ...StyleSheet.flatten(props.style)}))
+          .filter(
+            pad =>
+              Math.max(
+                Math.abs(pad.left + 22 - x),
+                Math.abs(pad.top + 22 - y),
+              ) <= 22,
+          );
+        expect(under).not.toEqual([]);
+        return under.at(-1);
+      });
+      const {handlerTag} = getByGestureTestId(testID);
+      const emit = (name, event) =>
+        act(async () =>
+          DeviceEventEmitter.emit(`onGestureHandler${name}`, {
+            handlerTag,
+            ...event,
+          }),
+        );
+      await emit('StateChange', {
+        oldState: State.UNDETERMINED,
+        state: State.BEGAN,
+        x: x - left,
+        y: y - top,
+      });
+      await emit('StateChange', {oldState: State.BEGAN, state: State.ACTIVE});
+      return {
+        moveTo: goal =>
+          emit('Event', {
+            state: State.ACTIVE,
+            translationX: pointOf(goal)[0] - x,
+            translationY: pointOf(goal)[1] - y,
+          }),
+        lift: (state = 'END') =>
+          emit('StateChange', {oldState: State.ACTIVE, state: State[state]}),
+      };
+    },
     hold: press('onLongPress'),
-    panTo: async position => {
+    panTo: async (position, isGestureActive = true) => {
       centre = position;
       await send('onCameraChanged', {
         properties: {center: centre, zoom: 6.1, heading: 0, pitch: 0},
+        gestures: {isGestureActive},
       });
       await change('MapIdle');
     },
-    /** The geometry that an inline source draws in a role. */
-    drawn: (sourceId, role) =>
+    /** The features that an inline source draws in a role. */
+    features: (sourceId, role) =>
       nativeViews(/RNMBXShapeSource/)
         .filter(({id, shape}) => shape && id.match(sourceId))
         .flatMap(({shape}) => JSON.parse(shape).features)
-        .find(({properties}) => properties.role === role)?.geometry.coordinates,
+        .filter(({properties}) => properties.role === role),
+    drawn: (sourceId, role) =>
+      map.features(sourceId, role)[0]?.geometry.coordinates,
+    /** In the order of their numbers. */
+    vertices: () =>
+      map
+        .features('handles', 'vertex')
+        .sort((a, b) => a.properties.label - b.properties.label)
+        .map(({geometry}) => geometry.coordinates),
     lastCameraStop: () =>
       modules.RNMBXCameraModule.updateCameraStop.mock.lastCall[1],
   };
 
   await waitFor(() => fireEvent(screen.getByTestId('map'), 'layout', layout));
   await change('DidFinishLoadingStyle');
-  await map.panTo(centre);
+  await map.panTo(centre, false);
   return map;
 };

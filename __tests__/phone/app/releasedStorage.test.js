@@ -23,6 +23,10 @@ describeApp(() => {
     expect(headline()).toHaveTextContent('34.67 mi');
     await press('Redo');
     expect(headline()).toHaveTextContent('69.34 mi');
+    for (let step = 0; step < 4; step++) {
+      await press('Undo');
+    }
+    expect(headline()).toHaveTextContent('69.17 mi');
     await press('Exit Measure');
 
     await press('Layers');
@@ -37,6 +41,10 @@ describeApp(() => {
       expect(rows[index]).toHaveTextContent(new RegExp(`^${text}Opacity100%$`)),
     );
     expect(screen.getByRole('switch', {name: 'Show shifts'})).not.toBeChecked();
+    await press('Menu for Line 1');
+    await press('Table');
+    expect(await screen.findByText('111319.491')).toBeOnTheScreen();
+    await press('Back');
     await press('Menu for wells');
     await press('Table');
     expect(await screen.findByText('Süd')).toBeOnTheScreen();

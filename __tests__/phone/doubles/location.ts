@@ -28,10 +28,13 @@ export const device: Device = {
   sensing: false,
 };
 
-export const sendFix = (coords: Partial<GeoCoordinates>): void =>
+export const sendFix = (
+  coords: Partial<GeoCoordinates>,
+  timestamp = Date.now(),
+): void =>
   emit('geolocationDidChange', {
     coords: {accuracy: 5, altitude: null, ...coords},
-    timestamp: Date.now(),
+    timestamp,
   });
 
 export const sendLocationError = (error: GeoError): void =>

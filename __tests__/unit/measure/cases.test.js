@@ -1,7 +1,8 @@
 import {execFileSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 import {measureGeometry} from '../../../services/measure/geometryFigures';
-import {expectArea} from './shapes';
+import {measureShape} from '../../../services/measure/outline';
+import {box, expectArea} from './shapes';
 
 const FILE = '__tests__/data/measure-cases.geojson';
 const cases = JSON.parse(readFileSync(FILE, 'utf8')).features;
@@ -9,12 +10,6 @@ const polygon = (...rings) => ({
   type: 'Polygon',
   coordinates: rings.map(ring => [...ring, ring[0]]),
 });
-const box = (west, south, east, north) => [
-  [west, south],
-  [east, south],
-  [east, north],
-  [west, north],
-];
 
 describe('the measure command agrees with GeographicLib', () => {
   let lines;
@@ -54,7 +49,7 @@ describe('geometry from files', () => {
     expectArea(figures.areaM2, 827256.0 - 33090.2);
     expectArea(figures.ellipsoidAreaM2, 829682.3 - 33187.3);
     expect(figures.lengthM).toBeCloseTo(3716.171238 + 743.234249, 3);
-    expect(figures.simpleShape).toBeNull();
+    expectArea(measureShape(figures.simpleShape).areaM2, 827256.0 - 33090.2);
   });
 
   test('the cut at 180° is no perimeter', () => {
@@ -148,4 +143,52 @@ describe('geometry from files', () => {
 
   test('a point has no figures', () =>
     expect(measureGeometry({type: 'Point', coordinates: [1, 2]})).toBeNull());
+});
+
+describe('a tapped shape is measured as it is drawn', () => {
+  const sine = degrees => Math.sin((degrees * Math.PI) / 180);
+  const drawn = (...rings) => measureGeometry(polygon(...rings), 'drawn');
+
+  test.each([
+    [-180, -23.4, 180, 23.4],
+    [0, 10, 360, 20],
+    [-100, 50, 60, 70],
+    [-100, -10, 100, 10],
+    [-170, -80, 170, 80],
+    [-180, -90, 180, -60],
+    [-180, -90, 180, 90],
+    [170, 0, 190, 10],
+    [-109.05, 37, -102.05, 41],
+  ])('the box %d, %d to %d, %d', (west, south, east, north) => {
+    const zoneM2 =
+      6371008.8 ** 2 *
+      (((east - west) * Math.PI) / 180) *
+      (sine(north) - sine(south));
+    const {areaM2, simpleShape} = drawn(box(west, south, east, north));
+    expect(areaM2 / zoneM2).toBeCloseTo(1, 4);
+    expect(
+      simpleShape ? measureShape(simpleShape).areaM2 / zoneM2 : 1,
+    ).toBeCloseTo(1, 3);
+  });
+
+  test("with the figures of Planimeter's rhumb lines", () => {
+    const figures = drawn(box(-100, 50, 60, 70));
+    expect(figures.lengthM / 22037434.55).toBeCloseTo(1, 5);
+    expect(figures.ellipsoidAreaM2 / 19787599122422).toBeCloseTo(1, 4);
+    expect(
+      drawn([
+        [0, 10],
+        [40, 60],
+        [70, 20],
+      ]).areaM2 / 17934916642254,
+    ).toBeCloseTo(1, 4);
+    expect(
+      drawn(box(-180, -90, 180, 90)).ellipsoidAreaM2 / 510065621724088,
+    ).toBeCloseTo(1, 6);
+  });
+
+  test('a field gains no vertices', () =>
+    expect(drawn(box(11, 48, 11.03, 48.02)).simpleShape.rings[0]).toHaveLength(
+      4,
+    ));
 });

@@ -51,3 +51,10 @@ export const expectArea = (actual, expected) =>
     : expect(Math.abs((actual ?? NaN) - expected)).toBeLessThanOrEqual(
         Math.max(0.1, expected * 1e-5),
       );
+
+export const box = (west, south, east, north) => [
+  [west, south],
+  [east, south],
+  [east, north],
+  [west, north],
+];

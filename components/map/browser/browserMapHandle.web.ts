@@ -1,7 +1,22 @@
 import type {Map as MapLibre} from 'maplibre-gl';
-import type {MapHandle} from '../../../models/mapHandle';
+import type {LonLat, ScreenPoint} from '../../../models/geo';
+import type {MapHandle, MapPress} from '../../../models/mapHandle';
 import type {Scene} from '../../../models/scene';
 import {wrapDegrees} from '../../../services/geometry/sphere';
+
+export const screenPointOf = (
+  map: MapLibre,
+  [lon, lat]: LonLat,
+): ScreenPoint => {
+  const {lng} = map.getCenter();
+  const {x, y} = map.project([lng + wrapDegrees(lon - lng), lat]);
+  return [x, y];
+};
+
+export const pressAt = (map: MapLibre, point: ScreenPoint): MapPress => {
+  const {lng, lat} = map.unproject(point);
+  return {position: [wrapDegrees(lng), lat], point};
+};
 
 export const browserMapHandle = (
   map: MapLibre,
@@ -15,15 +30,8 @@ export const browserMapHandle = (
       map.jumpTo(camera);
     }
   },
-  positionAt: async point => {
-    const {lng, lat} = map.unproject(point);
-    return [wrapDegrees(lng), lat];
-  },
-  pointOf: async ([lon, lat]) => {
-    const {lng} = map.getCenter();
-    const {x, y} = map.project([lng + wrapDegrees(lon - lng), lat]);
-    return [x, y];
-  },
+  positionAt: async point => pressAt(map, point).position,
+  pointOf: async position => screenPointOf(map, position),
   featuresAt: async ([x, y], reach) => {
     const entries = scene().filter(
       ({id, layerId}) => layerId && map.getSource(id),

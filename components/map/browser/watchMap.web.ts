@@ -1,16 +1,12 @@
 import type {Map as MapLibre, MapMouseEvent, MapTouchEvent} from 'maplibre-gl';
-import type {MapPress} from '../../../models/mapHandle';
 import {wrapDegrees} from '../../../services/geometry/sphere';
 import type {MapCanvasProps} from '../mapCanvasProps';
+import {pressAt} from './browserMapHandle.web';
+import {watchEditing} from './watchEditing.web';
 
 const LONG_PRESS_MS = 500;
 
 type PointerEvent = MapMouseEvent | MapTouchEvent;
-
-const pressOf = ({lngLat, point}: PointerEvent): MapPress => ({
-  position: [wrapDegrees(lngLat.lng), lngLat.lat],
-  point: [point.x, point.y],
-});
 
 export const markBusy = (map: MapLibre, isBusy: boolean): void => {
   map.getContainer().ariaBusy = String(isBusy);
@@ -19,6 +15,7 @@ export const markBusy = (map: MapLibre, isBusy: boolean): void => {
 const watchPresses = (map: MapLibre, props: () => MapCanvasProps): void => {
   let timer: number | undefined;
   let wasLong = false;
+  const pressOf = ({point}: PointerEvent) => pressAt(map, [point.x, point.y]);
   const letGo = () => window.clearTimeout(timer);
   const longPress = (event: PointerEvent) => {
     const {onLongPress} = props();
@@ -53,15 +50,19 @@ const watchPresses = (map: MapLibre, props: () => MapCanvasProps): void => {
 /** Turns MapLibre's events into the canvas's callbacks. */
 export const watchMap = (map: MapLibre, props: () => MapCanvasProps): void => {
   watchPresses(map, props);
-  map.on('move', () => {
+  watchEditing(map, () => props().editing);
+  map.on('move', ({originalEvent}) => {
     const {lng, lat} = map.getCenter();
-    props().onMove?.({
-      lon: wrapDegrees(lng),
-      lat,
-      zoom: map.getZoom(),
-      heading: map.getBearing(),
-      pitch: map.getPitch(),
-    });
+    props().onMove?.(
+      {
+        lon: wrapDegrees(lng),
+        lat,
+        zoom: map.getZoom(),
+        heading: map.getBearing(),
+        pitch: map.getPitch(),
+      },
+      originalEvent !== undefined,
+    );
   });
   map.on('movestart', () => markBusy(map, true));
   map.on('moveend', () => props().onRest?.());

@@ -6,6 +6,7 @@ import {MAX_PITCH, MAX_ZOOM} from '../../../services/geometry/camera';
 import {wrapDegrees} from '../../../services/geometry/sphere';
 import {layout} from '../../common/theme';
 import type {MapCanvasProps} from '../mapCanvasProps';
+import EditingTouches from './EditingTouches';
 import {phoneMapHandle} from './phoneMapHandle';
 import {phoneStyle} from './phoneStyle';
 import SceneStack from './SceneStack';
@@ -38,55 +39,63 @@ const MapboxCanvas = (props: MapCanvasProps) => {
       );
     }
   };
-  const reportMove = ({properties: {center, zoom, heading, pitch}}: MapState) =>
-    props.onMove?.({
-      lon: wrapDegrees(center[0]),
-      lat: center[1],
-      zoom,
-      heading,
-      pitch,
-    });
+  const reportMove = ({
+    properties: {center, zoom, heading, pitch},
+    gestures,
+  }: MapState) =>
+    props.onMove?.(
+      {
+        lon: wrapDegrees(center[0]),
+        lat: center[1],
+        zoom,
+        heading,
+        pitch,
+      },
+      gestures.isGestureActive,
+    );
 
   return (
-    <MapView
-      ref={view}
-      testID={isFollower ? 'swipe-map' : 'map'}
-      style={layout.cover}
-      styleJSON={style}
-      projection={projection}
-      maxPitch={MAX_PITCH}
-      // Android cannot clip a SurfaceView.
-      surfaceView={!isFollower}
-      scaleBarEnabled={false}
-      attributionPosition={logoOffset}
-      logoPosition={
-        logoOffset && {
-          ...logoOffset,
-          right: logoOffset.right + ATTRIBUTION_WIDTH,
+    <EditingTouches editing={props.editing}>
+      <MapView
+        ref={view}
+        testID={isFollower ? 'swipe-map' : 'map'}
+        style={layout.cover}
+        styleJSON={style}
+        projection={projection}
+        maxPitch={MAX_PITCH}
+        // Android cannot clip a SurfaceView.
+        surfaceView={!isFollower}
+        scaleBarEnabled={false}
+        attributionPosition={logoOffset}
+        logoPosition={
+          logoOffset && {
+            ...logoOffset,
+            right: logoOffset.right + ATTRIBUTION_WIDTH,
+          }
         }
-      }
-      gestureSettings={{
-        doubleTapToZoomInEnabled: !wantsEveryTap,
-        quickZoomEnabled: !wantsEveryTap,
-      }}
-      onDidFinishLoadingStyle={reportReady}
-      onCameraChanged={reportMove}
-      onMapIdle={() => props.onRest?.()}
-      onPress={event => props.onTap?.(pressOf(event))}
-      onLongPress={event => props.onLongPress?.(pressOf(event))}
-      onMapLoadingError={() => props.onTileError?.()}>
-      <Camera
-        ref={camera}
-        maxZoomLevel={MAX_ZOOM}
-        defaultSettings={{
-          centerCoordinate: [start.lon, start.lat],
-          zoomLevel: start.zoom,
-          heading: start.heading,
-          pitch: start.pitch,
+        gestureSettings={{
+          doubleTapToZoomInEnabled: !wantsEveryTap,
+          quickZoomEnabled: !wantsEveryTap,
         }}
-      />
-      <SceneStack scene={scene} overlays={overlays} />
-    </MapView>
+        onDidFinishLoadingStyle={reportReady}
+        onCameraChanged={reportMove}
+        onMapIdle={() => props.onRest?.()}
+        onPress={event => props.onTap?.(pressOf(event))}
+        onLongPress={event => props.onLongPress?.(pressOf(event))}
+        onMapLoadingError={() => props.onTileError?.()}>
+        <Camera
+          ref={camera}
+          maxZoomLevel={MAX_ZOOM}
+          defaultSettings={{
+            centerCoordinate: [start.lon, start.lat],
+            zoomLevel: start.zoom,
+            heading: start.heading,
+            pitch: start.pitch,
+          }}
+        />
+        <SceneStack scene={scene} overlays={overlays} />
+      </MapView>
+    </EditingTouches>
   );
 };
 
