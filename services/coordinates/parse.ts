@@ -1,57 +1,42 @@
 import type {LonLat} from '../../models/geo';
 import {messageOf} from '../../utils/errors';
-import {parseDegrees, readAngle} from './parseDegrees';
+import {readAngle} from './angle';
+import {parseDegrees} from './parseDegrees';
+import {isLink, pairInLink} from './parseLink';
 import {parseUtm} from './parseUtm';
+import {tidy, withSigns} from './tidy';
 
-const LONGEST_LINE = 120;
-const LAT_FIRST_HEADER = /^(LAT[A-Z]*|Y)\W+(LO?NG?[A-Z]*|X)$/;
-const LON_FIRST_HEADER = /^(LO?NG?[A-Z]*|X)\W+(LAT[A-Z]*|Y)$/;
+const LONGEST_POSITION = 160;
+const LONGEST_LINK = 2000;
+const WKT_POINT =
+  /^\s*POINT(?: ?Z)? ?\( ?(-?[\d.]+) (-?[\d.]+)(?: -?[\d.]+)? ?\)\s*$/i;
 
-/** Evens out what keyboards, word processors and spreadsheets do to the signs. */
-const tidy = (line: string): string =>
-  line
-    .toUpperCase()
-    .replace(/[−–]/g, '-')
-    .replace(/[º˚]/g, '°')
-    .replace(/[′’‘´]/g, "'")
-    .replace(/[″”“]|''/g, '"')
-    .replace(/[()[\]]/g, '')
-    .replace(/^[\s,;]+|[\s,;]+$/g, '')
-    .replace(/([,;]?) *\t\s*/g, (_, mark) => `${mark || ';'} `)
-    .replace(/\s+/g, ' ');
-
-/** A position per line: decimal degrees, degrees-minutes-seconds or UTM. */
-export const parsePositions = (text: string): LonLat[] => {
-  const positions: LonLat[] = [];
-  let isLonFirst = false;
-  text.split(/\r\n|\r|\n/).forEach((line, index) => {
-    try {
-      if (line.length > LONGEST_LINE) {
-        throw new Error(
-          'it is too long: put each position on a line of its own',
-        );
-      }
-      const tidied = tidy(line);
-      if (LAT_FIRST_HEADER.test(tidied) || LON_FIRST_HEADER.test(tidied)) {
-        isLonFirst = LON_FIRST_HEADER.test(tidied);
-      } else if (tidied) {
-        positions.push(parseUtm(tidied) ?? parseDegrees(tidied, isLonFirst));
-      }
-    } catch (error) {
-      const quoted = line.trim().slice(0, 40);
-      throw new Error(`Line ${index + 1} ("${quoted}"): ${messageOf(error)}.`);
-    }
-  });
-  if (positions.length === 0) {
-    throw new Error('Type or paste at least one position.');
+/**
+ * Degrees, UTM or a link. Null where the text is something else, such as a
+ * place name; throws a clause where it is a position but a wrong one.
+ */
+export const parsePosition = (
+  text: string,
+  isLonFirst = false,
+): LonLat | null => {
+  if (text.length <= LONGEST_LINK && isLink(text)) {
+    return parseDegrees(pairInLink(text), false);
   }
-  return positions;
+  if (text.length > LONGEST_POSITION) {
+    return null;
+  }
+  const point = WKT_POINT.exec(text);
+  if (point) {
+    return parseDegrees(`${point[1]} ${point[2]}`, true);
+  }
+  const tidied = tidy(text);
+  return parseUtm(tidied) ?? parseDegrees(withSigns(tidied), isLonFirst);
 };
 
-/** One position, or null where the text is something else, such as a place name. */
+/** One position, or null where the text is anything else. */
 export const positionIn = (text: string): LonLat | null => {
   try {
-    return parsePositions(text)[0];
+    return parsePosition(text);
   } catch {
     return null;
   }
@@ -60,17 +45,19 @@ export const positionIn = (text: string): LonLat | null => {
 /** A sentence on what is wrong, where the text is plainly meant as a position. */
 export const positionFault = (text: string): string | null => {
   try {
-    parseDegrees(tidy(text.slice(0, LONGEST_LINE)), false);
+    parsePosition(text);
     return null;
   } catch (error) {
-    return error instanceof RangeError ? `T${error.message.slice(1)}.` : null;
+    return `${messageOf(error).replace(/^./, first => first.toUpperCase())}.`;
   }
 };
 
 /** One cell's latitude or longitude, with its range unchecked; NaN for anything else. */
 export const degreesIn = (cell: string, axis: 'lat' | 'lon'): number => {
   const angle =
-    cell.length > LONGEST_LINE ? null : readAngle(tidy(cell).replace(',', '.'));
+    cell.length > LONGEST_POSITION
+      ? null
+      : readAngle(withSigns(tidy(cell)).replace(',', '.'));
   return angle && (axis === 'lat' ? 'NS' : 'EW').includes(angle.letter ?? '')
     ? angle.degrees
     : NaN;
