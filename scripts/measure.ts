@@ -1,44 +1,94 @@
 import path from 'node:path';
-import type {IncomingFeature} from '../models/layerDraft';
-import {readFile} from '../services/formats/readFile';
+import type {ByteSource} from '../models/bytes';
+import type {ReadContext} from '../services/formats/types';
+import {readWholeText} from '../services/formats/wholeText';
 import {measureGeometry} from '../services/measure/geometryFigures';
+import {
+  measureShape,
+  pointCount,
+  type Figures,
+} from '../services/measure/outline';
+import {readTyped} from '../services/measure/typed/readTyped';
+import {vertexAt, withoutRepeats} from '../services/measure/vertices';
+import {walkTrack} from '../services/measure/walk/track';
 import {messageOf} from '../utils/errors';
 import {withDiskFile} from './inspect/diskFile';
+import {forEachFeature} from './measure/features';
+import {pointsOfWalk} from './measure/walkFile';
 
-const lineFor = ({geometry}: IncomingFeature): string => {
-  const figures = geometry && measureGeometry(geometry);
-  return JSON.stringify({
-    lengthM: figures?.lengthM ?? null,
-    areaM2: figures?.areaM2 ?? null,
-    ellipsoidAreaM2: figures?.ellipsoidAreaM2 ?? null,
-    selfIntersects: figures?.selfIntersects ?? false,
+type Job = (file: ByteSource, context: ReadContext) => Promise<void>;
+
+const USAGE = `Usage: npm run -s measure -- FILE.geojson
+       npm run -s measure -- FILE.txt
+       npm run -s measure -- --walk FILE...`;
+
+const print = (figures: Figures | null, more?: object): void =>
+  console.log(
+    JSON.stringify({
+      lengthM: figures?.lengthM ?? null,
+      areaM2: figures?.areaM2 ?? null,
+      ellipsoidAreaM2: figures?.ellipsoidAreaM2 ?? null,
+      selfIntersects: figures?.selfIntersects ?? false,
+      ...more,
+    }),
+  );
+
+const measureFeatures: Job = (file, context) =>
+  forEachFeature(file, context, ({geometry}) =>
+    print(geometry && measureGeometry(geometry)),
+  );
+
+const measureText: Job = async file => {
+  const {positions, cutOuts, closure} = readTyped(
+    await readWholeText(file),
+    null,
+  );
+  const rings = [positions, ...cutOuts].map(ring =>
+    withoutRepeats(ring.map(vertexAt)),
+  );
+  const outline = measureShape({type: 'area', rings});
+  print(outline, {
+    vertexCount: pointCount(outline),
+    misclosureM: closure?.misclosureM,
   });
 };
 
-const measureFile = (location: string): Promise<void> =>
-  withDiskFile(location, async (file, context) => {
-    const contents = await readFile(file, context);
-    const drafts = contents.type === 'layers' ? contents.drafts : [];
-    if (!drafts.some(draft => draft.readFeatures)) {
-      throw new Error(`${file.name} holds no lines or polygons.`);
-    }
-    for (const draft of drafts) {
-      await draft.readFeatures?.(async batch =>
-        batch.forEach(feature => console.log(lineFor(feature))),
-      );
-      draft.notes.forEach(note => console.error(note));
-    }
+const measureWalk: Job = async (file, context) => {
+  const ring = walkTrack(await pointsOfWalk(file, context), 'area');
+  if (ring.length === 0) {
+    throw new Error(`${file.name} holds no track with usable fixes.`);
+  }
+  const outline = measureShape({type: 'area', rings: [ring]});
+  print(outline, {
+    vertexCount: ring.length,
+    areaMarginM2: outline.areaMarginM2,
   });
+};
 
-if (process.argv.length === 3) {
-  // npm runs scripts from the project's root, not from where it was called.
-  measureFile(path.resolve(process.env.INIT_CWD ?? '', process.argv[2])).catch(
-    error => {
+const run = async (job: Job, names: string[]): Promise<void> => {
+  for (const name of names) {
+    // npm runs scripts from the project's root, not from where it was called.
+    await withDiskFile(
+      path.resolve(process.env.INIT_CWD ?? '', name),
+      job,
+    ).catch(error => {
       console.error(messageOf(error));
       process.exitCode = 1;
-    },
-  );
+      if (job === measureWalk) {
+        // Keeps each line beside its file.
+        console.log(JSON.stringify({error: messageOf(error)}));
+      }
+    });
+  }
+};
+
+const given = process.argv.slice(2);
+const names = given.filter(argument => argument !== '--walk');
+if (names.length > 0 && names.length < given.length) {
+  run(measureWalk, names);
+} else if (names.length === 1 && !names[0].startsWith('-')) {
+  run(/\.(txt|csv)$/i.test(names[0]) ? measureText : measureFeatures, names);
 } else {
-  console.error('Usage: npm run -s measure -- FILE.geojson');
+  console.error(USAGE);
   process.exitCode = 2;
 }

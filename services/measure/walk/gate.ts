@@ -1,12 +1,10 @@
-import type {LonLat} from '../../../models/geo';
-import {distance, localPlane, metresBetween} from '../../geometry/localPlane';
-
-export interface WalkFix {
-  position: LonLat;
-  accuracyM: number;
-  /** Milliseconds since 1970. */
-  time: number;
-}
+import {
+  isSmooth,
+  isWithinReach,
+  secondsBetween,
+  speedBetween,
+  type WalkFix,
+} from './motion';
 
 /** What is needed to tell a good fix from a bad one. */
 export interface Gate {
@@ -29,9 +27,6 @@ export interface Verdict {
 export const SETTLED_ACCURACY_M = 6.5;
 export const GOOD_ACCURACY_M = 10;
 export const WORST_ACCURACY_M = 30;
-const BRISK_PACE = 2;
-/** In metres a second squared. */
-const HARD_BRAKING = 4;
 const FIXES_TO_BELIEVE = 5;
 const FEWEST_TO_BELIEVE = 3;
 const SECONDS_TO_BELIEVE = 8;
@@ -44,25 +39,6 @@ export const NEW_GATE: Gate = {
   usualIntervalS: 1,
   usualAccuracyM: WORST_ACCURACY_M,
 };
-
-/** At least 1, since devices repeat a time or deliver fixes in bursts. */
-export const secondsBetween = (from: WalkFix, to: WalkFix): number =>
-  Math.max(1, (to.time - from.time) / 1000);
-
-const speedBetween = (from: WalkFix, to: WalkFix): number =>
-  metresBetween(from.position, to.position) / secondsBetween(from, to);
-
-const slackOf = (...fixes: WalkFix[]): number =>
-  3 + Math.min(...fixes.map(fix => fix.accuracyM));
-
-const isWithinReach = (
-  from: WalkFix,
-  to: WalkFix,
-  speed: number,
-  seconds: number,
-): boolean =>
-  metresBetween(from.position, to.position) <=
-  Math.max(BRISK_PACE, 1.5 * speed) * seconds + slackOf(from, to);
 
 /** A silence earns no more reach: only a walker who stood through it follows on. */
 const followsOn = (
@@ -77,25 +53,21 @@ const followsOn = (
     Math.min(secondsBetween(trusted, fix), 3 + 3 * usualIntervalS),
   );
 
-const isSmooth = (before: WalkFix, middle: WalkFix, next: WalkFix): boolean => {
-  const {toPoint} = localPlane(middle.position);
-  const {x, y} = toPoint(before.position);
-  const seconds = secondsBetween(middle, next);
-  const onward = -seconds / secondsBetween(before, middle);
-  return (
-    distance({x: x * onward, y: y * onward}, toPoint(next.position)) <=
-    HARD_BRAKING * seconds ** 2 + slackOf(before, middle, next)
-  );
-};
-
-/** A receiver that starts hands over an old fix, then some that close in. */
-const warmedUp = (fixes: WalkFix[]): WalkFix[] => {
+/** A fix from long before the rest vouches for nothing, nor does one from the warm-up. */
+const withoutOutdated = (
+  {trusted, usualIntervalS}: Gate,
+  fixes: WalkFix[],
+): WalkFix[] => {
   const [newest, previous = newest] = [...fixes].reverse();
-  const oldest = secondsBetween(previous, newest) * 3 * fixes.length;
+  const oldestS =
+    3 *
+    fixes.length *
+    Math.max(usualIntervalS, secondsBetween(previous, newest));
+  const poorestM = trusted
+    ? Infinity
+    : Math.max(SETTLED_ACCURACY_M, 1.3 * newest.accuracyM);
   return fixes.filter(
-    fix =>
-      fix.accuracyM <= Math.max(SETTLED_ACCURACY_M, 1.3 * newest.accuracyM) &&
-      secondsBetween(fix, newest) <= oldest,
+    fix => fix.accuracyM <= poorestM && secondsBetween(fix, newest) <= oldestS,
   );
 };
 
@@ -136,7 +108,7 @@ const doubt = (gate: Gate, fix: WalkFix): Verdict => {
     before && !isSmooth(before, middle, fix)
       ? [middle, fix]
       : [...gate.doubted, fix];
-  const doubted = gate.trusted ? run : warmedUp(run);
+  const doubted = withoutOutdated(gate, run);
   const isBelieved =
     doubted.length >= FIXES_TO_BELIEVE ||
     (doubted.length >= FEWEST_TO_BELIEVE &&
@@ -146,6 +118,15 @@ const doubt = (gate: Gate, fix: WalkFix): Verdict => {
     : {gate: {...gate, doubted}, passed: []};
 };
 
+/** Much worse than the fixes before. If that lasts, as on entering a wood, it has to do. */
+const isPassingLapse = (
+  {trusted, usualAccuracyM}: Gate,
+  fix: WalkFix,
+): boolean =>
+  trusted !== null &&
+  fix.accuracyM > Math.max(GOOD_ACCURACY_M, 2.5 * usualAccuracyM) &&
+  secondsBetween(trusted, fix) < SECONDS_TO_BELIEVE;
+
 const eased = (usual: number, latest: number): number =>
   usual + (latest - usual) / 8;
 
@@ -153,15 +134,8 @@ const eased = (usual: number, latest: number): number =>
  * Passes a fix that follows on from the last. Any other waits until more agree
  * with it, so a jump is dropped, and a fast start or a wrong first fix is not.
  */
-export const judgeFix = (before: Gate, fix: WalkFix): Verdict => {
-  if (fix.accuracyM > WORST_ACCURACY_M) {
-    return {gate: before, passed: []};
-  }
-  const gate = {
-    ...before,
-    usualAccuracyM: eased(before.usualAccuracyM, fix.accuracyM),
-  };
-  if (fix.accuracyM > Math.max(GOOD_ACCURACY_M, 2.5 * before.usualAccuracyM)) {
+export const judgeFix = (gate: Gate, fix: WalkFix): Verdict => {
+  if (fix.accuracyM > WORST_ACCURACY_M || isPassingLapse(gate, fix)) {
     return {gate, passed: []};
   }
   if (!gate.trusted || fix.time < gate.trusted.time || !followsOn(gate, fix)) {
@@ -173,6 +147,10 @@ export const judgeFix = (before: Gate, fix: WalkFix): Verdict => {
       trusted: fix,
       doubted: [],
       speed: (gate.speed + speedBetween(gate.trusted, fix)) / 2,
+      usualAccuracyM: Math.max(
+        eased(gate.usualAccuracyM, fix.accuracyM),
+        fix.accuracyM / 1.5,
+      ),
       usualIntervalS: eased(
         gate.usualIntervalS,
         Math.min(secondsBetween(gate.trusted, fix), 4 * gate.usualIntervalS),

@@ -139,6 +139,10 @@ export const oneLap = (spots: Spot[], blurM: number): Spot[] => {
     isWholeWalk(course, each),
   );
   const [first, ...rest] = lap ? spotsOfLap(spots, course, lap) : spots;
-  const isClosed = lap && first.walked && rest[rest.length - 1].walked;
+  const last = rest[rest.length - 1];
+  const isClosed =
+    first.walked &&
+    last.walked &&
+    (lap || distance(first, last) <= course.reachM);
   return [isClosed ? {...first, walked: 'along'} : first, ...rest];
 };

@@ -14,7 +14,7 @@ const detailFor = (lengthM: number, blurM: number): Detail => ({
   sideCostM3: clamp(
     (lengthM / FINE) ** 3,
     Math.min(blurM ** 3 / 20, (lengthM / COARSE) ** 3),
-    10 * blurM ** 2,
+    4 * blurM ** 2,
   ),
 });
 
@@ -74,30 +74,23 @@ const straightened = (
   return isClosed ? corners : [...corners, path[path.length - 1]];
 };
 
-const furthestFrom = (spots: Spot[], from: Spot): Spot =>
-  spots.reduce((furthest, spot) =>
-    distance(from, spot) > distance(from, furthest) ? spot : furthest,
+/** The ring, turned to begin at the spot that scores highest. */
+const startingAtBest = (
+  ring: Spot[],
+  scoreOf: (spot: Spot) => number,
+): Spot[] => {
+  const first = ring.reduce(
+    (best, spot, at) => (scoreOf(spot) > scoreOf(ring[best]) ? at : best),
+    0,
   );
-
-const startingAt = (ring: Spot[], first: Spot): Spot[] => {
-  const at = ring.indexOf(first);
-  return [...ring.slice(at), ...ring.slice(0, at)];
+  return [...ring.slice(first), ...ring.slice(0, first)];
 };
 
-/** A lap that was walked all round has no ends, so its start need not be a corner. */
-const straightenedLap = (spots: Spot[], detail: Detail): Spot[] => {
-  const corner = furthestFrom(spots, spots[0]);
-  const ring = straightened(
-    [...startingAt(spots, corner), corner],
-    detail,
-    true,
+const stretchesOf = (spots: Spot[]): Spot[][] => {
+  const starts = spots.flatMap((spot, at) =>
+    spot.walked === 'along' && spots[at - 1]?.walked ? [] : at,
   );
-  return startingAt(
-    ring,
-    ring.reduce((nearest, spot) =>
-      distance(spots[0], spot) < distance(spots[0], nearest) ? spot : nearest,
-    ),
-  );
+  return starts.map((start, at) => spots.slice(start, starts[at + 1]));
 };
 
 /** Replaces each stretch that was walked along with the straight sides that fit it. */
@@ -107,16 +100,20 @@ export const withStraightSides = (
   isRing: boolean,
 ): Spot[] => {
   const detail = detailFor(lengthOf(spots), blurM);
-  if (isRing && spots.every(({walked}) => walked === 'along')) {
-    return straightenedLap(spots, detail);
+  const open = (path: Spot[]) =>
+    stretchesOf(path).flatMap(stretch => straightened(stretch, detail, false));
+  const closed = (ring: Spot[]) =>
+    straightened([...ring, ring[0]], detail, true);
+  if (!isRing || spots[0].walked !== 'along') {
+    return open(spots);
   }
-  const stretches: Spot[][] = [];
-  spots.forEach((spot, at) => {
-    if (spot.walked === 'along' && spots[at - 1]?.walked) {
-      stretches[stretches.length - 1].push(spot);
-    } else {
-      stretches.push([spot]);
-    }
-  });
-  return stretches.flatMap(stretch => straightened(stretch, detail, false));
+  // Where a lap closes need be no corner, so it is cut at a join or at its far end.
+  const ring = spots.every(({walked}) => walked === 'along')
+    ? closed(startingAtBest(spots, spot => distance(spots[0], spot)))
+    : open(startingAtBest(spots, ({walked}) => Number(walked !== 'along')));
+  const inOrder = startingAtBest(ring, ({order}) => -order);
+  const last = inOrder[inOrder.length - 1];
+  const isFirstCorner =
+    last.walked && distance(spots[0], last) < detail.toleranceM;
+  return isFirstCorner ? [last, ...inOrder.slice(0, -1)] : inOrder;
 };

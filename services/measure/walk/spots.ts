@@ -3,16 +3,20 @@ import {clamp} from '../../../utils/numbers';
 import {distance, type LocalPlane, type Point} from '../../geometry/localPlane';
 
 /** A vertex in a local plane. One that cleaning made or moved has no position yet. */
-export type Spot = Point & Partial<Vertex>;
+export type Spot = Point & Partial<Vertex> & {order: number};
 
 export const toSpots = (ring: Vertex[], plane: LocalPlane): Spot[] =>
-  ring.map(vertex => Object.assign(plane.toPoint(vertex.position), vertex));
+  ring.map((vertex, order) =>
+    Object.assign(plane.toPoint(vertex.position), vertex, {order}),
+  );
 
 export const toVertices = (spots: Spot[], plane: LocalPlane): Vertex[] =>
-  spots.map(({x, y, position = plane.toPosition({x, y}), ...rest}) => ({
-    position,
-    ...rest,
-  }));
+  spots.map(
+    ({x, y, order: _, position = plane.toPosition({x, y}), ...rest}) => ({
+      position,
+      ...rest,
+    }),
+  );
 
 export const movedTo = (spot: Spot, {x, y}: Point): Spot => ({
   ...spot,

@@ -1,22 +1,21 @@
 import type {Vertex} from '../../../models/measurement';
 import {
-  ORIGIN,
-  distance,
-  localPlane,
-  metresBetween,
-} from '../../geometry/localPlane';
-import {
   GOOD_ACCURACY_M,
   NEW_GATE,
   SETTLED_ACCURACY_M,
   WORST_ACCURACY_M,
   closeGate,
   judgeFix,
-  secondsBetween,
   type Gate,
   type Verdict,
-  type WalkFix,
 } from './gate';
+import {
+  apart,
+  isMoving,
+  recentOf,
+  secondsBetween,
+  type WalkFix,
+} from './motion';
 
 export type {WalkFix};
 
@@ -30,7 +29,8 @@ export interface WalkState {
   /** The last vertex. A walk's first is held back until the walker leaves it. */
   anchor: WalkFix | null;
   hasBegun: boolean;
-  isInterrupted: boolean;
+  /** The end of an interrupted stretch, which the next step hands on. */
+  owed: Vertex[];
 }
 
 interface Step {
@@ -38,10 +38,7 @@ interface Step {
   added: Vertex[];
 }
 
-const SHORT_S = 6;
-const LONG_S = 20;
 const SAME_FIX_M = 0.01;
-const MOST_RECENT = 64;
 
 export const startWalk = (): WalkState => ({
   status: 'warmingUp',
@@ -50,37 +47,11 @@ export const startWalk = (): WalkState => ({
   recent: [],
   anchor: null,
   hasBegun: false,
-  isInterrupted: false,
+  owed: [],
 });
-
-const apart = (from: WalkFix, to: WalkFix): number =>
-  metresBetween(from.position, to.position);
-
-/** With the one fix before them, so that sparse fixes still span the time. */
-const lastSeconds = (fixes: WalkFix[], seconds: number): WalkFix[] => {
-  const last = fixes[fixes.length - 1];
-  return fixes.filter(
-    (_, at) => secondsBetween(fixes[at + 1] ?? last, last) < seconds,
-  );
-};
 
 const heldStart = ({anchor, hasBegun}: WalkState): Vertex[] =>
   anchor && !hasBegun ? [{...anchor, walked: 'start'}] : [];
-
-/** Drift grows with the root of the time, and a walker's distance with the time itself. */
-const isMoving = (recent: WalkFix[]): boolean => {
-  const last = recent[recent.length - 1];
-  const {toPoint} = localPlane(last.position);
-  const drifts = (seconds: number): number =>
-    Math.max(
-      ...lastSeconds(recent, seconds).map(fix =>
-        distance(ORIGIN, toPoint(fix.position)),
-      ),
-    ) /
-    (Math.sqrt(seconds) * Math.min(1.7, 0.7 + last.accuracyM / 6));
-  const lately = drifts(SHORT_S);
-  return lately > 1 || (lately > 0.5 && drifts(LONG_S) > 1);
-};
 
 /** The end of a stretch. Before a jump it is kept even at a stand, to show how sudden that was. */
 const heldBack = (state: WalkState, isBeforeJump = false): Vertex[] => {
@@ -94,9 +65,7 @@ const heldBack = (state: WalkState, isBeforeJump = false): Vertex[] => {
 };
 
 const advance = (state: WalkState, fix: WalkFix): Step => {
-  const recent = lastSeconds([...state.recent, fix], LONG_S).slice(
-    -MOST_RECENT,
-  );
+  const recent = recentOf([...state.recent, fix]);
   const status = isMoving(recent) ? 'moving' : 'standing';
   const next: WalkState = {...state, status, recent};
   if (!state.anchor) {
@@ -119,12 +88,17 @@ const advance = (state: WalkState, fix: WalkFix): Step => {
 };
 
 const record = (before: WalkState, {gate, passed, after}: Verdict): Step => {
-  let state = {...before, gate};
-  const added: Vertex[] = [];
-  if (passed.length > 0 && (after || state.isInterrupted)) {
+  let state: WalkState = {...before, gate, owed: []};
+  const added = [...before.owed];
+  if (after) {
     const wasFalseStart = after === 'jump' && !state.hasBegun;
     added.push(...(wasFalseStart ? [] : heldBack(state, after === 'jump')));
-    state = {...state, recent: [], anchor: null, isInterrupted: false};
+    state = {
+      ...state,
+      recent: [],
+      anchor: null,
+      hasBegun: state.hasBegun || added.length > 0,
+    };
   }
   for (const fix of passed) {
     const step = advance(state, fix);
@@ -179,8 +153,8 @@ export const endWalk = (before: WalkState): Vertex[] => {
   return [...added, ...heldBack(state)];
 };
 
-/** The next fix will be joined straight, and marked as a gap. */
-export const interruptWalk = (state: WalkState): WalkState => ({
-  ...state,
-  isInterrupted: true,
-});
+/** The receiver warms up again, and its first good fix is joined straight, as a gap. */
+export const interruptWalk = (state: WalkState): WalkState => {
+  const owed = endWalk(state);
+  return {...startWalk(), owed, hasBegun: state.hasBegun || owed.length > 0};
+};

@@ -23,14 +23,22 @@ export const withoutStrays = (spots: Spot[]): Spot[] => {
     walked === 'gap' && speeds[at] > 3 * usualSpeed ? at : [],
   );
   const wholeM = lengthOf(spots);
-  const kept = [0, ...jumps]
-    .map((from, at) => spots.slice(from, jumps[at]))
-    .filter(
-      stretch =>
-        stretch.some(({walked}) => !walked) ||
-        secondsBetween(stretch[0], stretch[stretch.length - 1]) >
-          LONGEST_STRAY_S ||
-        lengthOf(stretch) > wholeM / 10,
-    );
-  return kept.length > 0 ? kept.flat() : spots;
+  const stretches = [0, ...jumps].map((from, at) =>
+    spots.slice(from, jumps[at]),
+  );
+  const areShort = stretches.map(
+    stretch =>
+      stretch.every(({walked}) => walked) &&
+      secondsBetween(stretch[0], stretch[stretch.length - 1]) <=
+        LONGEST_STRAY_S &&
+      lengthOf(stretch) < wholeM / 10,
+  );
+  // The first and the last have one jump, which a stray beside them already explains.
+  const kept = stretches.filter(
+    (_, at) =>
+      !areShort[at] ||
+      (at === 0 && areShort[1]) ||
+      (at === jumps.length && areShort[at - 1]),
+  );
+  return kept.flat();
 };

@@ -13,7 +13,8 @@ import {USUAL_ACCURACY_M, areaOf, lengthOf, toSpots} from './spots';
 export type {TrackPoint};
 
 /** In metres. HDOP is left out: it has no unit, so it gives no margin. */
-const ACCURACY_NAME = /^(h(orizontal)?_?)?acc(uracy)?(_?m)?$/i;
+export const ACCURACY_NAME =
+  /(^|:)(h(orizontal)?[ _]?)?acc(uracy)?([ _(]*m\)?)?$/i;
 /** Of the length: the widest gap of a loop, and the least mean width. */
 const WIDEST_GAP = 0.1;
 const THINNEST = 1 / 1000;
@@ -47,6 +48,17 @@ export const nearlyCloses = (positions: LonLat[]): boolean => {
   );
 };
 
+/** Takes NaN for what the track does not say. */
+export const trackPoint = (
+  position: LonLat,
+  accuracyM: number,
+  time: number,
+): TrackPoint => ({
+  position,
+  ...(accuracyM > 0 && {accuracyM}),
+  ...(Number.isFinite(time) && {time}),
+});
+
 const lonLatOf = ([lon, lat]: Position): LonLat => [wrapDegrees(lon), lat];
 
 const linesOf = (geometry: Geometry | null): Position[][] => {
@@ -79,13 +91,11 @@ export const trackPoints = ({
   if (positions.length < 2 || (times.length === 0 && !lines.every(followsOn))) {
     return null;
   }
-  return positions.map((position, at) => {
-    const time = times[at] ? parseTime(String(times[at])) : NaN;
-    const accuracyM = Number(accuracies[at]);
-    return {
+  return positions.map((position, at) =>
+    trackPoint(
       position,
-      ...(accuracyM > 0 && {accuracyM}),
-      ...(Number.isFinite(time) && {time}),
-    };
-  });
+      Number(accuracies[at]),
+      parseTime(String(times[at] ?? '')),
+    ),
+  );
 };
