@@ -7,9 +7,6 @@ import type {FileContents, Signal} from './types';
 
 type NamedFile = Pick<ByteSource, 'name' | 'size'>;
 
-export const CONVERT_HINT =
-  'For other formats, such as shapefiles, use the Convert tab.';
-
 export const layerNameOf = (file: NamedFile): string =>
   file.name.replace(/(.)\.\w+$/, '$1');
 

@@ -4,7 +4,7 @@ import type {FeatureExtras} from '../../models/layerDraft';
 import {crsCode, WGS84} from '../crs/crsCode';
 import {toWgs84} from '../crs/toWgs84';
 import {decodeText} from '../text/decodeText';
-import {CONVERT_HINT, featureLayer} from './drafts';
+import {featureLayer} from './drafts';
 import {openJson} from './json/jsonCursor';
 import type {JsonCursor} from './json/jsonCursor';
 import {isRecord, recordOf, stringOf} from './json/values';
@@ -49,9 +49,7 @@ const asFeature = (item: unknown): JsonObject => {
       return {geometry: item};
     }
   }
-  throw new Error(
-    `This JSON holds something other than GeoJSON features. ${CONVERT_HINT}`,
-  );
+  throw new Error('This JSON holds something other than GeoJSON features.');
 };
 
 /** Adds a feature's own id to its attributes, unless they hold it already. */

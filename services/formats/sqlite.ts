@@ -1,8 +1,9 @@
 import type {SqlReader, SqlValue} from '../../models/sql';
 import {messageOf} from '../../utils/errors';
-import {CONVERT_HINT, oneLayer} from './drafts';
+import {oneLayer} from './drafts';
 import {geoPackageDrafts} from './gpkg/gpkg';
 import {mbtilesDraft} from './mbtiles';
+import {NeedsConversion} from './otherFormats';
 import type {FormatReader} from './types';
 
 /** An SQLite file is a GeoPackage or MBTiles, as its tables show. */
@@ -27,7 +28,11 @@ export const readSqlite: FormatReader = async (
   if (tables.some(({name}) => name === 'tiles')) {
     return oneLayer(await mbtilesDraft(file, db));
   }
+  // SpatiaLite.
+  if (tables.some(({name}) => name === 'geometry_columns')) {
+    throw new NeedsConversion(file.name);
+  }
   throw new Error(
-    `${file.name} is a database, but neither MBTiles nor a GeoPackage. ${CONVERT_HINT}`,
+    `${file.name} is a database, but neither MBTiles nor a GeoPackage.`,
   );
 };
