@@ -10,7 +10,11 @@ const MARKED =
 const STRING_OR_NUMBER = /"[^"\\]*(?:\\.[^"\\]*)*"?|(-?\d[\d.e+-]*)/gi;
 const MAY_BE_INEXACT = /\d{16}|[\d.]{17}|\.\d*0[,}\]]|\.0{6}|\de|-0[,}\]]/i;
 
-const isKept = (digits: string): boolean => String(Number(digits)) === digits;
+/** Most numbers pass this test, which is quicker than printing them. */
+const SHORT = /^(-?[1-9]\d{0,5}|0|-0(?=\.))(\.(?!0{6})\d{0,8}[1-9])?$/;
+
+const isKept = (digits: string): boolean =>
+  SHORT.test(digits) || String(Number(digits)) === digits;
 
 /** Takes a number as JSON spells it. */
 export const exactNumber = (digits: string): number | string =>

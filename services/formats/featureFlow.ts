@@ -13,7 +13,8 @@ import {createOmissions} from './omissions';
 import type {Omissions} from './omissions';
 import type {Signal} from './types';
 
-const BATCH_BYTES = 256 * 1024;
+/** Small batches die young, which makes collecting them cheap. */
+const BATCH_BYTES = 48 * 1024;
 /** A few bytes of CZML can make an entity follow a long track. */
 const BATCH_APPEARANCES = 10_000;
 const BAD_COORDINATES =

@@ -32,7 +32,7 @@ export const storeFeatures = async (
     const flush = async () => {
       await writing;
       writing = Promise.all([
-        db.write([putFeatures(layer.id, rows)]),
+        db.write(putFeatures(layer.id, rows)),
         add(drawn),
       ]);
       writing.catch(() => {}); // The next wait for it reports the failure.

@@ -3,7 +3,7 @@ import type {
   FeatureExtras,
   IncomingFeature,
 } from '../../models/layerDraft';
-import type {SqlReader, SqlStatement} from '../../models/sql';
+import type {SqlReader, SqlStatement, SqlValue} from '../../models/sql';
 import {exactJson, parseCells} from '../attributes/exactNumbers';
 
 /** A stored feature. Its parts stay JSON text until someone needs them. */
@@ -21,6 +21,7 @@ export type RowSource = (
   take: (rows: FeatureRow[]) => Promise<void>,
 ) => Promise<void>;
 
+const RUN_ROWS = 50;
 const BATCH_ROWS = 5000;
 const BATCH_CHARACTERS = 4_000_000;
 const COLUMNS = 'featureId, geometry, props, appearances, extras';
@@ -46,20 +47,40 @@ export const extrasOf = ({
 }: Pick<FeatureRow, 'extras'>): FeatureExtras =>
   extras ? JSON.parse(extras) : {};
 
+const insertInRuns = (
+  layerId: string,
+  rows: FeatureRow[],
+  runLength: number,
+): SqlStatement => {
+  const runs: SqlValue[][] = [];
+  rows.forEach(({featureId, geometry, props, appearances, extras}, at) =>
+    (runs[Math.floor(at / runLength)] ??= [layerId]).push(
+      featureId,
+      geometry,
+      props,
+      appearances,
+      extras,
+    ),
+  );
+  const values = Array(runLength).fill('(?, ?, ?, ?, ?)');
+  return {
+    // OR FAIL spares SQLite a journal for each run; the transaction still rolls back.
+    sql: `INSERT OR FAIL INTO features (layerId, ${COLUMNS}) SELECT ?, * FROM (VALUES ${values})`,
+    rows: runs,
+  };
+};
+
+/** For small rows, running the statement costs more than storing them, so one run takes many. */
 export const putFeatures = (
   layerId: string,
   rows: FeatureRow[],
-): SqlStatement => ({
-  sql: `INSERT OR REPLACE INTO features (layerId, ${COLUMNS}) VALUES (?, ?, ?, ?, ?, ?)`,
-  rows: rows.map(row => [
-    layerId,
-    row.featureId,
-    row.geometry,
-    row.props,
-    row.appearances,
-    row.extras,
-  ]),
-});
+): SqlStatement[] => {
+  const cut = rows.length - (rows.length % RUN_ROWS);
+  return [
+    insertInRuns(layerId, rows.slice(0, cut), RUN_ROWS),
+    insertInRuns(layerId, rows.slice(cut), 1),
+  ];
+};
 
 /** With its attributes as the table shows them. */
 export const readFeature = async (

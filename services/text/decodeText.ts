@@ -4,6 +4,8 @@ import iconv from 'iconv-lite';
 import type {ByteSource} from '../../models/bytes';
 
 const CHUNK_BYTES = 64 * 1024;
+/** Each read crosses to another process or to native code, so it fetches several chunks. */
+const READ_BYTES = 8 * CHUNK_BYTES;
 // chardet takes about 10 ms a kilobyte without a JIT.
 const SAMPLE_BYTES = 1024;
 const SAMPLE_ALIGNMENT = 128;
@@ -67,13 +69,19 @@ export const openText = (file: ByteSource): TextReader => {
   let offset = 0;
   let decoder = iconv.getDecoder('utf-8');
   let settled = false;
+  let unread: Uint8Array = new Uint8Array();
   return {
     progress: () => Math.min(1, offset / Math.max(1, file.size)),
     next: async () => {
       if (offset >= file.size) {
         return null;
       }
-      const bytes = await file.read(offset, CHUNK_BYTES);
+      if (unread.length === 0) {
+        // Many callers want only the first chunk.
+        unread = await file.read(offset, offset > 0 ? READ_BYTES : CHUNK_BYTES);
+      }
+      const bytes = unread.subarray(0, CHUNK_BYTES);
+      unread = unread.subarray(CHUNK_BYTES);
       const start = settled ? null : sampleStart(bytes);
       if (start !== null) {
         const declared = declaredEncoding(await file.read(0, SAMPLE_BYTES));

@@ -34,7 +34,7 @@ export const store = async (name, content) => {
   const source = take => forEachFeatureBatch(db, layer.id, take);
   layer.facts.fields = read.fields;
   await migrate(db);
-  await db.write([layerTable.put([layer]), putFeatures(layer.id, rows)].flat());
+  await db.write([layerTable.put([layer]), ...putFeatures(layer.id, rows)]);
   return {
     ...read,
     storedRows: rows,
