@@ -2,8 +2,10 @@ import type {Geometry} from 'geojson';
 import type {LonLat} from '../../models/geo';
 import type {Attributes} from '../../models/layerDraft';
 import type {Appearance, TimeSpan} from '../../models/time';
+import {unmarked} from '../attributes/exactNumbers';
+import {shadedLook} from '../attributes/shading';
 import {cutLine} from '../geometry/dateLine';
-import type {FeatureRow} from '../storage/features';
+import {extrasOf, type FeatureRow} from '../storage/features';
 import {lastMoment} from '../time/spans';
 
 const COLOR_KEYS = ['marker-color', 'stroke', 'fill'];
@@ -18,7 +20,7 @@ const BARE_HEX = /^([\da-f]{3}){1,2}$/i;
 const EDGE_OF_SPACE_M = 100_000;
 
 /** The simplestyle keys alone: the map needs no other attribute. */
-const lookOf = (attributes: Attributes): Attributes => {
+const lookOf = (row: FeatureRow, attributes: Attributes): Attributes => {
   const look: Attributes = {};
   for (const key of COLOR_KEYS) {
     const color = attributes[key];
@@ -28,10 +30,11 @@ const lookOf = (attributes: Attributes): Attributes => {
   }
   for (const key of OTHER_KEYS) {
     if ((attributes[key] ?? '') !== '') {
-      look[key] = attributes[key];
+      look[key] = unmarked(attributes[key]);
     }
   }
-  return look;
+  const {shade, regionShade = shade} = extrasOf(row);
+  return regionShade ? {...look, ...shadedLook(regionShade)} : look;
 };
 
 const timesOf = (span: TimeSpan) => ({start: span[0], end: lastMoment(span)});
@@ -66,14 +69,15 @@ export const drawnFeatureText = (
   row: FeatureRow,
   attributes: Attributes,
   span?: TimeSpan | null,
+  more?: Attributes,
 ): string => {
-  const look = lookOf(attributes);
+  const look = lookOf(row, attributes);
   if (row.appearances === null) {
     return row.geometry === 'null'
       ? ''
       : featureText(
           row.featureId,
-          span ? {...look, ...timesOf(span)} : look,
+          span ? {...look, ...timesOf(span), ...more} : look,
           row.geometry,
         );
   }

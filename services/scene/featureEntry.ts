@@ -34,6 +34,9 @@ const timeFilters = (
   ...(timeWindow || layer.kind === 'czml'
     ? within(timeWindow ?? ALL_TIME)
     : []),
+  ...(layer.timing.range && layer.timeField && !timeWindow
+    ? [['!', ['has', 'onlyOnSlider']]]
+    : []),
   ...(is3d && content.czml && layer.status === 'ready'
     ? [notInSpaceAt(momentOf3d(layer, timeWindow))]
     : []),
