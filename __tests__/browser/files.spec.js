@@ -140,7 +140,7 @@ test('a CSV joins to countries, or to zip codes through the backend', async ({
   await expect(app.text(/Row 3: "Atlantis"/)).toBeVisible();
   await app.press('Region column: country');
   await app.choose('office');
-  await app.radio('Zip code').click();
+  await app.radio('US zip code').click();
   await expect(app.text('2 placed, 0 failed')).toBeVisible();
   await app.press('Add layer');
   await app.onLayers();
