@@ -1,6 +1,7 @@
 import type {Resource} from './catalog';
 import type {CsvChoice} from './csvMapping';
 import type {Extent, LonLat, TileAddress} from './geo';
+import type {GeoPackageGrid, GeoPackageLevel} from './geoPackage';
 import type {DateOrder, TimeSpan, TimeStep, TimeUnit} from './time';
 import type {TileRecipe} from './tileRecipe';
 
@@ -61,21 +62,13 @@ export interface LayerFacts {
   notes: string[];
 }
 
-/** Where an XYZ zoom level lies in a GeoPackage's own matrix set. */
-export interface GeoPackageLevel {
-  z: number;
-  zoomLevel: number;
-  /** The XYZ address of the level's column 0 and row 0. */
-  firstX: number;
-  firstY: number;
-}
-
 /** A `path` is relative to the layer's folder. */
 export type TileOrigin =
   | {via: 'template'; templates: string[]; scheme: 'xyz' | 'tms'}
   | {via: 'service'; recipe: TileRecipe}
   | {via: 'mbtiles'; path: string}
-  | {via: 'gpkg'; path: string; table: string; levels: GeoPackageLevel[]};
+  | {via: 'gpkg'; path: string; table: string; levels: GeoPackageLevel[]}
+  | {via: 'gpkg'; path: string; table: string; grid: GeoPackageGrid};
 
 interface Tiled {
   tiles: TileOrigin;
@@ -83,6 +76,8 @@ interface Tiled {
   maxZoom: number;
   /** A tile that was there when the layer was added. */
   knownTile?: TileAddress;
+  /** Coarse levels cover more than the extent, which is that of the finest. */
+  hasSurroundings?: boolean;
 }
 
 export interface RasterContent extends Tiled {

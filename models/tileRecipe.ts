@@ -3,6 +3,9 @@ import type {Extent} from './geo';
 /** What a picture's rows and columns are even in: metres, or degrees. */
 export type Plane = 'mercator' | 'geographic';
 
+/** In the units of a plane. */
+export type Box = [minX: number, minY: number, maxX: number, maxY: number];
+
 /** Where an XYZ zoom level lies in a server's own tile grid. */
 export interface GridLevel {
   z: number;

@@ -1,14 +1,13 @@
 import {imageDimensionsFromData} from 'image-dimensions';
 import type {ByteSource} from '../../models/bytes';
-import type {Extent} from '../../models/geo';
 import type {LayerDraft} from '../../models/layerDraft';
 import type {SqlReader} from '../../models/sql';
 import {crsCode, isWebMercator} from '../crs/crsCode';
 import {htmlToText} from '../text/htmlToText';
 import {fileDraft} from './drafts';
 import {listOf, recordOf, stringOf} from './json/values';
-import {blockExtent, MAX_ZOOM, tileSizeFor} from '../geometry/tiles';
-import type {TileBlock} from '../geometry/tiles';
+import {MAX_ZOOM, tileSizeFor} from '../geometry/tiles';
+import {mbtilesCover} from './mbtilesCover';
 import {vectorLayerNames} from './vectorTile';
 
 const PATH = 'tiles.mbtiles';
@@ -34,28 +33,6 @@ const declaredLayers = ({json = '{}'}: Metadata): string[] => {
   } catch {
     return [];
   }
-};
-
-const declaredExtent = ({bounds = ''}: Metadata): Extent | undefined => {
-  const [west, south, east, north] = bounds.split(',').map(Number);
-  return Math.abs(west) <= 180 &&
-    Math.abs(east) <= 180 &&
-    south >= -90 &&
-    south < north &&
-    north <= 90
-    ? [west, south, east < west ? east + 360 : east, north]
-    : undefined;
-};
-
-const storedExtent = async (db: SqlReader, z: number): Promise<Extent> => {
-  const lastRow = 2 ** z - 1;
-  const [block] = await db.all<TileBlock>(
-    `SELECT zoom_level AS z, min(tile_column) AS minX, max(tile_column) AS maxX,
-       ? - max(tile_row) AS minY, ? - min(tile_row) AS maxY
-     FROM tiles WHERE zoom_level = ?`,
-    [lastRow, lastRow, z],
-  );
-  return blockExtent(block);
 };
 
 const sampleTiles = async (db: SqlReader, z: number): Promise<Uint8Array[]> => {
@@ -105,10 +82,12 @@ export const mbtilesDraft = async (
       `The tiles of ${file.name} are neither images nor vector tiles.`,
     );
   }
+  const {extent, ...cover} = await mbtilesCover(db, metadata.bounds);
   const tiled = {
     tiles: {via: 'mbtiles', path: PATH},
     minZoom,
     maxZoom,
+    ...cover,
   } as const;
   const draft = fileDraft(file, 'MBTiles', {
     kind: 'mbtiles',
@@ -116,9 +95,7 @@ export const mbtilesDraft = async (
       sourceLayers.length > 0
         ? {type: 'vectorTiles', sourceLayers, ...tiled}
         : {type: 'raster', tileSize: tileSizeFor(image?.width ?? 0), ...tiled},
-    extent:
-      declaredExtent(metadata) ??
-      (isEmpty ? undefined : await storedExtent(db, maxZoom)),
+    extent,
     files: new Map([[PATH, file]]),
     notes: isEmpty ? ['The file holds no tiles.'] : [],
   });

@@ -1,10 +1,7 @@
 import type {Extent, TileAddress} from '../../models/geo';
-import type {Plane} from '../../models/tileRecipe';
+import type {Box, Plane} from '../../models/tileRecipe';
 import {clamp} from '../../utils/numbers';
 import {EQUATOR_RADIUS_M, RADIANS} from './sphere';
-
-/** In the units of a plane. */
-export type Box = [minX: number, minY: number, maxX: number, maxY: number];
 
 export const TILE_SIZE = 256;
 /** The deepest zoom level that the map engines ask for. */
@@ -92,3 +89,32 @@ export const levelOfPixel = (
   metresPerPixel: number,
   tileSize = TILE_SIZE,
 ): number => Math.log2((2 * HALF_WORLD_M) / (metresPerPixel * tileSize));
+
+/**
+ * What a file says that it covers, if its tiles bear that out; else the tiles' box.
+ * `inner` is that box less its edge tiles, which the content may fill only in part.
+ */
+export const checkedBox = (declared: number[], tiles: Box, inner: Box): Box => {
+  const isBorneOut = tiles.every((edge, side) => {
+    const tilesInward = (declared[side] - edge) / (inner[side] - edge);
+    // Bounds are rounded, and a vector tile holds a margin of its neighbours.
+    return tilesInward > -0.1 && tilesInward < 1.25;
+  });
+  const [minX, minY, maxX, maxY] = declared;
+  return isBorneOut && minX < maxX && minY < maxY
+    ? [minX, minY, maxX, maxY]
+    : tiles;
+};
+
+/** Whether a coarse level has tiles well away from those of a finer one. */
+export const reachesPast = (coarse: TileBlock, fine: TileBlock): boolean => {
+  const above = (index: number) => Math.floor(index / 2 ** (fine.z - coarse.z));
+  return (
+    Math.max(
+      above(fine.minX) - coarse.minX,
+      above(fine.minY) - coarse.minY,
+      coarse.maxX - above(fine.maxX),
+      coarse.maxY - above(fine.maxY),
+    ) > 1
+  );
+};

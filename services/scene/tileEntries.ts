@@ -1,5 +1,10 @@
 import type {Extent} from '../../models/geo';
-import type {Layer, RasterContent, VectorTileContent} from '../../models/layer';
+import type {
+  Layer,
+  RasterContent,
+  TiledContent,
+  VectorTileContent,
+} from '../../models/layer';
 import type {SceneEntry, TileSource} from '../../models/scene';
 import {numbered} from './parts';
 import {vectorParts} from './vectorParts';
@@ -22,7 +27,7 @@ const boundsOf = (extent: Extent | null) =>
 
 const tileSource = (
   {id, revision, extent}: Tiled,
-  {tiles, minZoom, maxZoom}: RasterContent | VectorTileContent,
+  {tiles, minZoom, maxZoom, hasSurroundings}: TiledContent,
   {localOrigin, reconnections}: TileAccess,
 ): {id: string; source: Omit<TileSource, 'type'>} => ({
   id: `${id}-${revision}-${'path' in tiles ? 0 : reconnections}`,
@@ -32,7 +37,7 @@ const tileSource = (
       : {tiles: [`${localOrigin}/${id}/{z}/{x}/{y}`], scheme: 'xyz'}),
     minzoom: minZoom,
     maxzoom: maxZoom,
-    ...boundsOf(extent),
+    ...(!hasSurroundings && boundsOf(extent)),
   },
 });
 

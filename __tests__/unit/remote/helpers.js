@@ -76,28 +76,38 @@ const extentOfFeatures = features => {
 const closeTo = (numbers, digits = 4) =>
   numbers.map(number => expect.closeTo(number, digits));
 
-const tiles = new Map();
+const decodedTiles = new WeakMap();
 
-/** Takes JSON, since that is how a layer's content is stored. */
-const tileOf = request => {
-  tiles.set(request, tiles.get(request) ?? fetchTile(...JSON.parse(request)));
-  return tiles.get(request);
+/** `read` gives the PNG at an address, and is asked for each just once. */
+const decodedTile = (read, address) => {
+  const known = decodedTiles.get(read) ?? {};
+  decodedTiles.set(read, known);
+  return (known[JSON.stringify(address)] ??= read(address).then(
+    bytes => bytes && PNG.sync.read(Buffer.from(bytes)).data,
+  ));
 };
 
 /** The RGBA drawn at a place, or some pixels right of and below it. */
-const pixelAt = async (draft, [lon, lat], z, [right, down] = [0, 0]) => {
+const tilePixel = async (read, [lon, lat], z, [right, down] = [0, 0]) => {
   const sin = Math.sin((lat * Math.PI) / 180);
   const side = 256 * 2 ** z;
   const column = Math.floor(((lon + 180) / 360) * side) + right;
   const row =
     Math.floor((0.5 - Math.log((1 + sin) / (1 - sin)) / (4 * Math.PI)) * side) +
     down;
-  const address = {z, x: Math.floor(column / 256), y: Math.floor(row / 256)};
-  const bytes = await tileOf(JSON.stringify([draft.content.tiles, address]));
+  const [x, y] = [column % side, row].map(pixel => Math.floor(pixel / 256));
+  const data = await decodedTile(read, {z, x, y});
   const at = ((row % 256) * 256 + (column % 256)) * 4;
-  return (
-    bytes && [...PNG.sync.read(Buffer.from(bytes)).data.subarray(at, at + 4)]
-  );
+  return data && [...data.subarray(at, at + 4)];
+};
+
+const readers = {};
+
+/** Goes through JSON, since that is how a layer's content is stored. */
+const pixelAt = ({content}, ...place) => {
+  const stored = JSON.stringify(content.tiles);
+  readers[stored] ??= address => fetchTile(JSON.parse(stored), address);
+  return tilePixel(readers[stored], ...place);
 };
 
 module.exports = {
@@ -110,4 +120,5 @@ module.exports = {
   pixelAt,
   scriptedServer,
   sharedServer,
+  tilePixel,
 };

@@ -1,14 +1,14 @@
 import type {ByteSource} from '../../../models/bytes';
 import type {LayerDraft} from '../../../models/layerDraft';
 import type {SqlReader} from '../../../models/sql';
-import {isWebMercator} from '../../crs/crsCode';
+import {toWgs84} from '../../crs';
 import {fileDraft} from '../drafts';
 import {createOmissions} from '../omissions';
 import type {Omissions} from '../omissions';
 import type {Signal} from '../types';
-import {converterFor, readFeatureTable} from './features';
+import {readFeatureTable} from './features';
 import {readPyramid} from './pyramid';
-import {spatialSystem} from './tables';
+import {knownCrs, spatialSystem} from './tables';
 
 const PATH = 'tiles.gpkg';
 /** The standard's ids for an undefined Cartesian and geographic system. */
@@ -25,36 +25,17 @@ interface Package {
 type TableReader = (draft: LayerDraft, source: Package) => Promise<boolean>;
 
 const asTiles: TableReader = async (draft, {file, db, omit}) => {
-  const table = draft.name;
-  const [set] = await db.all<{srs_id: number}>(
-    'SELECT srs_id FROM gpkg_tile_matrix_set WHERE table_name = ?',
-    [table],
-  );
-  const {code, name} = await spatialSystem(db, set?.srs_id ?? -1);
-  const pyramid = isWebMercator(code) && (await readPyramid(db, table));
-  if (!pyramid) {
+  const pyramid = await readPyramid(db, PATH, draft.name);
+  if (typeof pyramid === 'string') {
     omit(
-      'Tables with no tiles on the Web Mercator XYZ grid cannot be drawn',
-      `${table} in ${code} (${name})`,
+      'Tile tables that cannot be drawn were skipped',
+      `${draft.name} (${pyramid})`,
     );
     return false;
   }
-  const {levels, skipped, tileSize, extent} = pyramid;
-  draft.content = {
-    type: 'raster',
-    tiles: {via: 'gpkg', path: PATH, table, levels},
-    minZoom: levels[0].z,
-    maxZoom: levels[levels.length - 1].z,
-    tileSize,
-  };
-  draft.facts.crs = code;
-  draft.extent = extent;
-  draft.files = new Map([[PATH, file]]);
-  if (skipped.length > 0) {
-    draft.notes.push(
-      `Zoom levels off the XYZ grid are not drawn: ${skipped.join(', ')}.`,
-    );
-  }
+  const {crs, ...drawing} = pyramid;
+  Object.assign(draft, drawing, {files: new Map([[PATH, file]])});
+  draft.facts.crs = crs;
   return true;
 };
 
@@ -72,10 +53,8 @@ const asFeatures: TableReader = async (draft, {db, signal, omit}) => {
   }
   const system = await spatialSystem(db, column.srs_id);
   const isUndefined = UNDEFINED_SYSTEMS.includes(column.srs_id);
-  const toLonLat = await converterFor(
-    isUndefined ? {...system, code: 'CRS84'} : system,
-  );
-  if (!toLonLat) {
+  const crs = await knownCrs(isUndefined ? {...system, code: 'CRS84'} : system);
+  if (!crs) {
     omit(
       'Tables in an unknown coordinate system were skipped',
       `${table} in ${system.code} (${system.name})`,
@@ -88,6 +67,7 @@ const asFeatures: TableReader = async (draft, {db, signal, omit}) => {
     );
   }
   draft.facts.crs = isUndefined ? 'Undefined' : system.code;
+  const toLonLat = await toWgs84(crs, draft.notes);
   draft.readFeatures = async sink => {
     draft.notes.push(
       ...(await readFeatureTable(

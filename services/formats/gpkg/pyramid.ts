@@ -1,89 +1,104 @@
-import type {Extent} from '../../../models/geo';
-import type {GeoPackageLevel} from '../../../models/layer';
+import type {GeoPackageLevel} from '../../../models/geoPackage';
 import type {SqlReader} from '../../../models/sql';
+import {isWebMercator} from '../../crs/crsCode';
 import {
   blockExtent,
   HALF_WORLD_M,
   MAX_ZOOM,
+  reachesPast,
   tileSizeFor,
 } from '../../geometry/tiles';
 import type {TileBlock} from '../../geometry/tiles';
-import {quoted} from './tables';
+import {
+  readTileTable,
+  type Drawing,
+  type Matrix,
+  type TileTable,
+} from './matrices';
+import {onOwnGrid} from './ownGrid';
 
 const WORLD_M = 2 * HALF_WORLD_M;
 /** Half a pixel, as a share of a tile. */
 const TOLERANCE = 1 / 512;
 
-/** One zoom level; lengths are Web Mercator metres. */
-interface Matrix {
-  zoomLevel: number;
-  pixels: number;
-  tileWidth: number;
-  tileHeight: number;
-  across: number;
-  down: number;
-  west: number;
-  north: number;
-}
-
-interface Pyramid {
-  levels: GeoPackageLevel[];
-  /** The file's own numbers for levels that lie off the XYZ grid. */
-  skipped: number[];
-  tileSize: number;
-  extent: Extent;
-}
-
-/** Null unless both corners of the matrix fall on the XYZ grid. */
-const placeOnXyz = (matrix: Matrix): GeoPackageLevel | null => {
-  const z = Math.max(0, Math.round(Math.log2(WORLD_M / matrix.tileWidth)));
+/** Null unless all the tiles of a Web Mercator matrix fall on the XYZ grid. */
+const placeOnXyz = (
+  {zoomLevel, tileSpan: [width, height], minX, maxX, minY, maxY}: Matrix,
+  [west, north]: number[],
+): {level: GeoPackageLevel; block: TileBlock} | null => {
+  const z = Math.max(0, Math.round(Math.log2(WORLD_M / width)));
   const size = WORLD_M / 2 ** z;
-  const x = (matrix.west + WORLD_M / 2) / size;
-  const y = (WORLD_M / 2 - matrix.north) / size;
+  const x = (west + WORLD_M / 2) / size;
+  const y = (WORLD_M / 2 - north) / size;
   const [firstX, firstY] = [x, y].map(value => Math.floor(value + 0.5));
   const offsets = [
     x - firstX,
     y - firstY,
-    x - firstX + matrix.across * (matrix.tileWidth / size - 1),
-    y - firstY + matrix.down * (matrix.tileHeight / size - 1),
+    x - firstX + (maxX + 1) * (width / size - 1),
+    y - firstY + (maxY + 1) * (height / size - 1),
   ];
   return z <= MAX_ZOOM && offsets.every(offset => Math.abs(offset) < TOLERANCE)
-    ? {z, zoomLevel: matrix.zoomLevel, firstX, firstY}
+    ? {
+        level: {z, zoomLevel, firstX, firstY},
+        block: {
+          z,
+          minX: firstX + minX,
+          maxX: firstX + maxX,
+          minY: firstY + minY,
+          maxY: firstY + maxY,
+        },
+      }
     : null;
 };
 
-/** For a Web Mercator tile table. Null if none of its tiles can be placed. */
-export const readPyramid = async (
-  db: SqlReader,
-  table: string,
-): Promise<Pyramid | null> => {
-  const matrices = await db.all<Matrix>(
-    `SELECT m.zoom_level AS zoomLevel, tile_width AS pixels,
-       tile_width * pixel_x_size AS tileWidth, tile_height * pixel_y_size AS tileHeight,
-       matrix_width AS across, matrix_height AS down, min_x AS west, max_y AS north
-     FROM gpkg_tile_matrix AS m JOIN gpkg_tile_matrix_set USING (table_name)
-     WHERE table_name = ? AND EXISTS
-       (SELECT 1 FROM ${quoted(table)} AS t WHERE t.zoom_level = m.zoom_level)
-     ORDER BY tileWidth DESC`,
-    [table],
-  );
-  const levels = matrices.flatMap(matrix => placeOnXyz(matrix) ?? []);
-  if (levels.length === 0) {
+/** Null unless the finest level can be served as it is. */
+const onXyzGrid = ({
+  path,
+  table,
+  system,
+  corner,
+  matrices,
+}: TileTable): Drawing | null => {
+  const placed = matrices.map(matrix => placeOnXyz(matrix, corner));
+  const finest = placed.at(-1);
+  if (!finest || !isWebMercator(system.code)) {
     return null;
   }
-  const {z, zoomLevel, firstX, firstY} = levels[levels.length - 1];
-  const [block] = await db.all<TileBlock>(
-    `SELECT ? AS z, ? + min(tile_column) AS minX, ? + max(tile_column) AS maxX,
-       ? + min(tile_row) AS minY, ? + max(tile_row) AS maxY
-     FROM ${quoted(table)} WHERE zoom_level = ?`,
-    [z, firstX, firstX, firstY, firstY, zoomLevel],
+  const levels = placed.flatMap(each => each?.level ?? []);
+  const skipped = matrices.flatMap(({zoomLevel}, index) =>
+    placed[index] ? [] : zoomLevel,
   );
   return {
-    levels,
-    skipped: matrices
-      .filter(matrix => !placeOnXyz(matrix))
-      .map(matrix => matrix.zoomLevel),
-    tileSize: tileSizeFor(matrices[0].pixels),
-    extent: blockExtent(block),
+    content: {
+      type: 'raster',
+      tiles: {via: 'gpkg', path, table, levels},
+      minZoom: levels[0].z,
+      maxZoom: finest.level.z,
+      tileSize: tileSizeFor(matrices[0].tilePixels[0]),
+      hasSurroundings: placed.some(
+        each => each && reachesPast(each.block, finest.block),
+      ),
+    },
+    extent: blockExtent(finest.block),
+    notes:
+      skipped.length > 0
+        ? [`Zoom levels off the XYZ grid are not drawn: ${skipped.join(', ')}.`]
+        : [],
   };
+};
+
+/** How a tile table is drawn, or why it cannot be. */
+export const readPyramid = async (
+  db: SqlReader,
+  path: string,
+  table: string,
+): Promise<(Drawing & {crs: string}) | string> => {
+  const tiles = await readTileTable(db, path, table);
+  const drawing =
+    tiles.matrices.length > 0
+      ? (onXyzGrid(tiles) ?? (await onOwnGrid(tiles)))
+      : 'no tiles';
+  return typeof drawing === 'string'
+    ? drawing
+    : {...drawing, crs: tiles.system.code};
 };

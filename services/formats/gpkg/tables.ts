@@ -1,4 +1,6 @@
 import type {SqlReader} from '../../../models/sql';
+import {toWgs84} from '../../crs';
+import {isWkt} from '../../crs/crsCode';
 
 export interface SpatialSystem {
   /** As in "EPSG:4326". */
@@ -21,4 +23,15 @@ export const spatialSystem = async (
     [id],
   );
   return system ?? {code: `EPSG:${id}`, name: 'unnamed', definition: ''};
+};
+
+/** Its code, or else the definition in the file; null if neither can be converted. */
+export const knownCrs = ({
+  code,
+  definition,
+}: SpatialSystem): Promise<string | null> => {
+  const tried = (crs: string) => toWgs84(crs).then(() => crs);
+  return tried(code)
+    .catch(() => (isWkt(definition) ? tried(definition) : null))
+    .catch(() => null);
 };

@@ -1,9 +1,9 @@
 import type {Size, TileAddress} from '../../../models/geo';
-import type {CoverageRecipe} from '../../../models/tileRecipe';
+import type {Box, CoverageRecipe} from '../../../models/tileRecipe';
 import {withQuery} from '../../../utils/url';
-import {extentBox, TILE_SIZE, tileBox, type Box} from '../../geometry/tiles';
+import {extentBox, TILE_SIZE, tileBox} from '../../geometry/tiles';
 import type {RequestOptions} from '../request';
-import {cutTile, decodePng, isPng} from '../tiles/picture';
+import {cutTile, decodePng, isPng, tileMesh} from '../tiles/picture';
 import {tileBytes} from '../tiles/tileBytes';
 import {paint, readGeoTiff} from './geoTiff';
 
@@ -52,5 +52,5 @@ export const coverageTile = async (
   const picture = isPng(bytes)
     ? decodePng(bytes, box)
     : paint(await readGeoTiff(bytes, recipe, box), recipe.stretch);
-  return cutTile(picture, recipe.plane, address);
+  return cutTile(picture, tileMesh(address, recipe.plane));
 };

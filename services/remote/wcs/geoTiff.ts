@@ -1,9 +1,8 @@
 import {fromArrayBuffer, type GeoTIFFImage} from 'geotiff';
 import type {Size} from '../../../models/geo';
-import type {CoverageRecipe, Plane} from '../../../models/tileRecipe';
+import type {Box, CoverageRecipe, Plane} from '../../../models/tileRecipe';
 import {isWebMercator} from '../../crs';
 import {unexpectedReply} from '../request';
-import type {Box} from '../../geometry/tiles';
 import {assertPictureSize, type Picture} from '../tiles/picture';
 
 export interface Cells extends Size {

@@ -3,7 +3,7 @@ import type {GeographicWmsRecipe} from '../../../models/tileRecipe';
 import {withQuery} from '../../../utils/url';
 import {tileBox} from '../../geometry/tiles';
 import type {RequestOptions} from '../request';
-import {cutTile, decodePng} from '../tiles/picture';
+import {cutTile, decodePng, tileMesh} from '../tiles/picture';
 import {tileBytes} from '../tiles/tileBytes';
 
 // From here on, rows even in degrees lie within 0.4 pixels of Mercator's rows.
@@ -19,6 +19,6 @@ export const geographicTile = async (
   const BBOX = (latitudeFirst ? [south, west, north, east] : box).join();
   const bytes = await tileBytes(withQuery(url, {BBOX}), options);
   return address.z < FIRST_EVEN_ZOOM
-    ? cutTile(decodePng(bytes, box), 'geographic', address)
+    ? cutTile(decodePng(bytes, box), tileMesh(address, 'geographic'))
     : bytes;
 };
