@@ -8,19 +8,25 @@ import type {Portal} from '../models/catalog';
 type Props = StaticScreenProps<{name: string; portal: Portal}>;
 
 const PortalScreen = ({route: {params}}: Props) => {
-  const [query, setQuery] = useState('');
+  // Counted, so that the same words can be sent again.
+  const [search, setSearch] = useState({query: '', count: 0});
   return (
     <Page>
       <TextField
         label={`Search ${params.name}`}
         inputMode="search"
         enterKeyHint="search"
-        onSubmitEditing={event => setQuery(event.nativeEvent.text.trim())}
+        onSubmitEditing={event =>
+          setSearch({
+            query: event.nativeEvent.text.trim(),
+            count: search.count + 1,
+          })
+        }
       />
       <PortalResults
-        key={query}
+        key={search.count}
         portal={params.portal}
-        query={query}
+        query={search.query}
         start={null}
       />
     </Page>

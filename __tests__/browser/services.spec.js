@@ -3,7 +3,7 @@ const {hasSamples, samplePath} = require('../support/samples');
 const {hasMapProxy, startMapProxy} = require('../support/servers/mapProxy');
 const {hasMapServer, startMapServer} = require('../support/servers/mapServer');
 const {startPortals} = require('../support/servers/portals');
-const {serve, solidPng} = require('../support/servers/serve');
+const {json, serve, solidPng, xml} = require('../support/servers/serve');
 const {startWms} = require('../support/servers/wms');
 const {TOWNS} = require('../support/testFiles');
 
@@ -150,4 +150,71 @@ test('a catalog is browsed, its portal searched and an entry added', async ({
   await app.press('Region');
   await app.press('Add Towns');
   await expect(app.layers).toContainText('3 features');
+});
+
+test("a portal's search outlasts a failure and an add, and 400 sublayers open at the wanted one", async ({
+  app,
+  page,
+  running,
+}) => {
+  const group = (_group, at) =>
+    `<Layer><Title>District ${at}</Title>${Array.from(
+      {length: 20},
+      (
+        _layer,
+        index,
+      ) => `<Layer><Name>plots_${20 * at + index}</Name><Title>Plots ${20 * at + index}</Title>
+        <MaxScaleDenominator>5000</MaxScaleDenominator>
+        <Style><LegendURL><OnlineResource href="/legend"/></LegendURL></Style></Layer>`,
+    ).join('')}</Layer>`;
+  let isDown = true;
+  const server = await running(
+    serve(({origin, path, query}) => {
+      if (query.request === 'GetCapabilities') {
+        return xml(`<WMS_Capabilities version="1.3.0"><Capability><Layer><CRS>EPSG:3857</CRS>
+          ${Array.from({length: 20}, group).join('')}</Layer></Capability></WMS_Capabilities>`);
+      }
+      if (!path.startsWith('/api')) {
+        return solidPng([255, 0, 0], 600, 40);
+      }
+      const resources = [
+        {format: 'WMS', url: `${origin}/wms?layers=plots_333`},
+      ];
+      return isDown
+        ? {status: 503, body: 'Back soon'}
+        : json({result: {count: 1, results: [{title: 'Cadastre', resources}]}});
+    }),
+  );
+  await app.startFile({
+    name: 'region.json',
+    content: JSON.stringify({
+      catalog: [{type: 'ckan', name: 'City data', url: server.url}],
+    }),
+  });
+  await app.text('City data').click();
+  await app.choose('Use http');
+  const search = app.field('Search City data');
+  await search.fill('plots');
+  await search.press('Enter');
+  await expect.poll(() => server.requests.at(-1)?.query.q).toBe('plots');
+  await expect(app.text('Back soon')).toBeVisible();
+  isDown = false;
+  await search.press('Enter');
+  await app.press('Add Cadastre');
+
+  await expect(
+    page.getByRole('checkbox', {name: 'Plots 333', checked: true}),
+  ).toBeInViewport();
+  await page.getByLabel('Filter the 400 layers').fill('plots_399');
+  await expect(page.getByRole('checkbox')).toHaveText(['Plots 399']);
+  await expect(app.text('District 19')).toBeVisible();
+  await app.press('Add 1 layer');
+  await expect(app.layers).toContainText('Zoom in to see it');
+  expect(
+    await page.getByLabel('Legend Plots 333').first().boundingBox(),
+  ).toMatchObject({width: 600, height: 40});
+
+  await app.back();
+  await expect(search).toHaveValue('plots');
+  await expect(app.button('Add Cadastre')).toBeVisible();
 });

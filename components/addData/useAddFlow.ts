@@ -24,13 +24,17 @@ export const useAddFlow = () => {
     Keyboard.dismiss();
     const step = await dispatch(work);
     if (step?.next === 'layers') {
-      // The globe's own route is kept, so that the map is not mounted again.
-      navigation.dispatch(({routes: [{key, name}]}) =>
-        CommonActions.reset({
-          index: 1,
-          routes: [{key, name}, {name: 'Layers'}],
-        }),
-      );
+      // The globe's route is kept so that the map is not mounted again, and a
+      // portal's so that Back leads to its results.
+      navigation.dispatch(({routes}) => {
+        const kept = routes
+          .filter(({name}, index) => index === 0 || name === 'Portal')
+          .map(({key, name, params}) => ({key, name, params}));
+        return CommonActions.reset({
+          index: kept.length,
+          routes: [...kept, {name: 'Layers'}],
+        });
+      });
     } else if (step?.next === 'catalog') {
       navigation.navigate('Catalog', {catalogId: step.catalogId});
     } else if (step) {

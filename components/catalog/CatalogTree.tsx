@@ -7,14 +7,12 @@ import AppText from '../common/AppText';
 import CardList from '../common/CardList';
 import EmptyState from '../common/EmptyState';
 import ListRow from '../common/ListRow';
+import {indentation} from './indentation';
 import ResourceRow from './ResourceRow';
 
 interface Props {
   catalog: Catalog;
 }
-
-const INDENT = 14;
-const DEEPEST_INDENT = 4;
 
 const unfolded = (
   entries: CatalogEntry[],
@@ -86,9 +84,7 @@ const CatalogTree = ({catalog}: Props) => {
         />
       }
       renderCard={({entry, depth}) => (
-        <View style={{paddingLeft: INDENT * Math.min(depth, DEEPEST_INDENT)}}>
-          {rowFor(entry)}
-        </View>
+        <View style={{paddingLeft: indentation(depth)}}>{rowFor(entry)}</View>
       )}
     />
   );

@@ -33,7 +33,7 @@ const ResourceRow = ({title, details, resource}: Props) => {
         accessibilityLabel={`Add ${title}`}
         look="quiet"
         isDisabled={!resource}
-        onPress={() => resource && follow(addResource(resource))}
+        onPress={() => resource && follow(addResource(resource, title))}
       />
     </View>
   );

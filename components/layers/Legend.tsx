@@ -21,7 +21,9 @@ const Legend = ({items}: Props) => {
         {items
           .slice(0, isWhole ? undefined : SHOWN_AT_FIRST)
           .map(({label, color, imageUrl}, index) => (
-            <View key={index} style={[layout.row, styles.item]}>
+            <View
+              key={index}
+              style={[layout.row, styles.item, !color && styles.pictured]}>
               {color ? <Swatch color={color} /> : null}
               {imageUrl ? (
                 <LegendImage uri={imageUrl} label={`Legend ${label}`} />
@@ -50,6 +52,7 @@ const Legend = ({items}: Props) => {
 const styles = StyleSheet.create({
   items: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 6},
   item: {maxWidth: '100%', gap: 6},
+  pictured: {flexWrap: 'wrap'},
 });
 
 export default Legend;

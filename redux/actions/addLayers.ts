@@ -2,7 +2,7 @@ import type {Layer} from '../../models/layer';
 import {openLayers} from '../../services/layers/openLayers';
 import {storeLayers, type Arrival} from '../../services/layers/storeLayers';
 import {layersPut} from '../slices/layersSlice';
-import type {AsyncThunk} from '../store/createStore';
+import type {AppThunk, AsyncThunk} from '../store/createStore';
 import type {AddStep} from './addSteps';
 import {zoomToLayers} from './layers';
 import {tell} from './notices';
@@ -22,15 +22,26 @@ export const putLayers =
     return opened.layers;
   };
 
-/** The end of every way to add data: store it, go there, and tell what was skipped. */
-export const addLayers =
-  (arrivals: Arrival[], task: Task): AsyncThunk<AddStep> =>
-  async dispatch => {
-    const layers = await dispatch(putLayers(arrivals, task));
+/** The end of every way to add data: go there, and tell what was skipped. */
+export const presentLayers =
+  (layers: Layer[], failures: string[] = []): AppThunk<AddStep> =>
+  dispatch => {
     dispatch(zoomToLayers(...layers));
-    const notes = new Set(layers.flatMap(({facts}) => facts.notes));
+    const notes = new Set([
+      ...failures,
+      ...layers.flatMap(({facts}) => facts.notes),
+    ]);
     if (notes.size > 0) {
-      dispatch(tell('Added, with notes', [...notes].join('\n\n')));
+      const title =
+        failures.length > 0
+          ? 'Some layers were not added'
+          : 'Added, with notes';
+      dispatch(tell(title, [...notes].join('\n\n')));
     }
     return {next: 'layers'};
   };
+
+export const addLayers =
+  (arrivals: Arrival[], task: Task): AsyncThunk<AddStep> =>
+  async dispatch =>
+    dispatch(presentLayers(await dispatch(putLayers(arrivals, task))));

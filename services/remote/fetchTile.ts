@@ -2,30 +2,11 @@ import type {TileAddress} from '../../models/geo';
 import type {TileOrigin} from '../../models/layer';
 import type {GridRecipe} from '../../models/tileRecipe';
 import {gunzipped} from '../../utils/gunzipped';
-import {tileBox} from '../geometry/tiles';
 import type {RequestOptions} from './request';
 import {isMissingTile, tileBytes} from './tiles/tileBytes';
+import {fill, templateUrl} from './xyz/templateUrl';
 
-export type TemplateTiles = Extract<TileOrigin, {via: 'template'}>;
 export type RemoteTiles = Extract<TileOrigin, {via: 'template' | 'service'}>;
-
-const fill = (template: string, values: Record<string, string | number>) =>
-  template.replace(/\{([zxy]|bbox-epsg-3857)\}/g, (_placeholder, name) =>
-    String(values[name]),
-  );
-
-const templateUrl = (
-  {templates, scheme}: Omit<TemplateTiles, 'via'>,
-  address: TileAddress,
-): string => {
-  const {z, x, y} = address;
-  return fill(templates[(x + y) % templates.length], {
-    z,
-    x,
-    y: scheme === 'tms' ? 2 ** z - 1 - y : y,
-    'bbox-epsg-3857': tileBox(address, 'mercator').join(),
-  });
-};
 
 const gridUrl = ({url, levels}: GridRecipe, address: TileAddress) => {
   const level = levels.find(({z}) => z === address.z);

@@ -8,9 +8,8 @@ export const fileNameFor = (
   ending: string,
   url = '',
 ): string => {
-  // Catalogs and portals say "KML" of both.
-  const actual =
-    /^km[lz]$/.test(ending) && /\.(km[lz])$/i.exec(fileNameOf(url));
+  // Catalogs and portals name a format whether or not it comes zipped.
+  const actual = /\.(km[lz]|zip)$/i.exec(fileNameOf(url))?.[1].toLowerCase();
   const name = title.replace(/[/\\]/g, '-').slice(0, MAX_NAME_LENGTH);
-  return `${name}.${actual ? actual[1].toLowerCase() : ending}`;
+  return `${name}.${actual ?? (ending === 'shp' ? 'zip' : ending)}`;
 };

@@ -4,6 +4,7 @@ const {
   parseCatalog,
 } = require('../../../services/remote/catalog/parseCatalog');
 const {openResource} = require('../../../services/remote/openResource');
+const {sublayerRows} = require('../../../services/remote/sublayerRows');
 const {
   describeWithSamples,
   samplePath,
@@ -191,4 +192,39 @@ test('a tileset gives its extent', async () => {
   expect(
     await draftOf({type: '3d-tiles', url: `${server.url}/city/tileset.json`}),
   ).toMatchObject({name: 'city', extent: closeTo([0, 30, 10, 45])});
+});
+
+describe('sublayers', () => {
+  const SUBLAYERS = [
+    {name: 'w', title: 'Water'},
+    {name: 'w1', title: 'Rivières', groups: ['Water']},
+    {name: 'w2', title: 'Wells', groups: ['Water', 'Ground']},
+    {name: 'land_use', title: 'Farms', groups: ['Land', 'Ground']},
+  ];
+
+  test.each([
+    [
+      '',
+      [
+        '[Water]',
+        ' [Rivières]',
+        ' Ground',
+        '  [Wells]',
+        'Land',
+        ' Ground',
+        '  [Farms]',
+      ],
+    ],
+    [' RIVIERE', ['Water', ' [Rivières]']],
+    ['water ground', ['Water', ' Ground', '  [Wells]']],
+    ['land_use', ['Land', ' Ground', '  [Farms]']],
+    ['roads', []],
+  ])('filtered by "%s" lie under their groups', (filter, lines) => {
+    expect(
+      sublayerRows(SUBLAYERS, filter).map(
+        ({title, depth, sublayer}) =>
+          ' '.repeat(depth) + (sublayer ? `[${title}]` : title),
+      ),
+    ).toEqual(lines);
+  });
 });

@@ -12,7 +12,7 @@ const {
   SOCRATA_ROW_COUNT,
   startPortals,
 } = require('../../support/servers/portals');
-const {json} = require('../../support/servers/serve');
+const {json, xml} = require('../../support/servers/serve');
 const {
   context,
   featuresOf,
@@ -161,7 +161,7 @@ describeWithSamples('portal samples', () => {
     ).toEqual([1]);
     await searchPortal(
       {type: 'csw', url: server.cswUrl},
-      '</a>&b 5%',
+      '</a>&b 5% land_use',
       null,
       context,
     );
@@ -169,7 +169,18 @@ describeWithSamples('portal samples', () => {
       parseXml(server.requests.at(-1).body),
       'Literal',
     );
-    expect(literals.map(textOf)).toEqual(['%</a>&b%', '%5\\%%']);
+    // What pycsw hands to SQL, which knows nothing of escapeChar.
+    const patterns = literals.map(literal => {
+      const mark = name => literal.parentNode.getAttribute(name);
+      const word = textOf(literal).slice(1, -1);
+      expect(
+        ['wildCard', 'singleChar', 'escapeChar'].filter(name =>
+          word.includes(mark(name)),
+        ),
+      ).toEqual([]);
+      return textOf(literal).replaceAll(mark('wildCard'), '%');
+    });
+    expect(patterns).toEqual(['%</a>&b%', '%5%%', '%land_use%']);
   });
 
   test('a Socrata map gives every row of its child view', async () => {
@@ -193,19 +204,64 @@ describeWithSamples('portal samples', () => {
   });
 });
 
+test('a CSW record ticks every layer that it names on its WMS', async () => {
+  const {results} = await searchReply(
+    'csw',
+    xml(`<GetRecordsResponse><SearchResults><Record>
+    <URI protocol="WWW:DOWNLOAD">https://a.test/soils.zip</URI>
+    <URI protocol="OGC:WMS" name="soils">https://a.test/wms</URI>
+    <URI protocol="OGC:WMS-1.3.0-http-get-map" name="pits">https://a.test/wms?service=WMS</URI>
+    <URI>https://a.test/wms?SERVICE=WMS&amp;LAYERS=drains,pits</URI>
+    <URI protocol="OGC:WFS" name="samples">https://a.test/wms</URI>
+    <URI protocol="OGC:WMS" name="mirrored">https://b.test/wms</URI>
+  </Record></SearchResults></GetRecordsResponse>`),
+  );
+  expect(results).toMatchObject([
+    {resource: {service: 'wms', layers: ['soils', 'pits', 'drains']}},
+  ]);
+});
+
 describe('Socrata rows', () => {
-  const placesOf = async (types, row) => {
+  const rowsOf = async (types, row) => {
     const columns = Object.entries(types).map(([fieldName, dataTypeName]) => ({
       fieldName,
       dataTypeName,
     }));
     scripted.answer = ({path}) =>
       json(path.startsWith('/api') ? {name: 'A', columns} : [row, {}]);
-    const features = await featuresOf(
-      await rowsDraft(scripted.url, 'abcd-1234'),
-    );
-    return features.map(({geometry}) => geometry?.coordinates);
+    return featuresOf(await rowsDraft(scripted.url, 'abcd-1234'));
   };
+  const placesOf = async (types, row) =>
+    (await rowsOf(types, row)).map(({geometry}) => geometry?.coordinates);
+
+  test('show locations, points and links as text', async () => {
+    const place = {
+      latitude: '41.88',
+      longitude: '-87.63',
+      needs_recoding: false,
+    };
+    const [{properties}] = await rowsOf(
+      {at: 'location'},
+      {
+        at: {
+          ...place,
+          human_address:
+            '{"address": "1 Elm St", "city": "Chicago", "state": "", "zip": "60601"}',
+        },
+        depot: {...place, human_address: '{"address": "", "city": ""}'},
+        gate: {type: 'Point', coordinates: [-87.6, 41.9]},
+        site: {url: 'https://a.test'},
+        open: true,
+      },
+    );
+    expect(properties).toEqual({
+      at: '1 Elm St, Chicago, 60601',
+      depot: '41.88, -87.63',
+      gate: '41.9, -87.6',
+      site: 'https://a.test',
+      open: true,
+    });
+  });
 
   test.each([
     [{at: 'location'}, {at: {latitude: '48.1', longitude: '11.5'}}],
@@ -230,7 +286,16 @@ test.each([
   ['GeoJSON', '/ows?service=WFS&outputFormat=json', 'GeoJSON'],
   ['', '/ows?SERVICE=WFS', 'WFS'],
   ['Esri REST', '/rest/services/A/FeatureServer/2', 'ArcGIS feature'],
-  ['CSV', '/a.zip', undefined],
+  ['GPKG', '/a', 'GeoPackage'],
+  ['application/geopackage+sqlite3', '/a', 'GeoPackage'],
+  ['', '/a.MBTiles', 'MBTiles'],
+  ['JSON', '/a.geojson', 'GeoJSON'],
+  ['application/json', '/a', 'JSON'],
+  ['Esri Shapefile', '/a.zip', 'Shapefile'],
+  ['SHP', '/ows?service=WFS&outputFormat=SHAPE-ZIP', 'Shapefile'],
+  ['', '/a.zip', 'ZIP'],
+  ['SHP', '/a.shp', undefined],
+  ['GeoTIFF', '/a.zip', undefined],
   ['image/png', '/wms?service=WMS&request=GetLegendGraphic', undefined],
 ])('a link of format "%s" to %s opens as %s', (format, path, opened) => {
   expect(

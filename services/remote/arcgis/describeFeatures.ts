@@ -37,7 +37,7 @@ export const describeFeatures: Describe = async (url, context, settings) => {
       });
       return featureDraft(
         {name: layer.name || title, kind: 'esri', source, facts},
-        () => queryPager(source, layer, addContext),
+        ({notes}) => queryPager(source, layer, notes, addContext),
       );
     }),
   });

@@ -16,6 +16,7 @@ const IDS = z
 export const queryPager = async (
   layerUrl: string,
   layer: Description,
+  notes: string[],
   context: RequestContext,
 ): Promise<Pager> => {
   const where = queryValue(layerUrl, 'where') || '1=1';
@@ -29,7 +30,7 @@ export const queryPager = async (
   const getPage = async (query: Query) => {
     const text = await fetchText(withQuery(featuresUrl, query), context);
     const {features, crs, hasMore} = queryReply(text, layer.fields);
-    const toLonLat = crs ? await toWgs84(crs) : undefined;
+    const toLonLat = crs ? await toWgs84(crs, notes) : undefined;
     return {features, toLonLat, size: text.length, isLast: !hasMore};
   };
 

@@ -20,6 +20,7 @@ const FILES = new Map([
   ['kml', ['kmlString', 'data']],
   ['gpx', ['gpxString', 'data']],
   ['kmz', []],
+  ['shp', []],
 ]);
 
 const SERVICES = new Map<string, ServiceType>([

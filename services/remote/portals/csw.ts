@@ -1,4 +1,5 @@
-import type {PortalResult} from '../../../models/catalog';
+import type {PortalResult, Resource} from '../../../models/catalog';
+import {queryValue} from '../../../utils/url';
 import {
   childElements,
   childNamed,
@@ -6,22 +7,31 @@ import {
   textOf,
   type Element,
 } from '../../text/xml';
+import {splitNames} from '../offer';
 import {attributeOf, childText, wordsIn} from '../ogc/elements';
 import {serviceAddress} from '../ogc/links';
 import {parseXmlReply} from '../ogc/openService';
 import {fetchText, unexpectedReply} from '../request';
-import {linkResource, nothingToAdd, UNTITLED, type Link} from './results';
+import {
+  linkResource,
+  nothingToAdd,
+  UNTITLED,
+  VAGUE_FORMATS,
+  type Link,
+} from './results';
 import type {PortalQuery, Search} from './search';
 
 const EXPECTED = 'a CSW search result';
 
+/** pycsw ignores `escapeChar`, so the marks are ones that need no escaping. */
 const containing = (word: string): string => {
-  const literal = word
-    .replace(/[%_\\]/g, '\\$&')
-    .replace(/[<>&]/g, mark => `&#${mark.charCodeAt(0)};`);
-  return `<ogc:PropertyIsLike wildCard="%" singleChar="_" escapeChar="\\">
+  const [any, one, escape] = ['%*~§', '_?#¤', '\\!^¬'].map(
+    marks => [...marks].find(mark => !word.includes(mark)) ?? marks[0],
+  );
+  const literal = word.replace(/[<>&]/g, mark => `&#${mark.charCodeAt(0)};`);
+  return `<ogc:PropertyIsLike wildCard="${any}" singleChar="${one}" escapeChar="${escape}">
     <ogc:PropertyName>csw:AnyText</ogc:PropertyName>
-    <ogc:Literal>%${literal}%</ogc:Literal>
+    <ogc:Literal>${any}${literal}${any}</ogc:Literal>
   </ogc:PropertyIsLike>`;
 };
 
@@ -57,18 +67,47 @@ const linkOf = (element: Element): Link => {
   };
 };
 
+/** Adds the layers that a record's other links name on the same service. */
+const withAllLayers = (chosen: Resource, all: Resource[]): Resource => {
+  if (chosen.type !== 'service') {
+    return chosen;
+  }
+  const layers = all.flatMap(link =>
+    link.type === 'service' &&
+    link.service === chosen.service &&
+    serviceAddress(link.url) === serviceAddress(chosen.url)
+      ? (link.layers ??
+        splitNames(
+          queryValue(link.url, 'layers') ?? queryValue(link.url, 'typeName'),
+        ))
+      : [],
+  );
+  return layers.length > 0 ? {...chosen, layers: [...new Set(layers)]} : chosen;
+};
+
 const resultOf = (record: Element, position: number): PortalResult => {
   const title = childText(record, 'title') || UNTITLED;
   const usable = ['URI', 'references']
     .flatMap(name => childrenNamed(record, name))
     .flatMap(link => linkResource(linkOf(link), title) ?? []);
   // A record's links are one dataset in several forms, of which WMS is surest.
-  const best = usable.find(({format}) => format === 'WMS') ?? usable.at(0);
+  const best =
+    usable.find(({format}) => format === 'WMS') ??
+    usable.find(({format}) => !VAGUE_FORMATS.includes(format)) ??
+    usable.at(0);
   return {
     id: childText(record, 'identifier') || String(position),
     title,
     publisher: childText(record, 'publisher', 'creator'),
-    ...(best ?? nothingToAdd(childrenNamed(record, 'format').map(textOf))),
+    ...(best
+      ? {
+          ...best,
+          resource: withAllLayers(
+            best.resource,
+            usable.map(({resource}) => resource),
+          ),
+        }
+      : nothingToAdd(childrenNamed(record, 'format').map(textOf))),
   };
 };
 

@@ -1,7 +1,12 @@
 import {z} from 'zod';
 import type {RequestContext, ServiceOffer} from '../../../models/service';
 import {resolveUrl, withQuery} from '../../../utils/url';
-import {recordOf, type JsonObject} from '../../formats/json/values';
+import {
+  listOf,
+  recordOf,
+  stringOf,
+  type JsonObject,
+} from '../../formats/json/values';
 import {
   featureDraft,
   type Pager,
@@ -34,6 +39,34 @@ const pointAt = (lon: unknown, lat: unknown) =>
     ? null
     : {type: 'Point', coordinates: [lon, lat]};
 
+const wordsOf = (value: unknown): string =>
+  Object.values(recordOf(value))
+    .filter(part => stringOf(part)?.trim())
+    .join(', ');
+
+const addressIn = (json: unknown): string => {
+  try {
+    return wordsOf(JSON.parse(`${json}`));
+  } catch {
+    return wordsOf(json);
+  }
+};
+
+/** A location, a point, a link or a phone number comes as an object. */
+const cellValue = (value: unknown): unknown => {
+  const {human_address, latitude, longitude, type, coordinates} =
+    recordOf(value);
+  if (coordinates) {
+    return type === 'Point'
+      ? listOf(coordinates).slice(0, 2).reverse().join(', ')
+      : value;
+  }
+  return human_address || latitude
+    ? addressIn(human_address) ||
+        [latitude ?? [], longitude ?? []].flat().join(', ')
+    : wordsOf(value) || value;
+};
+
 /** A place is a geometry column, an older "location" or two plain columns. */
 const rowReader = (columns: Column[]): ((row: JsonObject) => RawFeature) => {
   const ofType = (pattern: RegExp) =>
@@ -62,7 +95,12 @@ const rowReader = (columns: Column[]): ((row: JsonObject) => RawFeature) => {
         geometry ??
         pointAt(longitude, latitude) ??
         pointAt(properties[lon], properties[lat]),
-      properties,
+      properties: Object.fromEntries(
+        Object.entries(properties).map(([name, value]) => [
+          name,
+          cellValue(value),
+        ]),
+      ),
     };
   };
 };

@@ -48,6 +48,7 @@ const isInside = ([lon, lat]: Position, extent: Extent): boolean => {
 export const placementOf = async (
   reply: FeatureReply,
   request: Request,
+  notes: string[],
 ): Promise<Convert | undefined> => {
   const sample = reply.features
     .filter(({geometry}) => geometry)
@@ -66,15 +67,17 @@ export const placementOf = async (
     (/^urn:|\/def\/crs\//.test(crs) ||
       (request.version >= '1.1' && !crs.includes('epsg.xml#')));
 
-  const straight = await toWgs84(crs);
-  const swapped: Convert = ([y, x, ...height]) => straight([x, y, ...height]);
-  const [declared, other] =
-    followsCrsOrder && (await isNorthingFirst(crs))
-      ? [swapped, straight]
-      : [straight, swapped];
-  const score = (convert: Convert, extent: Extent) =>
-    sample.filter(position => isInside(convert(position), extent)).length;
+  const inOrder = (convert: Convert, isSwapped: boolean): Convert =>
+    isSwapped ? ([y, x, ...height]) => convert([x, y, ...height]) : convert;
+  const declared = followsCrsOrder && (await isNorthingFirst(crs));
+  // The trials make no notes, since one of the two orders is wrong.
+  const trial = await toWgs84(crs);
+  const score = (isSwapped: boolean, extent: Extent) =>
+    sample
+      .map(inOrder(trial, isSwapped))
+      .filter(position => isInside(position, extent)).length;
   const lead = (extent: Extent) =>
-    score(other, extent) - score(declared, extent);
-  return (lead(WORLD) || lead(request.extent ?? WORLD)) > 0 ? other : declared;
+    score(!declared, extent) - score(declared, extent);
+  const isWrong = (lead(WORLD) || lead(request.extent ?? WORLD)) > 0;
+  return inOrder(await toWgs84(crs, notes), isWrong ? !declared : declared);
 };

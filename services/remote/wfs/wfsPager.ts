@@ -48,7 +48,7 @@ export const wfsPager = (
   const getFeatures = async (query: Query, config?: typeof DOWNLOAD) => {
     const text = await fetchText(withQuery(url, query), context, config);
     const reply = featureReply(text);
-    toLonLat ??= await placementOf(reply, asked);
+    toLonLat ??= await placementOf(reply, asked, notes);
     if (reply.hasArcs && !notes.includes(ARCS_NOTE)) {
       notes.push(ARCS_NOTE);
     }

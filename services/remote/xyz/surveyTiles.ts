@@ -1,9 +1,10 @@
 import type {TileAddress} from '../../../models/geo';
 import type {RequestContext} from '../../../models/service';
 import {vectorLayerNames} from '../../formats/vectorTile';
-import {fetchTile, type TemplateTiles} from '../fetchTile';
+import {fetchTile} from '../fetchTile';
 import {optional} from '../request';
 import type {FoundTile} from '../tiles/firstTile';
+import type {TemplateTiles} from './templateUrl';
 
 // Vector tile sets rarely go deeper: the map enlarges their last level.
 const DEEPEST_ZOOM = 14;

@@ -1,5 +1,5 @@
 import type {TileAddress} from '../../../models/geo';
-import type {TemplateTiles} from '../fetchTile';
+import type {TemplateTiles} from './templateUrl';
 
 export interface TileTemplate {
   tiles: TemplateTiles;

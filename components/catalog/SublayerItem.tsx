@@ -1,0 +1,95 @@
+import {memo} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import type {SublayerRow} from '../../services/remote/sublayerRows';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import {colors, layout, pressable} from '../common/theme';
+import {indentation} from './indentation';
+
+interface Props {
+  row: SublayerRow;
+  height: number;
+  isTicked: boolean;
+  onToggle(name: string): void;
+}
+
+const LINE_HEIGHT = 20;
+const PADDING = 12;
+const LETTERS_PER_LINE = 24;
+const MOST_LINES = 5;
+
+const linesFor = (text = ''): number =>
+  Math.min(MOST_LINES, Math.ceil(text.length / LETTERS_PER_LINE));
+
+/** Known before it is drawn, so that the list can open at any row. */
+export const rowHeight = (
+  {title, sublayer}: SublayerRow,
+  fontScale: number,
+): number =>
+  PADDING +
+  LINE_HEIGHT *
+    fontScale *
+    Math.max(2, linesFor(title) + linesFor(sublayer?.unavailable));
+
+const SublayerItem = ({
+  row: {title, depth, sublayer},
+  height,
+  isTicked,
+  onToggle,
+}: Props) => {
+  const style = [
+    layout.row,
+    layout.ruled,
+    styles.row,
+    {height, paddingLeft: PADDING + indentation(depth)},
+  ];
+  const lines = Math.max(sublayer?.unavailable ? 1 : 2, linesFor(title));
+  if (!sublayer) {
+    return (
+      <View style={style}>
+        <AppText
+          role="heading"
+          weight="bold"
+          tone="navy"
+          numberOfLines={lines}
+          style={layout.fill}>
+          {title}
+        </AppText>
+      </View>
+    );
+  }
+  const {name, unavailable} = sublayer;
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isTicked}
+      disabled={Boolean(unavailable)}
+      onPress={() => onToggle(name)}
+      style={pressable([style, isTicked && styles.ticked])}>
+      <Icon
+        name={isTicked ? 'checked' : 'unchecked'}
+        tone={unavailable ? 'muted' : 'teal'}
+      />
+      <View style={layout.fill}>
+        <AppText tone={unavailable ? 'muted' : 'navy'} numberOfLines={lines}>
+          {title}
+        </AppText>
+        {unavailable ? (
+          <AppText
+            size="small"
+            tone="muted"
+            numberOfLines={linesFor(unavailable)}>
+            {unavailable}
+          </AppText>
+        ) : null}
+      </View>
+    </Pressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {gap: PADDING, paddingRight: PADDING, backgroundColor: colors.white},
+  ticked: {backgroundColor: colors.tealTint},
+});
+
+export default memo(SublayerItem);
