@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import {measurementCsv} from '../../../services/download/measurementFiles';
+import {measureShape} from '../../../services/measure/outline';
 import {readTyped} from '../../../services/measure/typed/readTyped';
 
 const read = text => readTyped(text, null);
@@ -69,43 +71,43 @@ test('a ring loses its doubled corner, and a line there and back does not', () =
 });
 
 describe("a measurement's CSV", () => {
-  const rows = [
-    '\uFEFFname,vertex,latitude,longitude,to_vertex,segment_m,bearing_deg,total_m,ring,area_m2,area_margin_m2',
-    ...['1,0,0,2', '2,0,9,3', '3,9,0,1'].map(
-      cells => `"#1, top",${cells},1,1,1,0,5,`,
-    ),
-    ...['4,1,1,5', '5,1,2,6', '6,2,1,4'].map(
-      cells => `"#1, top",${cells},1,1,1,1,5,`,
-    ),
+  const outline = [
+    [0, 0],
+    [-9, 0],
+    [0, 9],
   ];
+  const pond = [
+    [-1, 1],
+    [-2, 1],
+    [-1, 2],
+  ];
+  const csvOf = (name, type, ...rings) =>
+    measurementCsv(
+      name,
+      measureShape({
+        type,
+        rings: rings.map(ring => ring.map(position => ({position}))),
+      }),
+    );
 
-  test('keeps its cut-outs', () =>
-    expect(read(rows.join('\r\n'))).toEqual({
-      positions: [
-        [0, 0],
-        [9, 0],
-        [0, 9],
-      ],
-      cutOuts: [
-        [
-          [1, 1],
-          [2, 1],
-          [1, 2],
-        ],
-      ],
+  test('comes back with its cut-outs', () =>
+    expect(read(csvOf('#1, "top"', 'area', outline, pond))).toEqual({
+      positions: outline,
+      cutOuts: [pond],
       isClosed: true,
       closure: null,
     }));
 
   test('of a line stays open', () =>
-    expect(
-      read(`${rows[0]}\nA,1,0,0,2,1,1,1,0,,\nA,2,0,1,,,,,0,,`).isClosed,
-    ).toBe(false));
+    expect(read(csvOf('Fence', 'line', outline))).toMatchObject({
+      positions: outline,
+      isClosed: false,
+    }));
 
   test('with two names is refused', () =>
-    expect(() => read([...rows, 'Low,1,5,5,2,1,1,1,0,,'].join('\n'))).toThrow(
-      /^Line 8 .*"Low" is a second measurement/,
-    ));
+    expect(() =>
+      read(csvOf('Top', 'area', outline) + csvOf('Low', 'area', pond)),
+    ).toThrow(/^Line 6 .*"Low" is a second measurement/));
 });
 
 test('damaged text ends in positions on the globe or in a message', () => {
