@@ -75,9 +75,9 @@ test('the sheet has both areas and each segment, and a row shows its segment', a
   await app.press('Details');
   await expect(app.button('Area (WGS84 ellipsoid) 41.49 ha')).toBeInViewport();
   await expect(page.getByRole('button', {name: /^Segment/})).toHaveText([
-    '1–2746.3 m90.0°746.3 m',
-    '2–31.112 km0.0°1.858 km',
-    '3–11.339 km213.9°3.197 km',
+    '1–2746.25 m89°59\'47"746.25 m',
+    '2–31,111.90 m0°00\'00"1,858.16 m',
+    '3–11,339.07 m213°52\'07"3,197.23 m',
   ]);
   await page.getByRole('button', {name: /^Segment 1–2/}).click();
   const shown = (await app.map.picture()).find('#028391', {
@@ -103,6 +103,8 @@ test('a crossing is marked, and its warning takes the place of the area', async 
     picture.find(DRAFT),
   ];
   expect(Math.hypot(mark.x - outline.x, mark.y - outline.y)).toBeLessThan(3);
+  await app.text('No area').click();
+  await expect(app.map.readout).toHaveText(/^0\.5000\d+, 0\.500000$/);
 });
 
 test('segments are labelled with no network, on a dark basemap too', async ({
@@ -140,7 +142,7 @@ test('units follow the system or a pinned unit everywhere, and persist', async (
   await expect(app.headline).toHaveText('1 nmi');
   await expect(page.getByLabel(/^Scale bar/)).toContainText('nmi');
   await expect(page.getByRole('button', {name: /^Segment/})).toContainText(
-    '1 nmi',
+    '1.00000 nmi',
   );
 
   await app.radio('Area').click();

@@ -58,7 +58,7 @@ test('a tapped polygon has its holes subtracted and its parts summed', async ({
   await app.toGlobe();
   await app.map.tap([300, 422]);
   // Planimeter: 2 × 827,256.0 − 33,090.2 m² on the sphere.
-  await expect(app.sheet).toContainText('Area (sphere)1.621 km²');
+  await expect(app.sheet).toContainText('Area162.1 ha');
   await expect(app.sheet).toContainText('owner<b>Co-op</b>');
   await expect(app.button('Open in Measure')).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-import type {Extent, LonLat} from '../../models/geo';
+import type {LonLat} from '../../models/geo';
 import type {Draft, Place, Vertex} from '../../models/measurement';
 import {addTyped, isWholeRing} from '../../services/measure/addTyped';
 import {
@@ -80,21 +80,13 @@ export const showSegment =
     );
   };
 
-/** Labels stand outside the shape, and are wide. */
-const withLabelRoom = ([west, south, east, north]: Extent): Extent => {
-  const room = 0.07 * (east - west);
-  return [west - room, south, east + room, north];
-};
-
 export const showDraft = (): AppThunk => (dispatch, getState) => {
   const outline = selectOutline(getState());
   const [first, second] = outline.rings[0];
   if (first) {
     dispatch(
       flightRequested(
-        second
-          ? {extent: withLabelRoom(outlineExtent(outline))}
-          : {position: first.position},
+        second ? {extent: outlineExtent(outline)} : {position: first.position},
       ),
     );
   }

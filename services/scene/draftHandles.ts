@@ -116,7 +116,7 @@ export const handlesEntry = ({
       label: number,
       radius:
         (number ? Math.max(8, 3 + 3 * number.length) : 4) +
-        (isSelected ? 3 : 0),
+        (isSelected || isPoor(vertices[index]) ? 4 : 0),
       isSelected,
       isPoor: isPoor(vertices[index]),
     });
