@@ -1,5 +1,6 @@
 const {expect, test} = require('../support/browser/fixtures');
 const {hasSamples, samplePath} = require('../support/samples');
+const {hasGdal, startVectorTiles} = require('../support/servers/gdal');
 const {hasMapProxy, startMapProxy} = require('../support/servers/mapProxy');
 const {hasMapServer, startMapServer} = require('../support/servers/mapServer');
 const {startPortals} = require('../support/servers/portals');
@@ -111,6 +112,28 @@ test('an XYZ raster can be the basemap', async ({app, running}) => {
 test('gzipped vector MBTiles are drawn', async ({app}) => {
   test.skip(!hasSamples, '../shared/samples is absent');
   await app.addFile(samplePath('mbtiles/vector-gzip.mbtiles'));
+  await app.toGlobe();
+  expect((await app.map.picture()).find('#E8590C').count).toBeGreaterThan(50);
+});
+
+test("GDAL's gzipped vector tiles are drawn from a static server", async ({
+  app,
+  running,
+}) => {
+  test.skip(!hasGdal, 'GDAL is absent');
+  const road = {
+    type: 'LineString',
+    coordinates: [
+      [11, 48],
+      [11.6, 48.4],
+    ],
+  };
+  await app.connect(
+    'XYZ vector',
+    (await running(startVectorTiles(road, 6, 8))).url,
+  );
+  await app.choose('Use http');
+  await app.onLayers();
   await app.toGlobe();
   expect((await app.map.picture()).find('#E8590C').count).toBeGreaterThan(50);
 });

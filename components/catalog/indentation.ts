@@ -1,4 +1,4 @@
-const INDENT = 14;
+const INDENT = 18;
 const DEEPEST_INDENT = 4;
 
 export const indentation = (depth: number): number =>

@@ -5,15 +5,20 @@ import {isPng, pngBitmap, type Bitmap} from '../remote/tiles/picture';
 const MAX_MEGAPIXELS = 5;
 const CACHE_PIXELS = 10 * 1024 * 1024;
 
+/** A damaged tile is a clear one, so that it leaves a hole and not a blank layer. */
 export const decodeBitmap = (bytes: Uint8Array): Bitmap => {
-  if (isPng(bytes)) {
-    return pngBitmap(bytes);
+  try {
+    if (isPng(bytes)) {
+      return pngBitmap(bytes);
+    }
+    const {width, height, data} = decodeJpeg(bytes, {
+      useTArray: true,
+      maxResolutionInMP: MAX_MEGAPIXELS,
+    });
+    return {width, height, rgba: data};
+  } catch {
+    return {width: 1, height: 1, rgba: new Uint8Array(4)};
   }
-  const {width, height, data} = decodeJpeg(bytes, {
-    useTArray: true,
-    maxResolutionInMP: MAX_MEGAPIXELS,
-  });
-  return {width, height, rgba: data};
 };
 
 /** Each pixel is the mean of those that it covers. Clear ones lend no colour. */

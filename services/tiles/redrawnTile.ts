@@ -5,6 +5,7 @@ import {newId} from '../../utils/ids';
 import {createPacer} from '../../utils/pacer';
 import {fromWgs84} from '../crs';
 import {crsCode, WGS84} from '../crs/crsCode';
+import {createQueue} from '../device/phone/queue';
 import {quoted} from '../formats/gpkg/tables';
 import {tileBox} from '../geometry/tiles';
 import {
@@ -28,6 +29,12 @@ const THUMBNAIL_SHRINK = 4;
 const LONGEST_MOSAIC_SIDE = 2048;
 
 const pace = createPacer();
+const queue = createQueue();
+
+/** The map asks for a screenful at once, and touches need a turn between the steps. */
+const inTurn = <Result>(step: () => Result): Promise<Result> =>
+  queue(() => pace().then(step));
+
 const openGrids = new WeakMap<
   GeoPackageGrid,
   {id: string; projection: ReturnType<typeof fromWgs84>}
@@ -60,10 +67,12 @@ const storedBitmap = async (
   const kept = await cachedBitmap(
     `${opened(grid).id}/${key}`,
     shrunk(matrix, Math.min(shrink, THUMBNAIL_SHRINK)),
-    async () =>
-      decodeBitmap((await tileData(db, table, key)) ?? new Uint8Array()),
+    async () => {
+      const bytes = await tileData(db, table, key);
+      return inTurn(() => decodeBitmap(bytes ?? new Uint8Array()));
+    },
   );
-  return resized(kept, shrunk(matrix, shrink));
+  return inTurn(() => resized(kept, shrunk(matrix, shrink)));
 };
 
 /** The part of one level that lies under the mesh, as a single picture. */
@@ -122,7 +131,6 @@ const mosaic = async (
       x * tile.width - left,
       y * tile.height - top,
     );
-    await pace();
   }
   const [west, east] = [left, right].map(at => corner[0] + at * pixel[0]);
   const [north, south] = [top, bottom].map(at => corner[1] + at * pixel[1]);
@@ -148,5 +156,5 @@ export const redrawnTile = async (
     matrices[matrices.length - 1];
   const shrink = 2 ** Math.max(0, Math.floor(matrix.z - address.z));
   const picture = await mosaic(source, matrix, mesh, shrink);
-  return picture && cutTile(picture, mesh);
+  return picture && inTurn(() => cutTile(picture, mesh));
 };

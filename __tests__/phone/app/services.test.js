@@ -1,3 +1,4 @@
+import {zipSync} from 'fflate';
 import {addResource, addSublayers} from '../../../redux/actions/addServices';
 import {addCatalog} from '../../../redux/actions/catalogs';
 import {answerNotice} from '../../../redux/actions/notices';
@@ -102,6 +103,19 @@ test.each([
   );
   await store.dispatch(addResource(resource));
   expect(layers()).toMatchObject([{...layer, name: 'Survey', status: 'ready'}]);
+});
+
+test("a portal's zipped shapefile is offered to Convert", async () => {
+  answer = () => {
+    agrees = false;
+    return {body: zipSync({'roads.shp': new Uint8Array(100)})};
+  };
+  const {resource} = linkResource(
+    {format: 'SHP', url: `${server.url}/download`},
+    'Roads',
+  );
+  await store.dispatch(addResource(resource));
+  expect(notices.at(-1).title).toBe('Convert Roads.zip?');
 });
 
 test('a catalog is listed once, and another of its name replaces it only on a yes', async () => {
