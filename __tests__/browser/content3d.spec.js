@@ -3,6 +3,7 @@ const {zipSync} = require('fflate');
 const {expect, test} = require('../support/browser/fixtures');
 const {readPicture} = require('../support/browser/pixels');
 const {hasSamples, samplePath} = require('../support/samples');
+const {json, serve} = require('../support/servers/serve');
 
 const MAGENTA = '#ff00ff';
 
@@ -138,4 +139,107 @@ test('zipped 3D Tiles are drawn', async ({app}) => {
           .count,
     )
     .toBeGreaterThan(500);
+});
+
+test('online 3D Tiles from 520 m up outlast a tile that fails, get it later, and stand on the map', async ({
+  app,
+  running,
+}) => {
+  const volume = reach => ({
+    box: [0, 0, 0.5, reach, 0, 0, 0, reach, 0, 0, 0, 0.5],
+  });
+  const root = {
+    // East, north and up at 0°, 0°.
+    transform: [0, 1, 0, 0, 0, 0, 1, 0, 1, 0, 0, 0, 6378137 + 520, 0, 0, 1],
+    boundingVolume: volume(20),
+    geometricError: 1000,
+    refine: 'ADD',
+    children: [-10, 10].map(east => ({
+      transform: [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, east, 0, 0, 1],
+      boundingVolume: volume(5),
+      geometricError: 0,
+      content: {uri: `${east}.gltf`},
+    })),
+  };
+  let isBusy = true;
+  const server = await running(
+    serve(({path}) =>
+      path === '/tileset.json'
+        ? json({asset: {version: '1.1'}, geometricError: 1000, root})
+        : {
+            status: isBusy && path === '/10.gltf' ? 503 : 200,
+            body: slab().content,
+          },
+    ),
+  );
+  const slabsSeen = async () => {
+    const picture = await app.map.picture();
+    return [{right: 195}, {left: 195}].map(
+      half => picture.find(MAGENTA, half).count > 500,
+    );
+  };
+  await app.connect('3D Tiles', `${server.url}/tileset.json`);
+  await app.choose('Use http');
+  await app.onLayers();
+  await app.toGlobe();
+  await expect.poll(slabsSeen).toEqual([true, false]);
+  await app.press('Layers');
+  await expect(app.layers).toContainText('503');
+  isBusy = false;
+  await app.toGlobe();
+  await expect.poll(slabsSeen).toEqual([true, true]);
+
+  await app.map.drag([195, 620], [195, 500], 'right');
+  await expect(async () => {
+    const {top, bottom, left, right, y} = (await app.map.picture()).find(
+      MAGENTA,
+    );
+    expect(bottom - top).toBeLessThan((right - left) / 4);
+    expect(Math.abs(y - 422)).toBeLessThan(4);
+  }).toPass({timeout: 30_000});
+  await app.press('Layers');
+  await expect(app.layers).not.toContainText('503');
+});
+
+test('in 3D, one-day entities show one a day, and another document keeps its own time', async ({
+  app,
+}) => {
+  const COLORS = ['#ff0000', '#00ff00', '#0000ff'];
+  const czml = (name, entities) => ({
+    name: `${name}.czml`,
+    content: JSON.stringify([
+      {id: 'document', version: '1.0'},
+      ...entities.map(([availability, color, lon, lat]) => ({
+        availability,
+        position: {cartographicDegrees: [lon, lat, 0]},
+        point: {
+          pixelSize: 20,
+          color: {rgba: [...Buffer.from(`${color.slice(1)}ff`, 'hex')]},
+        },
+      })),
+    ]),
+  });
+  // Cesium's dot is larger than the map's own.
+  const shown = async () => {
+    const picture = await app.map.picture();
+    return [...COLORS, MAGENTA].filter(
+      color => picture.find(color).count > 200,
+    );
+  };
+  await app.addFile(czml('old', [['2012/2013', MAGENTA, 11, 50.3]]));
+  await app.addFile(
+    czml(
+      'days',
+      COLORS.map((color, day) => [
+        `2024-03-0${day + 1}T00:00:00Z/2024-03-0${day + 2}T00:00:00Z`,
+        color,
+        10 + day,
+        50,
+      ]),
+    ),
+  );
+  await app.layerMenu('days', 'Time settings');
+  await expect.poll(shown).toEqual([COLORS[0], MAGENTA]);
+  await app.slide('Time', 1);
+  await expect.poll(shown).toEqual([COLORS[2], MAGENTA]);
 });

@@ -3,7 +3,7 @@ const {expect, test} = require('../support/browser/fixtures');
 const {readPicture} = require('../support/browser/pixels');
 const {squareFile} = require('../support/testFiles');
 
-test('a swipe shows one layer on each side, in step, and persists', async ({
+test('a swipe shows one layer on each side, in step and to a tap, and persists', async ({
   app,
 }) => {
   const sides = async () => {
@@ -26,12 +26,36 @@ test('a swipe shows one layer on each side, in step, and persists', async ({
     ]);
     expect(red.top).toBe(blue.top);
   }
+  for (const [x, name] of [
+    [95, 'blue'],
+    [200, 'red'],
+  ]) {
+    await app.map.tap([x, 480]);
+    await expect(app.sheet).toContainText(name);
+    await app.choose('Close');
+  }
   await app.press('Right: red');
   await app.choose('blue');
   await expect(app.button('Left: red')).toBeVisible();
   await app.press('Left: red');
   await app.choose('Basemap');
   expect((await sides()).map(({count}) => count > 0)).toEqual([true, false]);
+});
+
+test('Zoom to extent is clear of the controls, though the phone turned on another screen', async ({
+  app,
+  page,
+}) => {
+  await app.addFile(squareFile('red', '#ff0000'));
+  await page.setViewportSize({width: 844, height: 390});
+  await app.layerMenu('red', 'Zoom to extent');
+  await expect(async () => {
+    const {top, bottom} = (await app.map.picture()).find('#ff0000');
+    const compass = await app.button('Face north').boundingBox();
+    expect(top).toBeGreaterThan(compass.y + compass.height);
+    expect(bottom).toBeLessThan((await app.map.readout.boundingBox()).y);
+    expect(bottom - top).toBeGreaterThan(60);
+  }).toPass({timeout: 30_000});
 });
 
 test('a PDF has the page size, the map, the scale bar and the title as text', async ({

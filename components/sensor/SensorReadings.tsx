@@ -4,6 +4,7 @@ import {useLivePart} from '../../context/useLiveValue';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectUnits} from '../../redux/selectors/draft';
 import {formatAccuracy} from '../../services/measure/units';
+import AppText from '../common/AppText';
 import FactRow from '../common/FactRow';
 import {useIsForeground} from '../../context/useIsForeground';
 import {useSensorCamera} from './useSensorCamera';
@@ -11,21 +12,35 @@ import {useSensorCamera} from './useSensorCamera';
 const SensorReadings = () => {
   const heading = useSensorCamera(useIsForeground());
   const units = useAppSelector(selectUnits);
+  const {fix, isSilent} = useSensors();
   const accuracy = useLivePart(
-    useSensors().fix,
-    fix => fix && formatAccuracy(fix.accuracyM, units),
+    fix,
+    latest => latest && formatAccuracy(latest.accuracyM, units),
   );
-  const withoutHeading =
-    heading === 'noCompass' ? 'No compass: position only' : 'Waiting';
+  const hasNoSignal = isSilent && !accuracy;
+  const headingText = () => {
+    if (heading === 'noCompass') {
+      return 'No compass: position only';
+    }
+    // True north depends on the place.
+    if (hasNoSignal) {
+      return 'Needs a position';
+    }
+    return accuracy && heading !== null ? `${heading}° true` : 'Waiting';
+  };
   return (
     <View style={styles.readings}>
+      <FactRow label="Heading" value={headingText()} />
       <FactRow
-        label="Heading"
-        value={
-          typeof heading === 'number' ? `${heading}° true` : withoutHeading
-        }
+        label="GPS accuracy"
+        value={hasNoSignal ? 'No signal' : (accuracy ?? 'Waiting')}
       />
-      <FactRow label="GPS accuracy" value={accuracy ?? 'Waiting'} />
+      {hasNoSignal && (
+        <AppText role="alert" size="small" tone="danger" isCompact>
+          This device is getting no position. Move to where more of the sky is
+          in view.
+        </AppText>
+      )}
     </View>
   );
 };

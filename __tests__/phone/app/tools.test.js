@@ -8,7 +8,7 @@ import {
   sendRotation,
 } from '../doubles/location';
 import {setAppState, system, viewCommand} from '../doubles/system';
-import {addFile, describeApp, launch, pause, press} from './phoneApp';
+import {addFile, describeApp, launch, pause, press, restart} from './phoneApp';
 import {nativeViews} from './phoneMap';
 
 const inState = async state => {
@@ -68,6 +68,45 @@ describeApp(os => {
       false,
       false,
       false,
+    ]);
+  });
+
+  test('the sensor view says why it has no position, and gives the view back', async () => {
+    const centreOf = stop =>
+      JSON.parse(stop.centerCoordinate).geometry.coordinates;
+    const lookAround = async () => {
+      await act(async () => sendFix({longitude: 2, latitude: 48}));
+      await map.panTo([2, 48]);
+    };
+    const map = await launch();
+    await map.panTo([30, 10]);
+    await press('Sensor view');
+    await inState('background');
+    jest.useFakeTimers({
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    });
+    await act(async () => setAppState('active'));
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    jest.useRealTimers();
+    expect(screen.getByText(/getting no position/)).toBeOnTheScreen();
+    expect(screen.queryByText('Waiting')).toBeNull();
+    await lookAround();
+    expect(screen.queryByText(/getting no position/)).toBeNull();
+
+    await press('Exit Sensor view');
+    expect(centreOf(map.lastCameraStop())).toEqual([30, 10]);
+    expect(map.lastCameraStop()).toMatchObject({
+      pitch: 0,
+      zoom: expect.closeTo(6.1),
+    });
+
+    await press('Sensor view');
+    await lookAround();
+    await inState('background');
+    await restart();
+    await inState('active');
+    expect(centreOf(nativeViews(/RNMBXCamera/)[0].defaultStop)).toEqual([
+      30, 10,
     ]);
   });
 
