@@ -11,6 +11,7 @@ import {writeCollection, type AddFeatures} from '../download/collectionWriter';
 import {createTimingTracker} from '../time/timingTracker';
 import {drawnFeatureText} from './drawnFeature';
 import {drawnPath} from './layerFiles';
+import {createRegionRows} from './regionRows';
 import {thinGeometry} from './thinning';
 
 export const writeDrawnFile = async (
@@ -47,8 +48,9 @@ export const redraw = async (
 ): Promise<LayerTiming> => {
   const field = layer.facts.fields.find(({name}) => name === layer.timeField);
   const timing = createTimingTracker();
-  await writeDrawnFile(layer, add =>
-    forEachFeatureBatch(db, layer.id, rows =>
+  const regions = createRegionRows();
+  await writeDrawnFile(layer, async add => {
+    await forEachFeatureBatch(db, layer.id, rows =>
       add(
         rows.map(row => {
           const attributes = attributesOf(row);
@@ -56,10 +58,13 @@ export const redraw = async (
           if (span) {
             timing.add(span);
           }
-          return drawnFeatureText(thinned(row, layer), attributes, span);
+          return regions.take(row, span)
+            ? ''
+            : drawnFeatureText(thinned(row, layer), attributes, span);
         }),
       ),
-    ),
-  );
+    );
+    await regions.draw(add);
+  });
   return timing.finish();
 };
