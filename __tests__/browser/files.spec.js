@@ -198,3 +198,21 @@ test('a broken file, Cancel and full storage each leave nothing behind', async (
   await expect(app.text('No layers yet')).toBeVisible();
   expect(await storedFolders(page)).toBe(0);
 });
+
+test('regions are shaded by the chosen column, and a tap counts their rows', async ({
+  app,
+}) => {
+  await app.startFile({
+    name: 'sales.csv',
+    content: 'state,shops,sales\nColorado,1,900\nColorado,1,700\nUtah,5,20\n',
+  });
+  await app.press('Shade by: shops');
+  await app.choose('sales');
+  await app.press('Add layer');
+  await expect(app.layers).toContainText('Mean sales:Under 800800 or more');
+  await app.toGlobe();
+  // The darkest red, over a tenth of the basemap.
+  expect(await app.map.colorAt(270, 422)).toMatch(/^#[bc].[01].[23].$/);
+  await app.map.tap([270, 422]);
+  await expect(app.sheet).toContainText('2 rows, whose mean sales is 800');
+});

@@ -1,4 +1,4 @@
-import {readable} from '../../utils/numbers';
+import {grouped, readable} from '../../utils/numbers';
 
 const isLikeYear = (value: number): boolean =>
   Number.isInteger(value) && value >= 1500 && value <= 2200;
@@ -11,4 +11,4 @@ export const numberLabels = (
   values.every(isLikeYear) ||
   (/year|yr|jahr/i.test(fieldName) && values.every(value => value < 1e4))
     ? value => readable(value).replace(',', '')
-    : readable;
+    : value => (Number.isSafeInteger(value) ? grouped(value) : readable(value));

@@ -27,9 +27,11 @@ export const shadingOf = (values: number[], fieldName: string): Shading => {
     .filter(Number.isFinite)
     .sort((a, b) => a - b);
   const count = Math.min(RAMP.length, sorted.length);
+  // A limit may move by this many values to become rounder.
+  const leeway = Math.floor(sorted.length / 20);
   const limits = Array.from({length: count - 1}, (_, index) => {
     const at = Math.round(((index + 1) * sorted.length) / count);
-    return roundBetween(sorted[at - 1], sorted[at]);
+    return roundBetween(sorted[at - 1 - leeway], sorted[at + leeway]);
   });
   const colorAt = (range: number) =>
     RAMP[count > 1 ? Math.round((range * (RAMP.length - 1)) / (count - 1)) : 2];

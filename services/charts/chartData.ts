@@ -46,6 +46,7 @@ const bar: Reader = async (db, {id, facts}, field) => {
     .slice(0, MOST_BARS)
     .map(row => ({
       label: naming ? cellText(row[naming.name]) : '',
+      cell: row[field.name],
       value: Number(cellText(row[field.name]) || NaN),
     }))
     .filter(({value}) => Number.isFinite(value));
@@ -54,7 +55,10 @@ const bar: Reader = async (db, {id, facts}, field) => {
     bars.map(({value}) => value),
   );
   return {
-    items: bars.map(item => ({...item, figure: figureOf(item.value)})),
+    items: bars.map(({cell, ...item}) => ({
+      ...item,
+      figure: typeof cell === 'string' ? grouped(cell) : figureOf(item.value),
+    })),
     caption: `The ${counted(bars.length, 'highest value')} of ${field.name}`,
   };
 };

@@ -19,6 +19,11 @@ test.each([
   'lat,lon,Hemisphere\n33.86,-70.65,S',
   'Latitude (°S),Longitude (°W)\n33.86,70.65',
   'Latitude (°S),Longitude (°W)\n-33.86,-70.65',
+  'Latitude - South,Longitude (positive west)\n33.86,70.65',
+  'lat,lon\ndegrees_south,°W\n33.86,70.65',
+  'lat,lon,hemispheres\n33.86,70.65,SW',
+  'E/W,lon,N/S,lat\nW,70.65,S,33.86',
+  'lat,lon\n－３３．８６,−70.65',
   'lat_S,long_W\n33.86,70.65',
   'South Latitude,West Longitude\n33.86,70.65',
   'Latitud Sur;Longitud Oeste\n33,86;70,65',
@@ -60,10 +65,14 @@ test.each([
 
 test.each([
   ['lat,lon\n12abc,1', 'Latitude "12abc" is not a number'],
+  [
+    'lat,lon (°W)\n1,70\n1,-11',
+    'Longitude "-11" has a minus that other rows lack, so it may be E or W',
+  ],
   ['lat,lon\n95N,1E', 'Latitude "95N" is outside -90 to 90'],
   ['lat,lon\n10E,1N', 'Latitude "10E" is not a number'],
-  ['lat,N/S,lon,E/W\n1,S,2,W\n1,,2,W', 'N/S is blank, not N or S'],
-  ['lat,N/S,lon,E/W\n1,S,2,O', 'E/W is "O", not E or W'],
+  ['lat,N/S,lon,E/W\n1,S,2,W\n1,,2,W', 'Latitude "1" is marked "", not N or S'],
+  ['lat,N/S,lon,E/W\n1,S,2,O', 'Longitude "2" is marked "O", not E or W'],
   ['lat,N/S,lon,E/W\n-1,N,2,W', 'Latitude "-1" is negative, but marked "N"'],
   [
     'position\n"1.5, 2"\n"3, 4.5"\n"95.0, 2.0"',
@@ -142,4 +151,18 @@ test.each([
   expect(new Set(layer.rows.map(row => `${row.name}|${row.note}`))).toEqual(
     new Set([`${name}|x,\n"y" z`, '"Old" oak|null']),
   );
+});
+
+test('says so where it can only assume that latitude comes first', async () => {
+  const notesOf = async cell =>
+    (await load('a.csv', `name,coordinates\na,"${cell}"`)).notes;
+  expect(await notesOf('[11.5, 48.1]')).toEqual([
+    expect.stringContaining('read latitude first'),
+  ]);
+  expect(await notesOf('35.7, 139.7')).toEqual([]);
+});
+
+test("does not take another country's postcodes for US zip codes", async () => {
+  const {table} = await open('a.csv', 'zip,country\n10115,Germany');
+  expect(table.suggested.regionType).toBe('country');
 });

@@ -7,20 +7,21 @@ const LEDGER_NEGATIVE = /^\((\d+[.,][\d.,]+)\)$|^(\d+[.,][\d.,]+)-$/;
 /** Rewrites a number as a plain decimal. What is no number stays none. */
 export type Spelling = (cell: string) => string;
 
-const plainMinus: Spelling = cell => {
+const plainSigns: Spelling = cell => {
   if (cell[0] === '(' || cell[cell.length - 1] === '-') {
     return cell.replace(LEDGER_NEGATIVE, '-$1$2');
   }
-  return cell[0] === '−' ? `-${cell.slice(1)}` : cell;
+  // A true minus, or the full-width digits of East Asian keyboards.
+  return cell >= '−' ? cell.normalize('NFKC').replace('−', '-') : cell;
 };
 
 export const withDecimalPoint: Spelling = cell => {
-  const text = plainMinus(cell);
+  const text = plainSigns(cell);
   return GROUPED_WITH_POINT.test(text) ? text.replace(/[,\s'’]/g, '') : text;
 };
 
 export const withDecimalComma: Spelling = cell => {
-  const text = plainMinus(cell);
+  const text = plainSigns(cell);
   const bare = GROUPED_WITH_COMMA.test(text)
     ? text.replace(/[.\s]/g, '')
     : text;
@@ -29,4 +30,4 @@ export const withDecimalComma: Spelling = cell => {
 
 /** Degrees have no thousands, so either mark is the decimal one. */
 export const plainDegrees: Spelling = cell =>
-  plainMinus(cell).replace(',', '.');
+  plainSigns(cell).replace(',', '.');

@@ -60,10 +60,27 @@ const firstToPlace = async (layout: Layout, pairs: string[][]) => {
   return {placed: 0, choice: null};
 };
 
+/** Other countries have five-digit postcodes too. */
+const namesOtherCountries = async (layout: Layout): Promise<boolean> => {
+  const find = await regionFinder('country');
+  return layout.columns.some((name, index) => {
+    const values = /countr|^land$|^pa[yií]s$/i.test(name)
+      ? valuesAt(layout, index)
+      : [];
+    return (
+      values.filter(cell => find(cell) && find(cell) !== find('US')).length >
+      values.length * LEAST_SHARE
+    );
+  });
+};
+
 /** The column whose values best match regions. */
 const suggestRegion = async (layout: Layout): Promise<CsvChoice | null> => {
   let best = {score: LEAST_SHARE, choice: null as CsvChoice | null};
   for (const regionType of Object.keys(REGION_NAMES) as RegionType[]) {
+    if (regionType === 'zip' && (await namesOtherCountries(layout))) {
+      continue;
+    }
     const find = regionType === 'zip' ? zipOf : await regionFinder(regionType);
     layout.columns.forEach((regionField, index) => {
       const words = wordsOf(regionField);

@@ -4,11 +4,12 @@ import {wordsOf} from '../../attributes/words';
 import {positionIn} from '../../coordinates/parse';
 import {toWgs84} from '../../crs/toWgs84';
 import {checkGeometry} from '../geometry';
+import {valuesAt} from './layout';
 import type {Layout} from './layout';
 import {PROJECTED, shown} from './reasons';
 
 const WKT =
-  /^(?:SRID=(\d+);\s*)?(?=(?:<[^>]+>\s*)?(?:MULTI)?(?:POINT|LINESTRING|POLYGON|GEOMETRYCOLLECTION)\s*[ZM]*\s*(?:\(|EMPTY))/i;
+  /^(?:SRID=(\d+);\s*)?(?=(?:<[^>]+>\s*)?(?:MULTI)?(?:POINT|LINESTRING|POLYGON|GEOMETRYCOLLECTION)[\sZM]*(?:\(|EMPTY))/i;
 const GEOJSON = /^\{.*"(coordinates|geometries)"/s;
 /** PostGIS leaves the Z out of a shape with heights. */
 const UNMARKED_HEIGHTS =
@@ -37,15 +38,26 @@ const shapeIn = (cell: string): unknown => {
   }
 };
 
+/** True unless a letter, or a longitude past 90°, settles the order. */
+const readsEitherWay = (cells: string[]): boolean => {
+  const bare = cells.filter(cell => !/[a-z]/i.test(cell));
+  return (
+    bare.length > 0 &&
+    bare.every(cell => Math.abs(positionIn(cell)?.[0] ?? 0) <= 90)
+  );
+};
+
 /** Reads a column of WKT, of GeoJSON geometries, or of positions as Type takes them. */
 export const byWholePlace = async (
-  {columns, sample}: Layout,
+  layout: Layout,
   index: number,
   notes: string[],
 ): Promise<(cells: string[]) => Geometry | string> => {
+  const {columns} = layout;
+  const cells = valuesAt(layout, index);
   const converters = new Map<string | undefined, (xy: Position) => Position>();
-  for (const {cells} of sample) {
-    const code = WKT.exec(cells[index] ?? '')?.[1];
+  for (const cell of cells) {
+    const code = WKT.exec(cell)?.[1];
     if (code && !converters.has(code)) {
       await toWgs84(`EPSG:${code}`, notes).then(
         converter => converters.set(code, converter),
@@ -53,9 +65,13 @@ export const byWholePlace = async (
       );
     }
   }
-  const header = LONGITUDE_FIRST.test(wordsOf(columns[index]))
-    ? 'lon,lat\n'
-    : '';
+  const words = wordsOf(columns[index]);
+  const header = LONGITUDE_FIRST.test(words) ? 'lon,lat\n' : '';
+  if (!header && !/lat/.test(words) && readsEitherWay(cells)) {
+    notes.push(
+      `The positions in "${columns[index]}" were read latitude first. If they are the other way round, name the column "lon_lat".`,
+    );
+  }
   return ({[index]: cell = ''}) => {
     if (!cell) {
       return 'The position is blank';

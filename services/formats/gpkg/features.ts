@@ -2,13 +2,10 @@ import type {Position} from 'geojson';
 import type {Attributes, FeatureSink} from '../../../models/layerDraft';
 import type {SqlReader, SqlValue} from '../../../models/sql';
 import {EXACT_MARK} from '../../attributes/exactNumbers';
-import {isWkt} from '../../crs/crsCode';
-import {toWgs84} from '../../crs/toWgs84';
 import {createFeatureFlow} from '../featureFlow';
 import {assertFeatureSize} from '../../../utils/limits';
 import type {Signal} from '../types';
 import {quoted} from './tables';
-import type {SpatialSystem} from './tables';
 import {decodeGeometry} from './wkb';
 
 const PAGE_ROWS = 500;
@@ -19,15 +16,6 @@ interface FeatureTable {
   geometryColumn: string;
   toLonLat: (xy: Position) => Position;
 }
-
-/** By its code, or else by the definition in the file; null if both are unknown. */
-export const converterFor = (
-  {code, definition}: SpatialSystem,
-  notes?: string[],
-): Promise<FeatureTable['toLonLat'] | null> =>
-  toWgs84(code, notes)
-    .catch(() => (isWkt(definition) ? toWgs84(definition, notes) : null))
-    .catch(() => null);
 
 /** Long integers come as marked text, which keeps their digits; a blob as its size. */
 const selection = (name: string): string => {
