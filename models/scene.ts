@@ -6,8 +6,10 @@ export type Expression = unknown[];
 /** A style-spec layer, less its source. */
 export interface SceneLayer {
   id: string;
-  type: 'raster' | 'fill' | 'line' | 'circle' | 'symbol';
+  type: 'background' | 'raster' | 'fill' | 'line' | 'circle' | 'symbol';
   'source-layer'?: string;
+  minzoom?: number;
+  maxzoom?: number;
   filter?: Expression;
   layout?: Record<string, unknown>;
   paint: Record<string, unknown>;

@@ -30,6 +30,7 @@ export const HEADINGS: Record<Exclude<Route, Route.Globe>, Heading> = {
   [Route.Table]: ['table', 'Table', 'Tap a column to sort by it'],
   [Route.Chart]: ['chart', 'Chart', 'One field at a glance'],
   [Route.Metadata]: ['info', 'Metadata', 'What this layer is and holds'],
+  [Route.RenameLayer]: ['edit', 'Rename layer', 'Give it a name of your own'],
   [Route.Markers]: ['pin', 'Markers', 'Places that you have marked'],
   [Route.EditMarker]: ['edit', 'Edit marker', 'Give it a name and a note'],
   [Route.Export]: ['export', 'Export', 'This view as a PNG or PDF page'],

@@ -16,6 +16,7 @@ export enum Route {
   Table = 'Table',
   Chart = 'Chart',
   Metadata = 'Metadata',
+  RenameLayer = 'RenameLayer',
   Markers = 'Markers',
   EditMarker = 'EditMarker',
   Export = 'Export',
@@ -25,7 +26,7 @@ export enum Route {
 export type RouteParams = {
   Globe: undefined;
   Layers: undefined;
-  AddData: undefined;
+  AddData: {tab: 'service' | 'tiles'} | undefined;
   CsvMapping: undefined;
   Sublayers: undefined;
   PlaceModel: undefined;
@@ -38,6 +39,7 @@ export type RouteParams = {
   Table: {layerId: string};
   Chart: {layerId: string};
   Metadata: {layerId: string};
+  RenameLayer: {layerId: string};
   Markers: undefined;
   EditMarker: {markerId: string};
   Export: undefined;

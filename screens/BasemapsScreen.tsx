@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import AtlasSources from '../components/basemaps/AtlasSources';
 import BasemapTile from '../components/basemaps/BasemapTile';
-import AppText from '../components/common/AppText';
+import MoreDetail from '../components/basemaps/MoreDetail';
 import Page from '../components/common/Page';
+import {chooseBasemap} from '../redux/actions/basemaps';
 import {useAppDispatch, useAppSelector} from '../redux/hooks/storeHooks';
 import {selectBasemap, selectBasemaps} from '../redux/selectors/layers';
-import {viewChanged} from '../redux/slices/mapSlice';
 
 const BasemapsScreen = () => {
   const dispatch = useAppDispatch();
@@ -20,16 +21,14 @@ const BasemapsScreen = () => {
             basemap={basemap}
             isChosen={basemap === chosen}
             onPress={() => {
-              dispatch(viewChanged({basemapId: basemap.id}));
+              dispatch(chooseBasemap(basemap.id));
               navigation.goBack();
             }}
           />
         ))}
       </View>
-      <AppText size="small" tone="muted">
-        The offline basemaps show continents, not streets. For closer work add
-        offline tiles, or an XYZ raster service, which then appears here too.
-      </AppText>
+      <MoreDetail />
+      <AtlasSources />
     </Page>
   );
 };

@@ -35,7 +35,7 @@ const BasemapTile = ({basemap, isChosen, onPress}: Props) => (
         {isChosen && <Icon name="check" tone="teal" size={16} />}
       </View>
       <AppText size="caption" tone="muted" numberOfLines={2}>
-        {basemap.credit}
+        {basemap.credits[0].label}
       </AppText>
       <AppText size="caption" tone="tealText">
         {basemap.isBundled ? 'Works offline' : 'Online'}

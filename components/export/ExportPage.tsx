@@ -1,7 +1,10 @@
 import type {Ref} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, Platform, StyleSheet, View} from 'react-native';
+import MapboxLogo from '../../assets/thumbnails/mapbox-logo.svg';
 import type {Size} from '../../models/geo';
 import type {MapPicture} from '../../models/mapHandle';
+import {useAppSelector} from '../../redux/hooks/storeHooks';
+import {selectBasemap} from '../../redux/selectors/layers';
 import AppText from '../common/AppText';
 import {colors, layout} from '../common/theme';
 import ScaleBar from '../globe/ScaleBar';
@@ -27,6 +30,9 @@ const ExportPage = ({
   title,
   ref,
 }: Props) => {
+  // Mapbox asks for its logo on its tiles, and on all that its phone map draws.
+  const hasLogo =
+    useAppSelector(selectBasemap).isMapbox || Platform.OS !== 'web';
   const frame = {
     width: page.width - 2 * MARGIN,
     height: page.height - TITLE_BAND - FOOT_BAND,
@@ -72,12 +78,17 @@ const ExportPage = ({
             />
           </View>
         ))}
+        {hasLogo && (
+          <View style={styles.logo}>
+            <MapboxLogo />
+          </View>
+        )}
       </View>
       <View style={[layout.row, styles.footBand]}>
         <ScaleBar scale={scale / enlargement} maxWidth={frame.width / 3} />
         <AppText
           size="caption"
-          numberOfLines={3}
+          numberOfLines={5}
           allowFontScaling={false}
           style={styles.credits}>
           {credits}
@@ -94,7 +105,8 @@ const styles = StyleSheet.create({
   frame: {overflow: 'hidden', backgroundColor: colors.navy},
   pane: {position: 'absolute', overflow: 'hidden'},
   footBand: {height: FOOT_BAND, gap: 24},
-  credits: {flex: 1, textAlign: 'right'},
+  logo: {position: 'absolute', bottom: 8, left: 8},
+  credits: {flex: 1, fontSize: 9, lineHeight: 12, textAlign: 'right'},
 });
 
 export default ExportPage;

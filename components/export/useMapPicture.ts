@@ -1,7 +1,12 @@
 import {useCamera} from '../../context/CameraContext';
+import type {Credit} from '../../models/credit';
 import {reporting} from '../../redux/actions/notices';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {selectCredits} from '../../redux/selectors/scene';
+
+/** Paper has no links, so their addresses are written out. */
+const inPrint = ({label, url}: Credit): string =>
+  url ? `${label} (${url.replace(/^https:\/\/www\.|\/$/g, '')})` : label;
 
 /** Pictures the map while it is still on screen. Gives true if that worked. */
 export const useMapPicture = (): (() => Promise<boolean | undefined>) => {
@@ -32,7 +37,7 @@ export const useMapPicture = (): (() => Promise<boolean | undefined>) => {
           images,
           scale,
           size: camera.mapSize.get(),
-          credits: selectCredits(getState()),
+          credits: selectCredits(getState()).map(inPrint).join(' · '),
         });
         return true;
       }),

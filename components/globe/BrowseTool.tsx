@@ -1,16 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
-import {flightRequested, viewChanged} from '../../redux/slices/mapSlice';
+import {viewChanged} from '../../redux/slices/mapSlice';
+import AtlasHint from '../basemaps/AtlasHint';
 import IconButton from '../common/IconButton';
 import Segmented from '../common/Segmented';
 import {colors, layout} from '../common/theme';
 import SearchBar from '../search/SearchBar';
 import Dock from './Dock';
 import MapChrome from './MapChrome';
-import {useSensors} from '../../context/SensorContext';
-
-const STREET_ZOOM = 15;
+import MyLocationButton from './MyLocationButton';
 
 const VIEW_MODES = [
   {value: '2d', label: '2D'},
@@ -19,14 +17,8 @@ const VIEW_MODES = [
 ] as const;
 
 const BrowseTool = () => {
-  const sensors = useSensors();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const viewMode = useAppSelector(state => state.map.view.mode);
-  const showMyLocation = () =>
-    sensors.locate(({lon, lat}) =>
-      dispatch(flightRequested({position: [lon, lat], minZoom: STREET_ZOOM})),
-    );
   return (
     <MapChrome
       hasLowBars
@@ -42,13 +34,7 @@ const BrowseTool = () => {
       }
       buttons={
         <>
-          <IconButton
-            icon="locate"
-            label="My location"
-            tone="deepBlue"
-            isFloating
-            onPress={showMyLocation}
-          />
+          <MyLocationButton />
           <IconButton
             icon="sensor"
             label="Sensor view"
@@ -58,7 +44,12 @@ const BrowseTool = () => {
           />
         </>
       }
-      bottom={<Dock />}
+      bottom={
+        <>
+          <AtlasHint />
+          <Dock />
+        </>
+      }
     />
   );
 };

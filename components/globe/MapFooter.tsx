@@ -2,9 +2,10 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {useCamera} from '../../context/CameraContext';
 import {useLivePart, useLiveValue} from '../../context/useLiveValue';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
-import {selectCredits} from '../../redux/selectors/scene';
 import {settingsChanged} from '../../redux/slices/settingsSlice';
 import {formatLatLon, formatUtm} from '../../services/coordinates/format';
+import Credits from '../basemaps/Credits';
+import {useAtlasGrid} from '../basemaps/useAtlasGrid';
 import AppText from '../common/AppText';
 import {colors, layout, pressable} from '../common/theme';
 import ScaleBar from './ScaleBar';
@@ -13,12 +14,12 @@ import ScaleBar from './ScaleBar';
 const MapFooter = () => {
   const dispatch = useAppDispatch();
   const camera = useCamera();
-  const credits = useAppSelector(selectCredits);
   const isUtm = useAppSelector(state => state.settings.coordFormat === 'utm');
   const scale = useLiveValue(camera.scale);
   const readout = useLivePart(camera.viewpoint, ({lon, lat}) =>
     (isUtm ? formatUtm : formatLatLon)([lon, lat]),
   );
+  useAtlasGrid();
   return (
     <View style={[layout.passThrough, styles.footer]}>
       <View style={[layout.passThrough, styles.row]}>
@@ -47,11 +48,7 @@ const MapFooter = () => {
           </View>
         ) : null}
       </View>
-      <View style={[layout.untouchable, styles.chip, styles.credits]}>
-        <AppText size="caption" numberOfLines={2} isCompact>
-          {credits}
-        </AppText>
-      </View>
+      <Credits />
     </View>
   );
 };
@@ -73,7 +70,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.frost,
   },
   digits: {fontVariant: ['tabular-nums']},
-  credits: {minHeight: 0, alignSelf: 'flex-end'},
 });
 
 export default MapFooter;

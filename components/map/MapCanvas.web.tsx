@@ -6,6 +6,7 @@ import {
 } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import {useEffect, useRef, useState} from 'react';
+import {withTileTimeout} from '../../services/device/browser/timedTiles.web';
 import {MAX_PITCH, MAX_ZOOM} from '../../services/geometry/camera';
 import {colors} from '../common/theme';
 import {browserMapHandle} from './browser/browserMapHandle.web';
@@ -62,6 +63,7 @@ const MapCanvas = (props: MapCanvasProps) => {
       attributionControl: false,
       fadeDuration: 0,
       trackResize: false,
+      transformRequest: withTileTimeout,
     });
     // Under another screen the map has no size, and must keep the one it had.
     const resizes = new ResizeObserver(

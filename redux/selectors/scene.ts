@@ -1,26 +1,17 @@
 import {createSelector, createStructuredSelector} from 'reselect';
+import type {Credit} from '../../models/credit';
 import type {Item3d} from '../../models/scene3d';
-import {basemapStack} from '../../services/scene/basemaps';
+import {ATLAS_CREDITS} from '../../services/scene/basemaps';
 import {buildScene} from '../../services/scene/buildScene';
 import {foundEntry} from '../../services/scene/foundEntry';
 import {itemOf3d} from '../../services/scene/items3d';
-import {windowAt} from '../../services/time/steps';
 import type {RootState} from '../store/createStore';
+import {selectHasAtlas} from './basemap';
 import {selectMarkers} from './collections';
 import {selectDraft, selectDraftEntry, selectUnits} from './draft';
-import {selectBasemap, selectLayer, selectLayers} from './layers';
+import {selectBasemap, selectLayers} from './layers';
 import {selectMode} from './mode';
-
-const selectTimeFilter = createSelector(
-  (state: RootState) =>
-    selectMode(state).filtersByTime ? state.map.time : null,
-  (state: RootState) =>
-    selectLayer(state, state.map.time?.layerId)?.timing.step,
-  (time, step) =>
-    time && step
-      ? {layerId: time.layerId, window: windowAt(time.moment, step)}
-      : null,
-);
+import {selectTimeFilter} from './time';
 
 /** The main map is the left side of a swipe. The draft stands in for the layer it edits. */
 const layersOnSide = (side: 'left' | 'right') =>
@@ -50,9 +41,11 @@ const sceneOf = (layers: typeof selectLeftLayers) =>
     createStructuredSelector({
       layers,
       basemap: selectBasemap,
+      atlas: (state: RootState) => (selectHasAtlas(state) ? state.atlas : null),
       markers: selectMarkers,
       units: selectUnits,
       time: selectTimeFilter,
+      is3d: (state: RootState) => state.map.view.mode !== '2d',
       fileUrls: (state: RootState) => state.layers.fileUrls,
       measurements: (state: RootState) => state.layers.measurements,
       localOrigin: (state: RootState) => state.device.localOrigin,
@@ -79,24 +72,19 @@ export const selectItems3d = (
     .filter(({status}) => status === 'ready' && state.map.view.mode !== '2d')
     .flatMap(layer => itemOf3d(layer) ?? []);
 
-/** The time slider's moment, or else the start of the topmost CZML layer. */
-export const selectMoment3d = (state: RootState): number =>
-  (selectMode(state).filtersByTime ? state.map.time?.moment : undefined) ??
-  selectShownLayers(state)
-    .filter(({kind}) => kind === 'czml')
-    .at(-1)?.timing.range?.[0] ??
-  0;
-
 export const selectCredits = createSelector(
   selectBasemap,
+  selectHasAtlas,
   selectShownLayers,
-  (basemap, layers) => {
-    const credited = [
-      ...basemapStack(basemap).reverse(),
-      ...layers.map(({facts}) => facts),
-    ];
-    return [
-      ...new Set(credited.map(({credit}) => credit).filter(Boolean)),
-    ].join(' · ');
-  },
+  (basemap, hasAtlas, layers): Credit[] =>
+    [
+      ...basemap.credits,
+      ...layers.flatMap(({facts}) =>
+        facts.credit ? {label: facts.credit} : [],
+      ),
+      ...(hasAtlas ? ATLAS_CREDITS : []),
+    ].filter(
+      ({label}, index, all) =>
+        all.findIndex(other => other.label === label) === index,
+    ),
 );

@@ -1,30 +1,39 @@
 import builtIn from '../../fixtures/basemaps.json';
+import type {Credit} from '../../models/credit';
 import type {Layer, RasterContent} from '../../models/layer';
+import {templateUrl} from '../remote/xyz/templateUrl';
 
 export interface Basemap {
   id: string;
   name: string;
-  credit: string;
-  isBundled: boolean;
+  credits: Credit[];
+  isBundled?: boolean;
+  isMapbox?: boolean;
+  /** North, then south. */
+  poleColors?: string[];
   content: RasterContent;
 }
 
-const BUNDLED = builtIn.bundled.map(({maxZoom, ...basemap}): Basemap => ({
-  ...basemap,
-  isBundled: true,
-  content: {
-    type: 'raster',
-    tiles: {via: 'mbtiles', path: `${basemap.id}.mbtiles`},
-    tileSize: 256,
-    minZoom: 0,
-    maxZoom,
-  },
-}));
+const BUNDLED = builtIn.bundled.map(
+  ({maxZoom, credit, ...basemap}): Basemap => ({
+    ...basemap,
+    credits: [{label: credit}],
+    isBundled: true,
+    content: {
+      type: 'raster',
+      tiles: {via: 'mbtiles', path: `${basemap.id}.mbtiles`},
+      tileSize: 256,
+      minZoom: 0,
+      maxZoom,
+    },
+  }),
+);
 
 const fromMapbox = (token: string): Basemap[] =>
-  builtIn.mapbox.map(({template, tileSize, ...basemap}) => ({
+  builtIn.mapbox.map(({template, tileSize, credits, ...basemap}) => ({
     ...basemap,
-    isBundled: false,
+    credits: [...builtIn.mapboxCredits, ...credits],
+    isMapbox: true,
     content: {
       type: 'raster',
       tiles: {
@@ -40,7 +49,7 @@ const fromMapbox = (token: string): Basemap[] =>
 
 const fromLayer = ({id, name, kind, facts, content}: Layer): Basemap[] =>
   kind === 'xyzRaster' && content.type === 'raster'
-    ? [{id, name, credit: facts.credit ?? name, isBundled: false, content}]
+    ? [{id, name, credits: [{label: facts.credit ?? name}], content}]
     : [];
 
 /** The first is the default. */
@@ -51,13 +60,17 @@ export const listBasemaps = (token: string, layers: Layer[]): Basemap[] => [
 ];
 
 /** An online basemap lies over a bundled one, so that the globe is never blank. */
-export const basemapStack = (basemap: Basemap): Basemap[] =>
-  basemap.isBundled ? [basemap] : [BUNDLED[0], basemap];
+export const bundledUnder = (basemap: Basemap): Basemap =>
+  basemap.isBundled ? basemap : BUNDLED[0];
 
-/** An online basemap's picture of the whole world. */
+export const ATLAS_CREDITS: Credit[] = builtIn.atlas.credits.map(({label}) => ({
+  label,
+}));
+
+/** A tile that an online basemap is known to have. */
 export const sampleTileUrl = ({
-  content: {tiles},
+  content: {tiles, knownTile},
 }: Basemap): string | undefined =>
   tiles.via === 'template'
-    ? tiles.templates[0].replace(/\{[zxy]\}/g, '0')
+    ? templateUrl(tiles, knownTile ?? {z: 0, x: 0, y: 0})
     : undefined;

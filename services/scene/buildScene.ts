@@ -1,10 +1,13 @@
+import type {CloseUp} from '../../models/atlas';
 import type {Layer} from '../../models/layer';
 import type {Marker} from '../../models/marker';
 import type {Measurement, UnitChoice} from '../../models/measurement';
 import type {Scene} from '../../models/scene';
 import type {TimeSpan} from '../../models/time';
 import {drawnPath} from '../layers/layerFiles';
-import {basemapStack, type Basemap} from './basemaps';
+import {atlasEntry, onPaper} from './atlas/atlasEntries';
+import {gridEntry} from './atlas/grid';
+import {bundledUnder, type Basemap} from './basemaps';
 import {featureEntry} from './featureEntry';
 import {markerEntry} from './markerEntry';
 import {measurementEntry} from './measurementEntry';
@@ -12,12 +15,15 @@ import {rasterEntry, vectorTileEntry, type TileAccess} from './tileEntries';
 
 export interface SceneInput extends TileAccess {
   basemap: Basemap;
+  /** Null where the basemap hides the atlas. */
+  atlas: CloseUp | null;
   /** The layers to draw, bottom first. */
   layers: Layer[];
   fileUrls: Record<string, string>;
   measurements: Record<string, Measurement>;
   markers: Marker[];
   units: UnitChoice;
+  is3d: boolean;
   time: {layerId: string; window: TimeSpan} | null;
 }
 
@@ -33,6 +39,7 @@ const entriesOf = (layer: Layer, input: SceneInput): Scene => {
               content,
               fileUrls,
               time?.layerId === id ? time.window : null,
+              input.is3d,
             ),
           ]
         : [];
@@ -48,10 +55,21 @@ const entriesOf = (layer: Layer, input: SceneInput): Scene => {
   }
 };
 
+const basemapEntries = (input: SceneInput): Scene => {
+  const {basemap, atlas, localOrigin, units} = input;
+  const picture = ({id, content}: Basemap) =>
+    rasterEntry({id, revision: 0, extent: null, opacity: 1}, content, input);
+  const bundled = bundledUnder(basemap);
+  return [
+    onPaper(picture(bundled), bundled),
+    atlas && atlasEntry(bundled, localOrigin),
+    atlas?.grid && gridEntry(atlas.grid, atlas.caption, units),
+    basemap !== bundled && picture(basemap),
+  ].filter(entry => !!entry);
+};
+
 export const buildScene = (input: SceneInput): Scene => [
-  ...basemapStack(input.basemap).map(({id, content}) =>
-    rasterEntry({id, revision: 0, extent: null, opacity: 1}, content, input),
-  ),
+  ...basemapEntries(input),
   ...input.layers
     .filter(({id}) => id !== input.basemap.id)
     .flatMap(layer => entriesOf(layer, input)),

@@ -1,8 +1,9 @@
-import {gunzipSync} from 'fflate';
 import basemaps from '../../fixtures/basemaps.json';
 import type {TileAddress} from '../../models/geo';
 import type {Layer} from '../../models/layer';
 import type {SqlReader} from '../../models/sql';
+import {gunzipped} from '../../utils/gunzipped';
+import {fetchBasemapTile} from '../device/basemapTiles';
 import {openBundledDatabase, openStoredDatabase} from '../device/sqlite';
 import type {LocalRoute} from '../device/types';
 import {layerPath} from '../layers/layerFiles';
@@ -14,6 +15,8 @@ export interface TileRoute {
   /** Closes a layer's file, so that it can be deleted. */
   release(layerId: string): Promise<void>;
 }
+
+const BUNDLED_IDS = [basemaps.atlas, ...basemaps.bundled].map(({id}) => id);
 
 const TILE_PATH = /^\/([\w-]+)\/(\d{1,2})\/(\d{1,10})\/(\d{1,10})$/;
 
@@ -29,11 +32,15 @@ export const createTileRoute = (
     return opening;
   };
 
+  const readBundledTile = async (id: string, address: TileAddress) => {
+    const path = `basemaps/${id}.mbtiles`;
+    const db = await database(id, () => openBundledDatabase(path));
+    return readStoredTile(db, {via: 'mbtiles', path}, address);
+  };
+
   const readTile = async (id: string, address: TileAddress) => {
-    if (basemaps.bundled.some(basemap => basemap.id === id)) {
-      const path = `basemaps/${id}.mbtiles`;
-      const db = await database(id, () => openBundledDatabase(path));
-      return readStoredTile(db, {via: 'mbtiles', path}, address);
+    if (BUNDLED_IDS.includes(id)) {
+      return (fetchBasemapTile ?? readBundledTile)(id, address);
     }
     const layer = findLayer(id);
     if (!layer || !('tiles' in layer.content)) {
@@ -56,8 +63,7 @@ export const createTileRoute = (
       const bytes = id ? await readTile(id, {z: +z, x: +x, y: +y}) : null;
       return (
         bytes && {
-          bytes:
-            bytes[0] === 0x1f && bytes[1] === 0x8b ? gunzipSync(bytes) : bytes,
+          bytes: gunzipped(bytes),
           // Both map engines tell a tile's format from its bytes.
           contentType: 'application/octet-stream',
         }

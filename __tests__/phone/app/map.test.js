@@ -2,12 +2,12 @@ import {readFileSync} from 'node:fs';
 import {get} from 'node:http';
 import {buffer} from 'node:stream/consumers';
 import {fileURLToPath} from 'node:url';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {PNG} from 'pngjs';
 import App from '../../../App';
 import {TOWNS, mbtilesFile, squareFile} from '../../support/testFiles';
 import {modules} from '../doubles/mapbox';
-import {system} from '../doubles/system';
+import {setOnline, system} from '../doubles/system';
 import {addFile, describeApp, launch, press, restart} from './phoneApp';
 import {nativeViews} from './phoneMap';
 
@@ -27,6 +27,7 @@ const fillsInOrder = () => {
     nativeViews(/RNMBXMapView/)[0].styleURL,
   ).layers.map(({id}) => id);
   return nativeViews(/RNMBXFillLayer/)
+    .filter(({sourceLayerID}) => !sourceLayerID)
     .sort(
       (a, b) =>
         anchors.indexOf(a.belowLayerID) - anchors.indexOf(b.belowLayerID),
@@ -78,6 +79,20 @@ describeApp(os => {
         .data.subarray(0, 3),
     ]).toEqual([9, 8, 7]);
     expect((await fetchTile(survey, '1/0/0')).status).toBe(404);
+  });
+
+  test('offline, the atlas is drawn under Mapbox, from the loopback server', async () => {
+    await launch();
+    await act(async () => setOnline(false));
+    const [{tileUrlTemplates}] = nativeViews(/RNMBXVectorSource/);
+    const {bytes} = await fetchTile(tileUrlTemplates[0], '8/134/87');
+    expect(bytes.toString()).toContain('Heidelberg');
+    expect(
+      nativeViews(/RNMBXLineLayer/).find(
+        ({sourceLayerID}) => sourceLayerID === 'roads',
+      ).maxZoomLevel,
+    ).toBe(12.3);
+    await act(async () => setOnline(true));
   });
 
   test('an XYZ source has no tms prop, which iOS reads as true even when false', async () => {

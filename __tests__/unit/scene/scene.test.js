@@ -1,6 +1,7 @@
 import {featureFilter, validate} from '@mapbox/mapbox-gl-style-spec';
 import {drawnFeatureText} from '../../../services/layers/drawnFeature';
 import {newLayer} from '../../../services/layers/newLayer';
+import {gridAt} from '../../../services/scene/atlas/grid';
 import {listBasemaps} from '../../../services/scene/basemaps';
 import {buildScene} from '../../../services/scene/buildScene';
 import {toFeatureRow} from '../../../services/storage/features';
@@ -58,6 +59,10 @@ const input = {
   layers,
   units,
   basemap: listBasemaps('', [])[0],
+  atlas: {
+    grid: gridAt({lon: 1, lat: 2, zoom: 15}),
+    caption: {position: [1, 2], town: null},
+  },
   fileUrls: Object.fromEntries(
     ['kmz/drawn-1.geojson', 'kmz/a.png', 'large/drawn-1.geojson'].map(path => [
       `layers/${path}`,
@@ -88,6 +93,8 @@ test("every kind of entry is valid in Mapbox's style specification", () => {
 test('the basemap is at the bottom, then the layers in order, then the markers', () =>
   expect(idsOf(buildScene(input))).toEqual([
     'natural-earth',
+    'atlas',
+    'grid',
     'kmz',
     'large',
     'xyz',
@@ -97,7 +104,11 @@ test('the basemap is at the bottom, then the layers in order, then the markers',
   ]));
 
 test('with a token, Mapbox satellite is the default and lies over Natural Earth', () => {
-  const scene = buildScene({...input, basemap: listBasemaps('pk.abc', [])[0]});
+  const scene = buildScene({
+    ...input,
+    atlas: null,
+    basemap: listBasemaps('pk.abc', [])[0],
+  });
   expect(idsOf(scene).slice(0, 2)).toEqual([
     'natural-earth',
     'mapbox-satellite',
@@ -111,11 +122,24 @@ test('an XYZ layer that is the basemap is drawn once, under the layers', () =>
   expect(
     idsOf(
       buildScene({...input, basemap: listBasemaps('', layers).at(-1)}),
-    ).slice(0, 5),
-  ).toEqual(['natural-earth', 'xyz', 'kmz', 'large', 'stored']));
+    ).slice(0, 7),
+  ).toEqual([
+    'natural-earth',
+    'atlas',
+    'grid',
+    'xyz',
+    'kmz',
+    'large',
+    'stored',
+  ]));
+
+const tappable = buildScene(input).filter(({layerId}) => layerId);
+
+test('a tap or a snap finds nothing in the basemap', () =>
+  expect(idsOf(tappable)).toEqual(['kmz', 'large', 'stored', 'plot']));
 
 test('only a layer of over 50,000 features is simplified', () => {
-  const [, small, large] = buildScene(input);
+  const [small, large] = tappable;
   expect(small.source.tolerance).toBeUndefined();
   expect(large.source.tolerance).toBeGreaterThan(0.375);
 });
@@ -123,7 +147,7 @@ test('only a layer of over 50,000 features is simplified', () => {
 describe('the time filter for 100 to 200', () => {
   const pointAt = lon => ({type: 'Point', coordinates: [lon, 0]});
   const {filter} = featureFilter(
-    buildScene(input)[1].layers.find(({type}) => type === 'circle').filter,
+    tappable[0].layers.find(({type}) => type === 'circle').filter,
   );
   const shown = (feature, span) =>
     JSON.parse(

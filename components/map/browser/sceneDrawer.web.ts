@@ -6,6 +6,7 @@ import type {
   Map as MapLibre,
   SourceSpecification,
 } from 'maplibre-gl';
+import {atlas} from '../../../fixtures/basemaps.json';
 import type {Scene, SceneEntry} from '../../../models/scene';
 import {markBusy} from './watchMap.web';
 
@@ -62,7 +63,7 @@ export const createSceneDrawer = (map: MapLibre): SceneDrawer => {
     }
   });
 
-  return scene => {
+  const draw: SceneDrawer = scene => {
     const wanted = new Map(scene.map(entry => [entry.id, entry]));
     drawn.forEach((entry, id) => wanted.has(id) || remove(map, entry));
     for (const entry of scene) {
@@ -81,4 +82,15 @@ export const createSceneDrawer = (map: MapLibre): SceneDrawer => {
     markBusy(map, true);
     map.triggerRepaint();
   };
+
+  // Offline, the atlas was cut from coarser tiles, and the map would keep those.
+  const reloadAtlas = () => {
+    const scene = [...drawn.values()];
+    draw(scene.filter(({id}) => !id.startsWith(atlas.id)));
+    draw(scene);
+  };
+  window.addEventListener('online', reloadAtlas);
+  map.on('remove', () => window.removeEventListener('online', reloadAtlas));
+
+  return draw;
 };

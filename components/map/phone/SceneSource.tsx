@@ -1,4 +1,5 @@
 import {
+  BackgroundLayer,
   CircleLayer,
   FillLayer,
   Images,
@@ -22,6 +23,7 @@ interface Props {
 }
 
 const LAYER_VIEWS = {
+  background: BackgroundLayer,
   raster: RasterLayer,
   fill: FillLayer,
   line: LineLayer,
@@ -46,6 +48,8 @@ const layerViews = ({entry, slot}: Props) =>
         key={`${layer.id}@${slot}`}
         id={layer.id}
         sourceLayerID={layer['source-layer']}
+        minZoomLevel={layer.minzoom}
+        maxZoomLevel={layer.maxzoom}
         belowLayerID={anchorId(slot)}
         filter={layer.filter as ComponentProps<typeof FillLayer>['filter']}
         style={styleOf(layer)}

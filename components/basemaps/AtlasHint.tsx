@@ -1,0 +1,43 @@
+import {useNavigation} from '@react-navigation/native';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
+import {selectNeedsAtlasHint} from '../../redux/selectors/basemap';
+import {settingsChanged} from '../../redux/slices/settingsSlice';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import IconButton from '../common/IconButton';
+import {colors, layout, pressable} from '../common/theme';
+
+const AtlasHint = () => {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  return useAppSelector(selectNeedsAtlasHint) ? (
+    <View style={[layout.bar, layout.raised, styles.card]}>
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('Basemaps')}
+        style={pressable([layout.row, layout.fill, styles.words])}>
+        <Icon name="basemaps" tone="teal" />
+        <AppText size="small" isCompact style={layout.fill}>
+          Streets and imagery need a tile address, a tile file or a Mapbox
+          token.{' '}
+          <AppText size="small" weight="medium" tone="tealText" isCompact>
+            Set up
+          </AppText>
+        </AppText>
+      </Pressable>
+      <IconButton
+        icon="close"
+        label="Dismiss the hint"
+        onPress={() => dispatch(settingsChanged({isAtlasHintDismissed: true}))}
+      />
+    </View>
+  ) : null;
+};
+
+const styles = StyleSheet.create({
+  card: {marginBottom: 8, borderRadius: 12, backgroundColor: colors.white},
+  words: {paddingLeft: 14, paddingVertical: 8},
+});
+
+export default AtlasHint;
