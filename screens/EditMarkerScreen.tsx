@@ -1,53 +1,25 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type StaticScreenProps,
-} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import type {StaticScreenProps} from '@react-navigation/native';
+import {useState} from 'react';
 import AppButton from '../components/common/AppButton';
 import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
 import Page from '../components/common/Page';
 import TextField from '../components/common/TextField';
+import {useUnsavedForm} from '../components/common/useUnsavedForm';
 import {MARKER_NAME_LIMIT, MARKER_NOTE_LIMIT} from '../models/marker';
 import {saveMarker} from '../redux/actions/markers';
-import {confirm} from '../redux/actions/notices';
 import {useAppDispatch, useAppSelector} from '../redux/hooks/storeHooks';
 
 type Props = StaticScreenProps<{markerId: string}>;
 
-const discard = confirm(
-  'Discard your changes?',
-  'What you typed has not been saved.',
-  {
-    label: 'Discard',
-    isDestructive: true,
-  },
-);
-
 const EditMarkerScreen = ({route}: Props) => {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const marker = useAppSelector(
     state => state.markers.entities[route.params.markerId],
   );
   const [name, setName] = useState(marker.name);
   const [note, setNote] = useState(marker.note);
-  const [isSaved, setIsSaved] = useState<boolean>();
-
-  usePreventRemove(
-    !isSaved && (name !== marker.name || note !== marker.note),
-    async ({data}) => {
-      if (await dispatch(discard)) {
-        navigation.dispatch(data.action);
-      }
-    },
-  );
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  const finish = useUnsavedForm(name !== marker.name || note !== marker.note);
 
   return (
     <Page>
@@ -74,7 +46,7 @@ const EditMarkerScreen = ({route}: Props) => {
           isDisabled={!name.trim()}
           onPress={() =>
             dispatch(saveMarker({...marker, name: name.trim(), note})).then(
-              setIsSaved,
+              finish,
             )
           }
         />

@@ -10,6 +10,7 @@ import {swipeWith} from '../../redux/actions/swipe';
 import {openTimeSlider} from '../../redux/actions/time';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import type {AppThunk} from '../../redux/store/createStore';
+import {whereToLook} from '../../services/geometry/tileZooms';
 import {useBackToGlobe} from '../common/useBackToGlobe';
 
 export const useLayerMenu = (layer: Layer): (() => void) => {
@@ -22,7 +23,7 @@ export const useLayerMenu = (layer: Layer): (() => void) => {
   const isMeasurement = measurement !== undefined;
   const hasFields = layer.facts.fields.length > 0;
   const hasTime = layer.timeField !== null || layer.timing.range !== null;
-  const open = (screen: 'Table' | 'Chart' | 'Metadata') => () =>
+  const open = (screen: 'Table' | 'Chart' | 'Metadata' | 'RenameLayer') => () =>
     navigation.navigate(screen, {layerId: layer.id});
   const onGlobe = (action: AppThunk<unknown>) => () => {
     dispatch(action);
@@ -32,7 +33,7 @@ export const useLayerMenu = (layer: Layer): (() => void) => {
   return () =>
     dispatch(
       showMenu(layer.name, [
-        layer.extent !== null && {
+        whereToLook(layer) !== null && {
           label: 'Zoom to extent',
           icon: 'extent',
           run: onGlobe(zoomToLayers(layer)),
@@ -61,6 +62,7 @@ export const useLayerMenu = (layer: Layer): (() => void) => {
           icon: 'swipe',
           run: onGlobe(swipeWith('left', layer.id)),
         },
+        {label: 'Rename', icon: 'edit', run: open('RenameLayer')},
         {
           label: 'Remove',
           icon: 'remove',
