@@ -8,9 +8,11 @@
     <meta name="theme-color" content="#028391" />
     <title>FieldGlobe</title>
     <link rel="icon" href="../assets/svgs/needle.svg" />
+    <link rel="apple-touch-icon" href="/icon-512.png" />
     <link rel="stylesheet" href="./page.css" />
     <script defer vite-ignore src="/config.js"></script>
     <script type="module" src="./main.tsx"></script>
+    <script type="module" src="./offline.ts"></script>
   </head>
   <body>
     <div id="app"></div>

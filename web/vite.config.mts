@@ -1,13 +1,21 @@
 import {execFileSync} from 'node:child_process';
+import {readFile, writeFile} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
+import {promisify} from 'node:util';
+import {gzip} from 'node:zlib';
 import {defineConfig, loadEnv} from 'vite';
 import svgr from 'vite-plugin-svgr';
+import {offlinePlugin} from './offlinePlugin.mts';
 import {workletsPlugin} from './workletsPlugin.mts';
 
 const inProject = (path: string): string =>
   fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
+
+/** The server sends this copy to a browser that takes it. */
+const addGzipped = async (file: string): Promise<void> =>
+  writeFile(`${file}.gz`, await promisify(gzip)(await readFile(file)));
 
 export default defineConfig(({mode}) => ({
   root: inProject('web'),
@@ -23,6 +31,17 @@ export default defineConfig(({mode}) => ({
         ]);
       },
     },
+    {
+      name: 'gzipped-copies',
+      writeBundle: async ({dir}, files) => {
+        await Promise.all(
+          Object.keys(files)
+            .filter(name => /\.(m?js|wasm|ttf)$/.test(name))
+            .map(name => addGzipped(`${dir}/${name}`)),
+        );
+      },
+    },
+    offlinePlugin(),
   ],
   define: {
     global: 'globalThis',
