@@ -141,6 +141,7 @@ test('units follow the system or a pinned unit everywhere, and persist', async (
   await app.restart();
   await expect(app.headline).toHaveText('1 nmi');
   await expect(page.getByLabel(/^Scale bar/)).toContainText('nmi');
+  await app.press('Details');
   await expect(page.getByRole('button', {name: /^Segment/})).toContainText(
     '1.00000 nmi',
   );

@@ -27,7 +27,7 @@ const FeatureFigures = ({layerId, feature, onOpen}: Props) => {
   const figures = useMemo(
     () =>
       saved
-        ? {...measureShape(saved), simpleShape: saved}
+        ? Object.assign(measureShape(saved), {simpleShape: saved})
         : feature.geometry && measureGeometry(feature.geometry, 'drawn'),
     [saved, feature],
   );

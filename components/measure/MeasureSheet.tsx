@@ -60,6 +60,7 @@ const MeasureSheet = ({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      onAnimate={(_from, to) => to > 0 && onExpand(true)}
       onChange={index => onExpand(index > 0)}
       backgroundStyle={layout.raised}
       handleStyle={styles.handle}
@@ -80,7 +81,7 @@ const MeasureSheet = ({
           />
         )}
       </View>
-      {!followsWalker && <SegmentList />}
+      {isExpanded && <SegmentList />}
     </BottomSheet>
   );
 };

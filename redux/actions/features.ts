@@ -1,12 +1,25 @@
+import {lruMemoize} from 'reselect';
 import type {ScreenPoint} from '../../models/geo';
+import type {Layer} from '../../models/layer';
 import type {IncomingFeature} from '../../models/layerDraft';
 import type {MapHandle} from '../../models/mapHandle';
 import type {SceneHit} from '../../models/scene';
+import type {SqlReader} from '../../models/sql';
 import {readFeature} from '../../services/storage/features';
 import {selectLayer} from '../selectors/layers';
 import type {AsyncThunk} from '../store/createStore';
 
 const TAP_REACH = 14;
+
+/** The crosshair asks for the same few on every move, and one may be a whole coastline. */
+const readRecentFeature = lruMemoize(
+  (db: SqlReader, layer: Layer, featureId: number) =>
+    readFeature(db, layer.id, featureId).catch(error => {
+      readRecentFeature.clearCache();
+      throw error;
+    }),
+  {maxSize: 8},
+);
 
 /** The whole feature behind what was drawn. Vector tiles have only the drawn piece, and a measurement its corners. */
 export const loadFeature =
@@ -19,10 +32,10 @@ export const loadFeature =
         .map(({position}) => position);
       return {properties: {}, geometry: {type: 'MultiPoint', coordinates}};
     }
-    const isStored =
-      selectLayer(getState(), layerId)?.content.type === 'features';
+    const layer = selectLayer(getState(), layerId);
     const stored =
-      isStored && (await readFeature(db, layerId, Number(feature.id)));
+      layer?.content.type === 'features' &&
+      (await readRecentFeature(db, layer, Number(feature.id)));
     return (
       stored || {
         geometry: feature.geometry,

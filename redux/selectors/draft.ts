@@ -62,7 +62,9 @@ export const selectDraftEntry = createLatestSelector(
   // The trail goes on from the outline's end, so that is not drawn closed.
   (outline, segment, isOpen) =>
     draftEntry(
-      isOpen ? measureShape({...outline, type: 'line'}, outline) : outline,
+      isOpen
+        ? measureShape({rings: outline.rings, type: 'line'}, outline)
+        : outline,
       segment,
     ),
 );

@@ -1,5 +1,6 @@
 import type {LonLat} from '../../models/geo';
 import {
+  ECCENTRICITY_SQUARED,
   EQUATOR_RADIUS_M,
   blend,
   cross,
@@ -19,8 +20,6 @@ export interface LocalPlane {
   toPoint(position: LonLat): Point;
   toPosition(point: Point): LonLat;
 }
-
-const ECCENTRICITY_SQUARED = 0.00669437999014;
 
 /**
  * A stereographic plane with WGS84's scale at `origin`: good to 1 part in

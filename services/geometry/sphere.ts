@@ -5,6 +5,7 @@ export const SPHERE_RADIUS_M = 6371008.8;
 export const SPHERE_AREA_M2 = 4 * Math.PI * SPHERE_RADIUS_M ** 2;
 /** WGS84's, which Web Mercator also uses. */
 export const EQUATOR_RADIUS_M = 6378137;
+export const ECCENTRICITY_SQUARED = 0.0066943799901413165;
 export const RADIANS = Math.PI / 180;
 
 export interface Vector {

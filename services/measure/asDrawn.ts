@@ -1,7 +1,6 @@
 import {area} from '@turf/area';
 import type {Position} from 'geojson';
 import type {LonLat} from '../../models/geo';
-import {sumOf} from '../../utils/numbers';
 import {extentOfPositions} from '../geometry/extent';
 import {
   SPHERE_RADIUS_M,
@@ -14,7 +13,6 @@ import {
   wrapDegrees,
 } from '../geometry/sphere';
 import {MAX_LATITUDE, latitudeAt, mercatorY} from '../geometry/tiles';
-import {createEdge} from './edge';
 import type {MeasuredRing} from './ring';
 
 /** Twice what the app's own files allow themselves, so that those are not split again. */
@@ -31,33 +29,33 @@ const drawnMiddle = (from: LonLat, to: LonLat): LonLat => [
     : latitudeAt((mercatorY(from[1]) + mercatorY(to[1])) / 2),
 ];
 
-const bendsBetween = (from: LonLat, to: LonLat, allowed?: number): LonLat[] => {
+const extendTo = (path: LonLat[], to: LonLat, allowed?: number): void => {
+  const from = path[path.length - 1];
   const degrees = Math.max(
     Math.abs(to[0] - from[0]),
     Math.abs(to[1] - from[1]),
   );
   if (degrees < SURELY_SHORT_DEGREES) {
-    return [];
+    path.push(to);
+    return;
   }
   const middle = drawnMiddle(from, to);
   const [start, end] = [toVector(from), toVector(to)];
   const stray = dot(unit(cross(start, minus(end, start))), toVector(middle));
   allowed ??= Math.max(STRAY, STRAY_SHARE * angleBetween(start, end));
-  return degrees <= LONGEST_DEGREES && Math.abs(stray) <= allowed
-    ? []
-    : [
-        ...bendsBetween(from, middle, allowed),
-        middle,
-        ...bendsBetween(middle, to, allowed),
-      ];
+  if (degrees <= LONGEST_DEGREES && Math.abs(stray) <= allowed) {
+    path.push(to);
+  } else {
+    extendTo(path, middle, allowed);
+    extendTo(path, to, allowed);
+  }
 };
 
 /** The map draws a file's edges straight. These points keep great circles on that course. */
 export const asDrawn = (positions: Position[]): LonLat[] => {
-  const path: LonLat[] = [];
-  for (const [lon, lat] of positions) {
-    const to: LonLat = [lon, lat];
-    path.push(...bendsBetween(path[path.length - 1] ?? to, to), to);
+  const path = positions.slice(0, 1) as LonLat[];
+  for (let at = 1; at < positions.length; at++) {
+    extendTo(path, positions[at] as LonLat);
   }
   return path;
 };
@@ -74,13 +72,11 @@ export const wideRing = (
   if (east - west < 180) {
     return null;
   }
-  const edges = path.slice(1).map((to, at) => createEdge(path[at], to));
   return {
     ...measured,
     crossings: measured.crossings.filter(
       ({position: [lon]}) => Math.abs(wrapDegrees(lon - west)) > 1e-6,
     ),
     areaM2: area({type: 'Polygon', coordinates: [path]}),
-    ellipsoidAreaM2: Math.abs(sumOf(edges, edge => edge.areaToEquatorM2)),
   };
 };

@@ -2,7 +2,7 @@ import type {LonLat} from '../../models/geo';
 import {toLonLat} from '../geometry/sphere';
 import type {Edge} from './edge';
 import {edgeGroups} from './edgeGroups';
-import {meetingPoint} from './meetingPoint';
+import {meetingPoint, reachingCircleOf} from './meetingPoint';
 
 export interface Crossing {
   position: LonLat;
@@ -38,7 +38,7 @@ export const findCrossings = (
   if (suspects && suspects.size <= FEW_SUSPECTS) {
     const places = Array.from(suspects, edge => ring.indexOf(edge));
     for (const suspect of places.filter(place => place >= 0)) {
-      for (let other = 0; other < ring.length; other++) {
+      for (const other of reachingCircleOf(ring[suspect], ring)) {
         check(Math.min(suspect, other), Math.max(suspect, other));
       }
     }

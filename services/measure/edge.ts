@@ -1,63 +1,85 @@
 import {Geodesic} from 'geographiclib-geodesic';
 import type {LonLat} from '../../models/geo';
 import {
-  angleBetween,
+  ECCENTRICITY_SQUARED,
+  EQUATOR_RADIUS_M,
   blend,
   cross,
   eastAt,
-  minus,
   toVector,
-  unit,
   type Vector,
 } from '../geometry/sphere';
 
-/** All that is costly to know about one segment, worked out once. */
-export interface Edge {
+/** In radians. Below it, 6 km, a bent chord gives the geodesic's length to a hundredth of a micrometre. */
+const SHORT_ANGLE = 1e-3;
+
+const chordM = (start: Vector, end: Vector): number => {
+  // Read once, since an import costs a call at each use.
+  const squash = ECCENTRICITY_SQUARED;
+  const from = 1 / Math.sqrt(1 - squash * start.z * start.z);
+  const to = 1 / Math.sqrt(1 - squash * end.z * end.z);
+  const x = to * end.x - from * start.x;
+  const y = to * end.y - from * start.y;
+  const z = (to * end.z - from * start.z) * (1 - squash);
+  return EQUATOR_RADIUS_M * Math.sqrt(x * x + y * y + z * z);
+};
+
+const geodesic = (from: LonLat, to: LonLat) =>
+  Geodesic.WGS84.Inverse(from[1], from[0], to[1], to[0]);
+
+/** All that every edit needs to know about one segment, worked out once. */
+export class Edge {
   from: LonLat;
   to: LonLat;
-  /** Along the WGS84 geodesic. */
-  lengthM: number;
-  /** Degrees from true north, at `from`. */
-  bearing: number;
-  /** Signed, between the geodesic and the equator. */
-  areaToEquatorM2: number;
   start: Vector;
   end: Vector;
   /** The pole of the edge's great circle. */
   normal: Vector;
   /** The great-circle arc, in radians. */
   angle: number;
+  /** Along the WGS84 geodesic. */
+  lengthM: number;
+
+  constructor(from: LonLat, to: LonLat, start: Vector) {
+    const end = toVector(to);
+    // Crossing with the chord keeps the digits that a short edge would lose.
+    const x = start.y * (end.z - start.z) - start.z * (end.y - start.y);
+    const y = start.z * (end.x - start.x) - start.x * (end.z - start.z);
+    const z = start.x * (end.y - start.y) - start.y * (end.x - start.x);
+    const sine = Math.sqrt(x * x + y * y + z * z);
+    const angle = Math.atan2(
+      sine,
+      start.x * end.x + start.y * end.y + start.z * end.z,
+    );
+    const size = sine || 1;
+    this.from = from;
+    this.to = to;
+    this.start = start;
+    this.end = end;
+    // Opposite points lie on every meridian; the geodesic takes the northward one.
+    this.normal =
+      Math.PI - angle < 1e-12
+        ? eastAt(from[0] + 180)
+        : {x: x / size, y: y / size, z: z / size};
+    this.angle = angle;
+    this.lengthM =
+      angle < SHORT_ANGLE
+        ? chordM(start, end) * (1 + (angle * angle) / 24)
+        : (geodesic(from, to).s12 ?? 0);
+  }
+
+  /** Degrees from true north, at `from`. */
+  get bearing(): number {
+    return ((geodesic(this.from, this.to).azi1 ?? 0) + 360) % 360;
+  }
 }
 
-// eslint-disable-next-line no-bitwise -- the library takes a bit mask
-const WANTED = Geodesic.DISTANCE | Geodesic.AZIMUTH | Geodesic.AREA;
-
-export const createEdge = (from: LonLat, to: LonLat): Edge => {
-  const {
-    s12 = 0,
-    azi1 = 0,
-    S12 = 0,
-  } = Geodesic.WGS84.Inverse(from[1], from[0], to[1], to[0], WANTED);
-  const start = toVector(from);
-  const end = toVector(to);
-  const angle = angleBetween(start, end);
-  // Opposite points lie on every meridian; the geodesic takes the northward one.
-  const isHalfWayRound = Math.PI - angle < 1e-12;
-  return {
-    from,
-    to,
-    lengthM: s12,
-    bearing: (azi1 + 360) % 360,
-    areaToEquatorM2: S12,
-    start,
-    end,
-    // Crossing with the chord keeps the digits that a short edge would lose.
-    normal: isHalfWayRound
-      ? eastAt(from[0] + 180)
-      : unit(cross(start, minus(end, start))),
-    angle,
-  };
-};
+/** `start` only saves work, and memory: it is the `end` of the edge before. */
+export const createEdge = (
+  from: LonLat,
+  to: LonLat,
+  start = toVector(from),
+): Edge => new Edge(from, to, start);
 
 export const alongGreatCircle = (edge: Edge, fraction: number): Vector =>
   blend(

@@ -1,7 +1,9 @@
 import type {Geometry, Position} from 'geojson';
 import type {Shape, Vertex} from '../../models/measurement';
 import {sumOf} from '../../utils/numbers';
+import {SPHERE_AREA_M2} from '../geometry/sphere';
 import {asDrawn, wideRing} from './asDrawn';
+import {WGS84_AREA_M2, ellipsoidArea} from './ellipsoidArea';
 import type {Figures} from './outline';
 import {measureRing, type MeasuredRing} from './ring';
 import {seamLength} from './seamLength';
@@ -105,21 +107,24 @@ export const measureGeometry = (
   }
   const rings = parts.filter(({role}) => role !== 'line');
   const selfIntersects = rings.some(({crossings}) => crossings.length > 0);
-  const netArea = (figure: 'areaM2' | 'ellipsoidAreaM2'): number | null =>
+  const netArea = (areaOf: (ring: Part) => number): number | null =>
     rings.length === 0 || selfIntersects
       ? null
       : Math.abs(
-          sumOf(
-            rings,
-            ring => (ring.role === 'hole' ? -1 : 1) * (ring[figure] ?? 0),
-          ),
+          sumOf(rings, ring => (ring.role === 'hole' ? -1 : 1) * areaOf(ring)),
         );
   return {
     lengthM:
       sumOf(parts, ({lengthM}) => lengthM) -
       seamLength(rings.flatMap(({edges}) => edges)),
-    areaM2: netArea('areaM2'),
-    ellipsoidAreaM2: netArea('ellipsoidAreaM2'),
+    areaM2: netArea(ring => ring.areaM2 ?? 0),
+    get ellipsoidAreaM2() {
+      return netArea(({vertices, areaM2}) =>
+        Number(areaM2) > SPHERE_AREA_M2 / 2
+          ? WGS84_AREA_M2 - ellipsoidArea(vertices)
+          : ellipsoidArea(vertices),
+      );
+    },
     areaMarginM2: null,
     isArea: rings.length === parts.length,
     selfIntersects,

@@ -80,14 +80,21 @@ export const handlesIn = (
   });
   const roomyM = ROOMY_SEGMENT * view.metresPerPoint;
   const roomy: Place[] = [];
-  parts.forEach(({edges}, ring) =>
-    edges.forEach(({lengthM}, index) => {
-      offer(ring, index);
+  const strideM = (LEAST_GAP / 2) * view.metresPerPoint;
+  parts.forEach(({edges}, ring) => {
+    let goneM = 0;
+    for (let index = 0; index < edges.length; index++) {
+      const {lengthM} = edges[index];
+      if (goneM >= strideM || lengthM >= strideM) {
+        offer(ring, index);
+        goneM = 0;
+      }
       if (lengthM >= roomyM) {
         roomy.push({ring, index});
       }
-    }),
-  );
+      goneM += lengthM;
+    }
+  });
   for (const place of roomy) {
     const position = midpointOf(parts[place.ring].edges[place.index], type);
     if (takeRoom(toVector(position))) {

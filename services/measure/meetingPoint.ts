@@ -33,3 +33,22 @@ export const meetingPoint = (a: Edge, b: Edge): Vector | undefined => {
     [a.start, a.end].find(point => liesOn(b, point))
   );
 };
+
+/** The indices of the only edges that can meet one: those that reach its great circle. */
+export const reachingCircleOf = (
+  {normal: {x, y, z}}: Edge,
+  edges: Edge[],
+): number[] => {
+  const indices = [];
+  for (let index = 0; index < edges.length; index++) {
+    const {start, end} = edges[index];
+    const startSide = x * start.x + y * start.y + z * start.z;
+    if (
+      startSide * (x * end.x + y * end.y + z * end.z) <=
+      ON_CIRCLE * edges[index].angle * 2
+    ) {
+      indices.push(index);
+    }
+  }
+  return indices;
+};

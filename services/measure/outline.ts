@@ -2,6 +2,7 @@ import type {LonLat} from '../../models/geo';
 import type {Place, Shape, Vertex} from '../../models/measurement';
 import {sumOf} from '../../utils/numbers';
 import {straysFrom} from './cutOuts';
+import {ellipsoidArea} from './ellipsoidArea';
 import {measureRing, type MeasuredRing} from './ring';
 import {areaMargin} from './walk/margin';
 
@@ -66,13 +67,11 @@ export const measureShape = (shape: Shape, previous?: Outline): Outline => {
     measureRing(vertices, type, previous?.parts[ring]),
   );
   const flaws = flawsOf(parts);
-  const net = (figure: 'areaM2' | 'ellipsoidAreaM2'): number | null => {
-    const gross = parts[0][figure];
-    return gross === null || flaws.length > 0
+  const net = (areaOf: (part: MeasuredRing) => number): number | null =>
+    parts[0].areaM2 === null || flaws.length > 0
       ? null
-      : gross - sumOf(parts.slice(1), cutOut => cutOut[figure] ?? 0);
-  };
-  const areaM2 = net('areaM2');
+      : areaOf(parts[0]) - sumOf(parts.slice(1), areaOf);
+  const areaM2 = net(part => part.areaM2 ?? 0);
   return {
     type,
     rings,
@@ -85,7 +84,9 @@ export const measureShape = (shape: Shape, previous?: Outline): Outline => {
       part => part.lengthM,
     ),
     areaM2,
-    ellipsoidAreaM2: net('ellipsoidAreaM2'),
+    get ellipsoidAreaM2() {
+      return net(({vertices}) => ellipsoidArea(vertices));
+    },
     areaMarginM2: areaM2 === null ? null : areaMargin(wholeRings(rings)),
   };
 };

@@ -64,7 +64,10 @@ export const pathOf = (edges: Edge[], type: ShapeType): LonLat[] => {
   );
   const path = edges.slice(0, 1).map(edge => edge.from);
   for (const edge of edges) {
-    const steps = Math.min(stepsFor(edge), allowance);
+    const turn = edge.to[0] - edge.from[0];
+    // Most edges are far too short to bend, and this runs for each on every edit.
+    const isShort = edge.lengthM < 1000 && turn * turn < 0.01;
+    const steps = isShort ? 1 : Math.min(stepsFor(edge), allowance);
     if (steps > 1) {
       path.push(...bendsOf(edge, type, steps));
     }

@@ -1,8 +1,8 @@
 import type {ShapeType, Vertex} from '../../models/measurement';
 import {sumOf} from '../../utils/numbers';
+import type {Vector} from '../geometry/sphere';
 import {findCrossings, type Crossing} from './crossings';
 import {createEdge, hasLength, type Edge} from './edge';
-import {ellipsoidArea} from './ellipsoidArea';
 import {sphericalArea} from './sphericalArea';
 
 /** Edge `i` leaves vertex `i`. */
@@ -14,7 +14,6 @@ export interface MeasuredRing {
   lengthM: number;
   /** Null unless the ring is closed and never crosses itself. */
   areaM2: number | null;
-  ellipsoidAreaM2: number | null;
 }
 
 const edgesOf = (
@@ -26,16 +25,20 @@ const edgesOf = (
   const shift = vertices.length - (previous?.vertices.length ?? 0);
   const edges: Edge[] = [];
   const fresh: Edge[] = [];
+  let reached: Vector | undefined;
   for (let index = 0; index < count; index++) {
     const from = vertices[index].position;
     const to = vertices[(index + 1) % vertices.length].position;
     let edge =
-      known[index]?.from === from ? known[index] : known[index - shift];
+      known[index]?.from === from
+        ? known[index]
+        : known[Math.max(0, index - shift)];
     if (edge?.from !== from || edge.to !== to) {
-      edge = createEdge(from, to);
+      edge = createEdge(from, to, reached);
       fresh.push(edge);
     }
     edges.push(edge);
+    reached = edge.end;
   }
   return {edges, fresh};
 };
@@ -67,6 +70,5 @@ export const measureRing = (
     crossings,
     lengthM: sumOf(edges, edge => edge.lengthM),
     areaM2: hasArea ? sphericalArea(ring) : null,
-    ellipsoidAreaM2: hasArea ? ellipsoidArea(ring) : null,
   };
 };

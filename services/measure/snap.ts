@@ -1,9 +1,9 @@
 import type {Geometry, Position} from 'geojson';
+import {weakMapMemoize} from 'reselect';
 import type {LonLat} from '../../models/geo';
 import type {MapHandle, MapPress} from '../../models/mapHandle';
 import type {Place, Shape} from '../../models/measurement';
 import type {SceneHit} from '../../models/scene';
-import {isSameSpot} from './edge';
 import {nearestIndex} from './nearest';
 import {scaleAt} from './scaleBar';
 
@@ -18,10 +18,10 @@ interface SnapContext {
   geometryOf(hit: SceneHit): Promise<Geometry | null>;
 }
 
-const verticesOf = (geometry: Geometry): Position[] => {
+const verticesOf = weakMapMemoize((geometry: Geometry): Position[] => {
   switch (geometry.type) {
     case 'GeometryCollection':
-      return geometry.geometries.flatMap(verticesOf);
+      return geometry.geometries.flatMap(member => verticesOf(member));
     case 'Point':
       return [geometry.coordinates];
     case 'MultiPoint':
@@ -32,7 +32,7 @@ const verticesOf = (geometry: Geometry): Position[] => {
     default:
       return geometry.coordinates.flat();
   }
-};
+});
 
 /** A line closes where its end reaches its start. */
 const lineStart = ({type, rings: [line]}: Shape): Position[] =>
@@ -52,10 +52,10 @@ export const snapTarget = async (
     hits.slice(0, MOST_SNAP_FEATURES).map(geometryOf),
   );
   const left = moved && draft.rings[moved.ring][moved.index].position;
-  const targets = geometries
-    .flatMap(geometry => (geometry ? verticesOf(geometry) : []))
-    .concat(lineStart(draft))
-    .filter(([lon, lat]) => !left || !isSameSpot([lon, lat], left));
-  const nearest = targets[nearestIndex(targets, position, SNAP_REACH * scale)];
+  const targets = lineStart(draft).concat(
+    ...geometries.map(geometry => (geometry ? verticesOf(geometry) : [])),
+  );
+  const nearest =
+    targets[nearestIndex(targets, position, SNAP_REACH * scale, left)];
   return nearest ? [nearest[0], nearest[1]] : null;
 };

@@ -2,6 +2,7 @@ import {area} from '@turf/area';
 import type {LonLat} from '../../models/geo';
 import {sumOf} from '../../utils/numbers';
 import {
+  RADIANS,
   SPHERE_AREA_M2,
   SPHERE_RADIUS_M,
   cross,
@@ -14,6 +15,8 @@ import {alongGreatCircle, type Edge} from './edge';
 
 const STEP = 10_000 / SPHERE_RADIUS_M;
 const MOST_STEPS = 500_000;
+/** Keeps rounding from taking a sine past 1. */
+const WITHIN_ONE = 1 - 1e-15;
 
 /** Turns the globe so that the ring's centre is at 0,0. */
 const centring = (ring: Edge[]): ((point: Vector) => LonLat) => {
@@ -28,12 +31,12 @@ const centring = (ring: Edge[]): ((point: Vector) => LonLat) => {
   const east = eastAt(centre[0]);
   const north = cross(up, east);
   // The products are written out, since this runs for every vertex on every edit.
-  return ({x, y, z}) =>
-    toLonLat({
-      x: x * up.x + y * up.y + z * up.z,
-      y: x * east.x + y * east.y,
-      z: x * north.x + y * north.y + z * north.z,
-    });
+  const degrees = 1 / RADIANS;
+  return ({x, y, z}) => [
+    degrees *
+      Math.atan2(x * east.x + y * east.y, x * up.x + y * up.y + z * up.z),
+    degrees * Math.asin(WITHIN_ONE * (x * north.x + y * north.y + z * north.z)),
+  ];
 };
 
 const smallerSide = (path: LonLat[]): number => {

@@ -1,10 +1,14 @@
 import type {Position} from 'geojson';
+import type {LonLat} from '../../models/geo';
 import type {Vertex} from '../../models/measurement';
 import {wrapDegrees} from '../geometry/sphere';
 import {isSameSpot} from './edge';
 
 export const vertexAt = (position: Position): Vertex => ({
-  position: [wrapDegrees(position[0]), position[1]],
+  position:
+    position.length === 2 && Math.abs(position[0]) <= 180
+      ? (position as LonLat)
+      : [wrapDegrees(position[0]), position[1]],
 });
 
 export const coincide = (a: Vertex, b: Vertex): boolean =>

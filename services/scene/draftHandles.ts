@@ -2,7 +2,8 @@ import type {Feature} from 'geojson';
 import colors from '../../assets/colors/colors.json';
 import type {Handle, Place, UnitChoice} from '../../models/measurement';
 import type {SceneEntry} from '../../models/scene';
-import {RADIANS, wrapDegrees} from '../geometry/sphere';
+import {sumOf} from '../../utils/numbers';
+import {RADIANS} from '../geometry/sphere';
 import type {Edge} from '../measure/edge';
 import {isPoor} from '../measure/gpsPoint';
 import {pointNumber, type Outline} from '../measure/outline';
@@ -19,6 +20,8 @@ interface HandleInput {
 
 /** A vertex is large enough for its number where a side this long leaves it. */
 const NUMBERED_SIDE = 30;
+/** In steradians: what rounding leaves of the area beside a straight line. */
+const STRAIGHT = 1e-15;
 
 const ifSelected = (value: unknown, otherwise: unknown) => [
   'case',
@@ -75,12 +78,15 @@ const anchorFor = (bearing: number): string => {
 };
 
 /** Labels go on the outside of the bend, where they have the most room. */
-const bendsLeft = (edges: Edge[]): boolean =>
-  edges.reduce(
-    (turn, edge, index) =>
-      turn + wrapDegrees(edge.bearing - (edges[index - 1] ?? edge).bearing),
-    0,
-  ) < 0;
+const bendsLeft = (edges: Edge[]): boolean => {
+  const {x = 0, y = 0, z = 0} = edges[0]?.start ?? {};
+  return (
+    sumOf(
+      edges,
+      ({normal, angle}) => angle * (x * normal.x + y * normal.y + z * normal.z),
+    ) > STRAIGHT
+  );
+};
 
 export const handlesEntry = ({
   outline,

@@ -1,5 +1,6 @@
 import {geoArea, geoGnomonic} from 'd3-geo';
 import fc from 'fast-check';
+import {Geodesic} from 'geographiclib-geodesic';
 import {previewAim} from '../../../services/measure/aim';
 import * as edits from '../../../services/measure/edits';
 import {
@@ -202,3 +203,10 @@ test('a draft holds 100,000 vertices and no more', () => {
     'can hold 100,000 vertices',
   );
 });
+
+test("a perimeter of any size is GeographicLib's, to a micrometre", () =>
+  holds(rings(), ring => {
+    const polygon = Geodesic.WGS84.Polygon(false);
+    ring.forEach(([lon, lat]) => polygon.AddPoint(lat, lon));
+    expect(area(ring).lengthM).toBeCloseTo(polygon.Compute().perimeter, 6);
+  }));

@@ -2,8 +2,8 @@ import {cleanWalk} from '../../../services/measure/walk/clean';
 import {areaMargin} from '../../../services/measure/walk/margin';
 import {SQUARE, fixesAlong, record, tapped} from './walks';
 
-// An accuracy of 3.6 m is a deviation of 2 m. The expected values are worked by algebra.
-const ACCURACY = 3.6;
+// An accuracy of 3.8 m is a deviation of 2 m. The expected values are worked by algebra.
+const ACCURACY = 3.8;
 const AT_95 = 1.96 * 2;
 /** Moving a corner by a metre changes the area by up to half the diagonal beside it. */
 const HALF_DIAGONAL = 50 * Math.SQRT2;

@@ -54,6 +54,7 @@ test('the simulated walks meet every target', () => {
   expect(at('perimeter', 0.95)).toBeLessThan(0.09);
   expect(at('points', 0.5)).toBeLessThanOrEqual(25);
   expect(covered).toBeGreaterThanOrEqual(0.9);
+  expect(covered).toBeLessThanOrEqual(0.99);
   expect(used).toBeGreaterThan(0.33);
 });
 

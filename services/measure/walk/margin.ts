@@ -11,7 +11,7 @@ interface Pull extends Point {
 /** In this time an error's correlation falls to 1/e. */
 const DRIFT_MS = 60_000;
 /** Along one axis. An exact 68% radius is 1.5, but reported ones have a floor: see docs/gps.md. */
-const ACCURACY_IN_DEVIATIONS = 1.8;
+const ACCURACY_IN_DEVIATIONS = 1.9;
 const DEVIATIONS_FOR_95 = 1.96;
 const WALKING_MS_PER_M = 750;
 const PIECES_PER_DRIFT = 6;
