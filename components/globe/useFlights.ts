@@ -32,7 +32,9 @@ export const useFlights = (): void => {
   const lastGoal = useRef<Viewpoint>(null);
 
   const goalOf = (flight: Flight) => {
-    const {minZoom = -Infinity, maxZoom = Infinity} = flight;
+    const {maxZoom = Infinity} = flight;
+    // What draws at zoom 0 also draws from further out.
+    const minZoom = flight.minZoom || -Infinity;
     if ('extent' in flight) {
       return viewpointOver(flight.extent, {
         size: camera.mapSize.get(),

@@ -3,7 +3,7 @@ import type {Viewpoint} from '../../models/mapState';
 import {clamp} from '../../utils/numbers';
 import {EYE_HEIGHTS, WORLD_POINTS} from './camera';
 import {RADIANS, cross, dot, eastAt, toVector, wrapDegrees} from './sphere';
-import {latitudeAt, mercatorY} from './tiles';
+import {MAX_LATITUDE, latitudeAt, mercatorY} from './tiles';
 
 const CLOSEST_FIT_ZOOM = 19;
 const SINGLE_POINT_ZOOM = 13;
@@ -13,6 +13,7 @@ const [LAST_ROUND_ZOOM, FIRST_FLAT_ZOOM] = [5, 6];
 const MARGIN_POINTS = 20;
 /** How far out it is worth going to have the extent round the screen's own centre. */
 const CENTRING_ZOOMS = 0.5;
+const ROUND_POLE_DEGREES = 240;
 const SHARES = [0, 0.25, 0.5, 0.75, 1];
 
 interface Frame {
@@ -83,12 +84,24 @@ export const viewpointOver = (
     roomOf(size.width, covered.left, covered.right),
     roomOf(size.height, covered.bottom, covered.top),
   ];
-  const rooms =
-    flatZoomIn(clear.map(centred)) > flatZoomIn(clear) - CENTRING_ZOOMS
-      ? clear.map(centred)
-      : clear;
+  const rooms = clear.map((room, axis) =>
+    flatZoomIn(
+      clear.map((other, at) => (at === axis ? centred(room) : other)),
+    ) >
+    flatZoomIn(clear) - CENTRING_ZOOMS
+      ? centred(room)
+      : room,
+  );
+  const isRoundPole =
+    isGlobe &&
+    east - west > ROUND_POLE_DEGREES &&
+    Math.abs(north + south) / 2 > 45;
 
   const viewAt = (zoom: number): Viewpoint => {
+    if (isRoundPole) {
+      const lat = Math.sign(north) * MAX_LATITUDE;
+      return {lon: wrapDegrees((west + east) / 2), lat, zoom, ...level};
+    }
     const [x, y] = rooms.map(({middle}) => middle / pointsPerRadian(zoom));
     const lon = wrapDegrees((west + east) / 2 - x / RADIANS);
     return {lon, lat: latitudeAt(middleY - y), zoom, ...level};
@@ -109,8 +122,10 @@ export const viewpointOver = (
   let zoom = clamp(flatZoomIn(rooms), 0, CLOSEST_FIT_ZOOM);
   if (isGlobe && zoom < FIRST_FLAT_ZOOM) {
     zoom = Math.max(zoom, LAST_ROUND_ZOOM);
-    while (zoom > 0 && !fitsOnGlobe(viewAt(zoom))) {
-      zoom = Math.max(0, zoom - 0.05);
+    // Away from the equator, the same globe has a lower zoom.
+    const furthest = Math.log2(Math.cos(viewAt(zoom).lat * RADIANS));
+    while (zoom > furthest && !fitsOnGlobe(viewAt(zoom))) {
+      zoom -= 0.05;
     }
   }
   return viewAt(clamp(zoom, minZoom, maxZoom));
