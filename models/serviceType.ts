@@ -1,3 +1,4 @@
+import type {Extent} from './geo';
 import type {Viewpoint} from './mapState';
 
 export type MapCentre = Pick<Viewpoint, 'lon' | 'lat' | 'zoom'>;
@@ -20,6 +21,8 @@ export interface ServiceSettings {
   layers?: string[];
   /** Values for the `{s}` of a tile template. */
   subdomains?: string[];
+  /** Where the tiles of a template lie. */
+  extent?: Extent;
   /** Where a 3D model stands. */
   origin?: {lon: number; lat: number; heightM: number};
   scale?: number;

@@ -8,7 +8,7 @@ import {indentation} from './indentation';
 
 interface Props {
   row: SublayerRow;
-  height: number;
+  fontScale: number;
   isTicked: boolean;
   onToggle(name: string): void;
 }
@@ -18,32 +18,34 @@ const PADDING = 12;
 const LETTERS_PER_LINE = 24;
 const MOST_LINES = 5;
 
-const linesFor = (text = ''): number =>
-  Math.min(MOST_LINES, Math.ceil(text.length / LETTERS_PER_LINE));
+/** How many lines the title gets, and the reason why the row is unavailable. */
+const linesOf = ({title, sublayer}: SublayerRow, fontScale: number) => {
+  const [titleLines, reasonLines] = [title, sublayer?.unavailable ?? ''].map(
+    text =>
+      Math.min(
+        MOST_LINES,
+        Math.ceil((text.length * fontScale) / LETTERS_PER_LINE),
+      ),
+  );
+  return [Math.max(titleLines, 2 - reasonLines), reasonLines];
+};
 
 /** Known before it is drawn, so that the list can open at any row. */
-export const rowHeight = (
-  {title, sublayer}: SublayerRow,
-  fontScale: number,
-): number =>
-  PADDING +
-  LINE_HEIGHT *
-    fontScale *
-    Math.max(2, linesFor(title) + linesFor(sublayer?.unavailable));
+export const rowHeight = (row: SublayerRow, fontScale: number): number => {
+  const [titleLines, reasonLines] = linesOf(row, fontScale);
+  return PADDING + LINE_HEIGHT * fontScale * (titleLines + reasonLines);
+};
 
-const SublayerItem = ({
-  row: {title, depth, sublayer},
-  height,
-  isTicked,
-  onToggle,
-}: Props) => {
+const SublayerItem = ({row, fontScale, isTicked, onToggle}: Props) => {
+  const {title, depth, sublayer} = row;
+  const [lines, reasonLines] = linesOf(row, fontScale);
+  const height = rowHeight(row, fontScale);
   const style = [
     layout.row,
     layout.ruled,
     styles.row,
     {height, paddingLeft: PADDING + indentation(depth)},
   ];
-  const lines = Math.max(sublayer?.unavailable ? 1 : 2, linesFor(title));
   if (!sublayer) {
     return (
       <View style={style}>
@@ -75,10 +77,7 @@ const SublayerItem = ({
           {title}
         </AppText>
         {unavailable ? (
-          <AppText
-            size="small"
-            tone="muted"
-            numberOfLines={linesFor(unavailable)}>
+          <AppText size="small" tone="muted" numberOfLines={reasonLines}>
             {unavailable}
           </AppText>
         ) : null}

@@ -42,10 +42,10 @@ const SublayerList = ({rows, ticked, opensAt, onToggle}: Props) => {
       data={rows}
       getItemLayout={(_rows, index) => places[index]}
       onContentSizeChange={open}
-      renderItem={({item, index}) => (
+      renderItem={({item}) => (
         <SublayerItem
           row={item}
-          height={places[index].length}
+          fontScale={fontScale}
           isTicked={Boolean(
             item.sublayer && ticked.includes(item.sublayer.name),
           )}

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {RequestContext} from '../../models/service';
+import {markLongIntegers} from '../attributes/exactNumbers';
 import {fetchText, unexpectedReply} from './request';
 
 /** Servers leave a member out, or send null, where they have nothing to say. */
@@ -22,6 +23,10 @@ export const parseReply = <T>(text: string, shape: z.ZodType<T>): T => {
     throw unexpectedReply(shape.description ?? 'as expected');
   }
 };
+
+/** For a reply with attributes, whose long ids must keep their digits. */
+export const parseFeatures: typeof parseReply = (text, shape) =>
+  parseReply(/\d{16}/.test(text) ? markLongIntegers(text) : text, shape);
 
 export const fetchJson = async <T>(
   url: string,

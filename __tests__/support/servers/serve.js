@@ -59,6 +59,8 @@ const serve = async (answer, tls) => {
       response.writeHead(500).end(String(error));
     }
   });
+  // A slow import between two requests would otherwise meet a closing socket.
+  server.keepAliveTimeout = 0;
   await new Promise(resolve => server.listen(0, '127.0.0.1', resolve));
   return {
     url: `${scheme}://127.0.0.1:${server.address().port}`,

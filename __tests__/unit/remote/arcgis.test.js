@@ -1,4 +1,5 @@
 const {readFileSync} = require('node:fs');
+const {exactJson} = require('../../../services/attributes/exactNumbers');
 const {queryReply} = require('../../../services/remote/arcgis/queryReply');
 const {describeService} = require('../../../services/remote/describeService');
 const {sublayersOfReply} = require('../../../services/remote/sublayersOfReply');
@@ -236,6 +237,15 @@ test('a map service starts at the level where one of its checked layers draws', 
       .content.minZoom;
   // For ArcGIS, level 13 is 1:72,224 and level 17 is 1:4,514.
   expect([await firstLevel('0'), await firstLevel('1')]).toEqual([13, 17]);
+});
+
+test('a long id keeps its digits', () => {
+  const attributes = '{"cell":617700169958293503}';
+  const {features} = queryReply(
+    `{"features": [{"attributes": ${attributes}}]}`,
+    [],
+  );
+  expect(exactJson(features[0].properties)).toBe(attributes);
 });
 
 test('each hole joins the outline round it, whatever their order', () => {

@@ -9,6 +9,8 @@ const {
 const {describeService} = require('../../../services/remote/describeService');
 const {fetchTile} = require('../../../services/remote/fetchTile');
 const {findTileFault} = require('../../../services/remote/findTileFault');
+const {itemResource} = require('../../../services/remote/catalog/itemResource');
+const {openResource} = require('../../../services/remote/openResource');
 const {http} = require('../../../utils/http');
 const {hasGdal, startVectorTiles} = require('../../support/servers/gdal');
 const {isInstalled} = require('../../support/servers/mapServer');
@@ -105,6 +107,21 @@ describe('tiles that start at zoom 9', () => {
       });
     },
   );
+
+  test.each([
+    [[11.5, 48.1, 11.7, 48.2]],
+    [{west: 11.5, south: 48.1, east: 11.7, north: 48.2}],
+  ])("are found in a catalog entry's rectangle %j", async rectangle => {
+    server.answer = munichOnly(GONE);
+    const entry = {url: `${server.url}/{z}/{x}/{y}.png`, rectangle};
+    const {offer} = await openResource(
+      itemResource('url-template-imagery', 'Munich', entry),
+      context,
+    );
+    expect(await offer.toDrafts([], context)).toMatchObject([
+      {extent: [11.5, 48.1, 11.7, 48.2], content: {minZoom: 9}},
+    ]);
+  });
 
   test('are healthy beside their region, and at fault once all have gone', async () => {
     server.answer = munichOnly(GONE);

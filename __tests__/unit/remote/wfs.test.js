@@ -1,3 +1,4 @@
+const {EXACT_MARK} = require('../../../services/attributes/exactNumbers');
 const {
   featureDraft,
   MAX_SERVICE_FEATURES,
@@ -86,7 +87,7 @@ test('nested, repeated, linked and empty values are kept', async () => {
         use: 'a, b',
         kind: 'urn:kind:1',
         note: null,
-        area: 12.5,
+        area: `${EXACT_MARK}12.50`,
         id: '12345678901234567890',
       },
     },

@@ -3,7 +3,7 @@ import type {BBox, Polygon, Position} from 'geojson';
 import {z} from 'zod';
 import {listOf, numbersOf, recordOf} from '../../formats/json/values';
 import type {RawFeature} from '../features/featureDraft';
-import {loose, parseReply} from '../json';
+import {loose, parseFeatures} from '../json';
 import {SPATIAL_REFERENCE, type Description} from './arcgisService';
 
 const MORE = z.object({exceededTransferLimit: loose(z.boolean())});
@@ -92,7 +92,7 @@ const toGeoJson = (geometry: unknown): unknown => {
 
 /** A query's reply in Esri JSON or GeoJSON, with its dates made ISO 8601. */
 export const queryReply = (text: string, fields: Description['fields']) => {
-  const reply = parseReply(text, FEATURE_SET);
+  const reply = parseFeatures(text, FEATURE_SET);
   const dates = fields.filter(({type}) => type === 'esriFieldTypeDate');
   const features = reply.features.map(recordOf).map((feature): RawFeature => {
     const properties = recordOf(feature.attributes ?? feature.properties);

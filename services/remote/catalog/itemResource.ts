@@ -8,6 +8,7 @@ import {
   stringOf,
   type JsonObject,
 } from '../../formats/json/values';
+import {extentOf} from '../../geometry/extent';
 import {isWebAddress} from '../../layers/isRemote';
 import {fileNameFor} from '../fileName';
 import {splitNames} from '../offer';
@@ -82,7 +83,16 @@ const settingsOf = (node: JsonObject): ServiceSettings => {
   const {longitude, latitude, height = 0} = recordOf(node.origin);
   const [lon, lat, heightM] = numbersOf([longitude, latitude, height]);
   const [scale] = numbersOf([node.scale]);
+  const {west, south, east, north} = recordOf(node.rectangle);
+  const extent = extentOf(
+    numbersOf(
+      Array.isArray(node.rectangle)
+        ? node.rectangle
+        : [west, south, east, north],
+    ),
+  );
   return {
+    ...(extent && {extent}),
     ...(layers.length > 0 && {layers}),
     ...(hosts.length > 0 && {subdomains: hosts.map(asText)}),
     ...(Math.abs(lon) <= 180 &&

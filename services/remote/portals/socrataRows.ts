@@ -7,12 +7,12 @@ import {
   stringOf,
   type JsonObject,
 } from '../../formats/json/values';
+import {attributeOf} from '../../formats/numbers';
 import {
   featureDraft,
   type Pager,
   type RawFeature,
 } from '../features/featureDraft';
-import {numberOrText} from '../features/numberOrText';
 import {fetchJson, looseList, looseText, parseReply} from '../json';
 import {eachInTurn} from '../offer';
 import {plainText} from '../../../utils/plainText';
@@ -82,19 +82,18 @@ const rowReader = (columns: Column[]): ((row: JsonObject) => RawFeature) => {
   if (!shape && !location && !(lon && lat)) {
     throw new Error('This dataset has no column of places to put on the map.');
   }
-  return ({[shape]: geometry, ...properties}) => {
+  return row => {
+    const {[shape]: geometry, ...properties} = row;
     for (const name of numbers) {
       const value = properties[name];
       if (typeof value === 'string') {
-        properties[name] = numberOrText(value);
+        properties[name] = attributeOf(value);
       }
     }
     const {longitude, latitude} = recordOf(properties[location]);
     return {
       geometry:
-        geometry ??
-        pointAt(longitude, latitude) ??
-        pointAt(properties[lon], properties[lat]),
+        geometry ?? pointAt(longitude, latitude) ?? pointAt(row[lon], row[lat]),
       properties: Object.fromEntries(
         Object.entries(properties).map(([name, value]) => [
           name,

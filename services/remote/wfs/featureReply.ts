@@ -4,8 +4,8 @@ import {recordOf} from '../../formats/json/values';
 import {assertNesting} from '../../../utils/limits';
 import {childElements, textOf, type Element} from '../../text/xml';
 import type {RawFeature} from '../features/featureDraft';
-import {numberOrText} from '../features/numberOrText';
-import {loose, parseReply} from '../json';
+import {attributeOf as typedValue} from '../../formats/numbers';
+import {loose, parseFeatures} from '../json';
 import {attributeOf, hrefOf} from '../ogc/elements';
 import {parseXmlReply} from '../ogc/openService';
 import {unexpectedReply} from '../request';
@@ -57,7 +57,7 @@ const gmlFeature = (feature: Element): RawFeature => {
   const properties: Attributes = Object.fromEntries(
     Array.from(values, ([name, text]) => [
       name,
-      text ? numberOrText(text) : null,
+      text ? typedValue(text) : null,
     ]),
   );
   return {geometry: gmlGeometry(shapes), properties};
@@ -94,7 +94,7 @@ export const featureReply = (text: string): FeatureReply => {
   if (!/^\s*\{/.test(text)) {
     return gmlReply(text);
   }
-  const reply = parseReply(text, GEOJSON);
+  const reply = parseFeatures(text, GEOJSON);
   return {
     features: reply.features.map(recordOf).map(({geometry, properties}) => ({
       geometry,

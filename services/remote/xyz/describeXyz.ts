@@ -42,7 +42,7 @@ const aboutSource = (source: TileSource, url: string, format: string) =>
   }) satisfies Partial<LayerDraft>;
 
 export const describeXyzRaster: Describe = async (url, context, settings) => {
-  const source = await openTileSource(url, settings.subdomains, context);
+  const source = await openTileSource(url, settings, context);
   const {tiles, maxZoom = USUAL_RASTER_ZOOM} = source;
   const {address, bytes, minZoom} = await locateTiles(source, context);
   if (!isPicture(bytes)) {
@@ -97,7 +97,7 @@ const vectorLayers = async (
 };
 
 export const describeXyzVector: Describe = async (url, context, settings) => {
-  const opened = await openTileSource(url, settings.subdomains, context);
+  const opened = await openTileSource(url, settings, context);
   const source = await withNearbyTileJson(opened, context);
   const sample = await locateTiles(source, context);
   if (isPicture(sample.bytes)) {

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {Extent} from '../../../models/geo';
 import type {RequestContext} from '../../../models/service';
-import type {MapCentre} from '../../../models/serviceType';
+import type {MapCentre, ServiceSettings} from '../../../models/serviceType';
 import {resolveUrl} from '../../../utils/url';
 import {extentOf} from '../../geometry/extent';
 import {fetchJson, loose, looseList, looseText, parseReply} from '../json';
@@ -92,13 +92,13 @@ const fromTileJson = async (
 /** `url` is a template, the address of one tile, or that of a TileJSON. */
 export const openTileSource = async (
   url: string,
-  subdomains: string[] | undefined,
+  {subdomains, extent}: ServiceSettings,
   context: RequestContext,
 ): Promise<TileSource> => {
-  const source =
+  const source: TileSource =
     tileTemplate(url, subdomains) ?? (await fromTileJson(url, context));
   await eachInTurn(approved)(source.tiles.templates, context);
-  return source;
+  return {...source, extent: source.extent ?? extent};
 };
 
 /** Adds what tile servers and cutters usually leave beside vector tiles. */
