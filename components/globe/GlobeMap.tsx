@@ -5,6 +5,7 @@ import {useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectHandles} from '../../redux/selectors/draft';
 import {selectMode} from '../../redux/selectors/mode';
 import {selectScene} from '../../redux/selectors/scene';
+import {useAtlasGrid} from '../basemaps/useAtlasGrid';
 import {layout} from '../common/theme';
 import MapCanvas from '../map/MapCanvas';
 import type {MapCanvasProps} from '../map/mapCanvasProps';
@@ -31,6 +32,7 @@ const GlobeMap = ({presses, touches}: Props) => {
   const checkTiles = useTileChecks();
   useFlights();
   useMapScale();
+  useAtlasGrid();
 
   const follow = (viewpoint: Viewpoint, isByHand: boolean) => {
     if (isByHand) {
