@@ -1,12 +1,15 @@
 import assert from 'node:assert';
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {dependencies} from '../../package.json';
+import {dependencies, devDependencies} from '../../package.json';
 import {ROOT, run} from './run';
 
 const folderOf = (name: string) => path.join(ROOT, 'node_modules', name);
 
-const nativePackages = Object.keys(dependencies).filter(
+const nativePackages = Object.keys({
+  ...dependencies,
+  ...devDependencies,
+}).filter(
   name =>
     name !== 'react-native' &&
     readdirSync(folderOf(name)).some(file => /^android$|\.podspec$/.test(file)),
