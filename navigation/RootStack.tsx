@@ -21,6 +21,7 @@ import MarkersScreen from '../screens/MarkersScreen';
 import MetadataScreen from '../screens/MetadataScreen';
 import PlaceModelScreen from '../screens/PlaceModelScreen';
 import PortalScreen from '../screens/PortalScreen';
+import RenameLayerScreen from '../screens/RenameLayerScreen';
 import SaveMeasurementScreen from '../screens/SaveMeasurementScreen';
 import SearchScreen from '../screens/SearchScreen';
 import ShareScreen from '../screens/ShareScreen';
@@ -59,6 +60,7 @@ const RootStack = () => (
         options={{headerShown: false}}
       />
       <Stack.Screen name={Route.Layers} component={LayersScreen} />
+      <Stack.Screen name={Route.RenameLayer} component={RenameLayerScreen} />
       <Stack.Screen name={Route.AddData} component={AddDataScreen} />
       <Stack.Screen name={Route.CsvMapping} component={CsvMappingScreen} />
       <Stack.Screen name={Route.Sublayers} component={SublayersScreen} />
