@@ -1,4 +1,4 @@
-import type {Geometry} from 'geojson';
+import type {Geometry, Position} from 'geojson';
 import type {LonLat} from '../../models/geo';
 import type {Attributes} from '../../models/layerDraft';
 import type {Appearance, TimeSpan} from '../../models/time';
@@ -45,12 +45,18 @@ const reachesSpace = (geometry: Geometry): boolean =>
     : geometry.type === 'LineString' &&
       geometry.coordinates.some(position => position[2] > EDGE_OF_SPACE_M);
 
+/** To a centimetre and with no height, which halves the text of a computed position. */
+const brief = (position: Position): LonLat => [
+  Math.round(position[0] * 1e7) / 1e7,
+  Math.round(position[1] * 1e7) / 1e7,
+];
+
 /** An orbit crosses 180° time and again. */
 const drawnGeometry = ({geometry, isPath}: Appearance): Geometry =>
   isPath && geometry.type === 'LineString'
     ? {
         type: 'MultiLineString',
-        coordinates: cutLine(geometry.coordinates as LonLat[]),
+        coordinates: cutLine(geometry.coordinates.map(brief)),
       }
     : geometry;
 

@@ -47,7 +47,7 @@ export const featureEntry = (
   content: FeatureContent,
   fileUrls: Record<string, string>,
   timeWindow: TimeSpan | null,
-  is3d = false,
+  is3d: boolean,
 ): SceneEntry => {
   const id = `${layer.id}-${layer.revision}`;
   const shown = timeFilters(layer, content, timeWindow, is3d);

@@ -25,10 +25,12 @@ const LINE_GRAPHICS = ['polyline', 'corridor', 'wall', 'polylineVolume'];
 export const recordsOf = (property: unknown): JsonObject[] =>
   asList(property).map(recordOf);
 
+const graphicsOf = (entity: JsonObject, names: string[]): JsonObject[] =>
+  names.filter(name => entity[name]).flatMap(name => recordsOf(entity[name]));
+
 export const referencesOf = (entity: JsonObject): unknown[] => [
   ...recordsOf(entity.position).flatMap(({reference}) => reference ?? []),
-  ...[...LINE_GRAPHICS, 'polygon']
-    .flatMap(name => recordsOf(entity[name]))
+  ...graphicsOf(entity, [...LINE_GRAPHICS, 'polygon'])
     .flatMap(({positions}) => recordsOf(positions))
     .flatMap(({references}) => listOf(references)),
 ];
@@ -118,13 +120,11 @@ export const shapesOf = (entity: JsonObject, resolve: Resolver): Shape[] => {
     names: string[],
     read: (graphic: JsonObject) => Timed<Geometry>[],
   ): Shape[] =>
-    names
-      .flatMap(name => recordsOf(entity[name]))
-      .map(graphic => ({
-        pieces: read(graphic),
-        shown: partsWithin(shownSpans(graphic.show), spanOf(graphic.interval)),
-      }));
-  const [marker] = POINT_GRAPHICS.flatMap(name => recordsOf(entity[name])).sort(
+    graphicsOf(entity, names).map(graphic => ({
+      pieces: read(graphic),
+      shown: partsWithin(shownSpans(graphic.show), spanOf(graphic.interval)),
+    }));
+  const [marker] = graphicsOf(entity, POINT_GRAPHICS).sort(
     (a, b) => Number(a.show === false) - Number(b.show === false),
   );
   const track = positionOf(entity, resolve);
