@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectNeedsAtlasHint} from '../../redux/selectors/basemap';
 import {settingsChanged} from '../../redux/slices/settingsSlice';
@@ -8,10 +8,14 @@ import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import {colors, layout, pressable} from '../common/theme';
 
+/** On a phone held sideways it would cover what is left of the map. */
+const LEAST_HEIGHT = 480;
+
 const AtlasHint = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  return useAppSelector(selectNeedsAtlasHint) ? (
+  const hasRoom = useWindowDimensions().height >= LEAST_HEIGHT;
+  return useAppSelector(selectNeedsAtlasHint) && hasRoom ? (
     <View style={[layout.bar, layout.raised, styles.card]}>
       <Pressable
         role="button"
@@ -22,7 +26,7 @@ const AtlasHint = () => {
           Streets and imagery need a tile address, a tile file or a Mapbox
           token.{' '}
           <AppText size="small" weight="medium" tone="tealText" isCompact>
-            Set up
+            Set&nbsp;up
           </AppText>
         </AppText>
       </Pressable>

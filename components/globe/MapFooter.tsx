@@ -5,7 +5,6 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {settingsChanged} from '../../redux/slices/settingsSlice';
 import {formatLatLon, formatUtm} from '../../services/coordinates/format';
 import Credits from '../basemaps/Credits';
-import {useAtlasGrid} from '../basemaps/useAtlasGrid';
 import AppText from '../common/AppText';
 import {colors, layout, pressable} from '../common/theme';
 import ScaleBar from './ScaleBar';
@@ -19,7 +18,6 @@ const MapFooter = () => {
   const readout = useLivePart(camera.viewpoint, ({lon, lat}) =>
     (isUtm ? formatUtm : formatLatLon)([lon, lat]),
   );
-  useAtlasGrid();
   return (
     <View style={[layout.passThrough, styles.footer]}>
       <View style={[layout.passThrough, styles.row]}>

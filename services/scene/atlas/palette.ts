@@ -15,7 +15,7 @@ export const INK = {
   provinceText: '#6A6F88',
   cityText: '#2A3254',
   townText: '#565461',
-  halo: 'rgba(247, 248, 245, 0.75)',
+  halo: 'rgba(247, 248, 245, 0.9)',
   grid: '#028391',
 };
 

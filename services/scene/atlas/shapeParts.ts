@@ -6,7 +6,7 @@ type Fade = [from: number, to: number];
 
 /** Natural Earth can be a kilometre out, and a coast half of that. Both go before it shows. */
 const LINES_GO: Fade = [11, 12.3];
-const WATER_GOES: Fade = [13, 15];
+const WATER_GOES: Fade = [12.5, 14.6];
 
 const fading = (
   type: 'fill' | 'line',
