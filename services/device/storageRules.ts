@@ -6,7 +6,7 @@ const COPY_CHUNK_BYTES = 512 * 1024;
 // As SQLite, Android, iOS and browsers word it. In a browser, SQLite reports a
 // spent quota as an I/O error.
 const DISK_FULL =
-  /disk is full|ENOSPC|no space left|enough space|out of space|quota|SQLITE_IOERR/i;
+  /(disk|storage) is full|ENOSPC|no space left|enough space|out of space|quota|SQLITE_IOERR/i;
 
 export const staysInside = (path: string): boolean =>
   !path.includes('\0') &&

@@ -1,7 +1,30 @@
 import type {SqlDatabase} from '../../models/sql';
 import {listFolder, removePath} from '../device/files';
+import {isFullDisk} from '../device/storageRules';
 import {layerTable, readLayerFolders} from '../storage/tables';
 import {LAYERS_FOLDER} from './layerFiles';
+
+const FIRST_STEP_ROWS = 4096;
+
+/** In steps that fit the journal's room. Start-up finishes a layer left `loading`. */
+const dropFeatures = async (db: SqlDatabase, id: string): Promise<void> => {
+  const write = async (sql: string, ...values: number[]) => {
+    // Lets a phone's write-ahead log start again from its beginning.
+    await db.all('PRAGMA wal_checkpoint').catch(() => {});
+    await db.write([{sql, rows: [[id, ...values]]}]);
+  };
+  const last = 'SELECT rowid FROM features WHERE layerId = ? ORDER BY featureId DESC LIMIT ?';
+  await write("UPDATE layers SET status = 'loading' WHERE id = ?");
+  let step = FIRST_STEP_ROWS;
+  while ((await db.all(last, [id, 1])).length > 0) {
+    await write(`DELETE FROM features WHERE rowid IN (${last})`, step).catch(error => {
+      if (step === 1) {
+        throw error;
+      }
+      step /= 2;
+    });
+  }
+};
 
 /**
  * Also removes any other folder that no layer uses, whatever left it there.
@@ -17,5 +40,23 @@ export const deleteLayers = async (
     name => !kept.some(({folder}) => folder === name),
   );
   await Promise.all(unused.map(name => removePath(`${LAYERS_FOLDER}/${name}`)));
-  await db.write([layerTable.remove(ids)]);
+  const removeRows = () => db.write([layerTable.remove(ids)]);
+  await removeRows().catch(async error => {
+    if (!isFullDisk(error)) {
+      throw error;
+    }
+    for (const id of ids) {
+      await dropFeatures(db, id);
+    }
+    await removeRows();
+  });
+};
+
+/** Frees room and loses nothing, since these files are made again from the database. */
+export const deleteDrawnFiles = async (): Promise<void> => {
+  for (const folder of await listFolder(LAYERS_FOLDER)) {
+    const path = `${LAYERS_FOLDER}/${folder}`;
+    const drawn = (await listFolder(path)).filter(name => /^drawn-\d+\.geojson$/.test(name));
+    await Promise.all(drawn.map(name => removePath(`${path}/${name}`)));
+  }
 };

@@ -29,7 +29,7 @@ describe('the patches hold', () => {
   test('each is for the installed version', () => {
     const patched = fs
       .readdirSync(path.join(root, 'patches'))
-      .map(file => path.parse(file).name.split('+'));
+      .map(file => path.parse(file).name.replace(/^(@.+?)\+/, '$1/').split('+'));
     expect(dependencies).toMatchObject(Object.fromEntries(patched));
   });
 

@@ -1,13 +1,12 @@
 import initSqlite, {
   type Database,
-  type SAHPoolUtil,
   type Sqlite3Static,
 } from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
 import type {SqlStatement, SqlValue} from '../../../models/sql';
-import {messageOf} from '../../../utils/errors';
 import {installBlobVfs} from './blobVfs.web';
 import {runRows} from './runRows.web';
+import {openInBrowserStorage} from './storedDatabase.web';
 import {claimStorage} from './tabLock.web';
 
 // The other storage back ends would each start a worker of their own.
@@ -49,43 +48,13 @@ const withoutBigInts = (row: Record<string, unknown>) => {
   return row;
 };
 
-const POOL_OPTIONS = {
-  directory: 'database',
-  initialCapacity: 3,
-  forceReinitIfPreviouslyFailed: true,
-  // Otherwise a failed start deletes the database.
-  preserveOnInitFailure: true,
-};
-
-/** The page before a reload may give up its lock a moment before its files. */
-const installPool = async (triesLeft = 20): Promise<SAHPoolUtil> => {
-  await engine;
-  try {
-    return await sqlite.installOpfsSAHPoolVfs(POOL_OPTIONS);
-  } catch (error) {
-    if (triesLeft === 0) {
-      throw new Error(
-        `The browser did not open FieldGlobe's storage, as happens in a private window: ${messageOf(error)}`,
-      );
-    }
-    await new Promise(resolve => setTimeout(resolve, 150));
-    return installPool(triesLeft - 1);
-  }
-};
-
 const api = {
   openInMemory: async () =>
     register(new (await engine).oo1.DB(), ['foreign_keys = ON']),
 
   openPersistent: async () => {
     await claimStorage();
-    const pool = await installPool();
-    return register(new pool.OpfsSAHPoolDb('/fieldglobe.sqlite'), [
-      // Each write to OPFS is slow, whatever its size.
-      'page_size = 32768',
-      // With no shared memory, WAL needs the exclusive lock.
-      'locking_mode = EXCLUSIVE',
-      'journal_mode = WAL',
+    return register(await openInBrowserStorage(await engine), [
       'synchronous = NORMAL',
       'temp_store = MEMORY',
       'foreign_keys = ON',
