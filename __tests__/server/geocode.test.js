@@ -58,6 +58,7 @@ test.each([
   ['München, Bayern', 'Munich, Bavaria, Germany'],
   ['Canterbury, Kent', 'Canterbury, England, United Kingdom'],
   ['53100 Siena, Toscana', 'Siena, Tuscany, Italy'],
+  ['Newport', 'Newport, Wales, United Kingdom'],
   ['Scotland', 'Scotland, United Kingdom'],
   ['02110-1234', '02110-1234'],
 ])('%j finds %s first', async (query, name) => {

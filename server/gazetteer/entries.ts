@@ -114,12 +114,10 @@ const fullName = (entry: Entry): string => {
   if (country && 'towns' in entry && hasNamesake(entry, entry)) {
     return `${entry.name} (region), ${country.name}`;
   }
-  return [
-    entry,
-    hasNamesake(province, entry) && district,
-    province?.keys[0] !== keyOf(entry) && province,
-    country,
-  ]
+  const within = [hasNamesake(province, entry) && district, province].filter(
+    region => region && region.keys[0] !== keyOf(entry),
+  );
+  return [entry, ...within, country]
     .flatMap(part => (part ? part.name : []))
     .join(', ');
 };

@@ -13,16 +13,19 @@ const dropFeatures = async (db: SqlDatabase, id: string): Promise<void> => {
     await db.all('PRAGMA wal_checkpoint').catch(() => {});
     await db.write([{sql, rows: [[id, ...values]]}]);
   };
-  const last = 'SELECT rowid FROM features WHERE layerId = ? ORDER BY featureId DESC LIMIT ?';
+  const last =
+    'SELECT rowid FROM features WHERE layerId = ? ORDER BY featureId DESC LIMIT ?';
   await write("UPDATE layers SET status = 'loading' WHERE id = ?");
   let step = FIRST_STEP_ROWS;
   while ((await db.all(last, [id, 1])).length > 0) {
-    await write(`DELETE FROM features WHERE rowid IN (${last})`, step).catch(error => {
-      if (step === 1) {
-        throw error;
-      }
-      step /= 2;
-    });
+    await write(`DELETE FROM features WHERE rowid IN (${last})`, step).catch(
+      error => {
+        if (step === 1) {
+          throw error;
+        }
+        step /= 2;
+      },
+    );
   }
 };
 
@@ -56,7 +59,9 @@ export const deleteLayers = async (
 export const deleteDrawnFiles = async (): Promise<void> => {
   for (const folder of await listFolder(LAYERS_FOLDER)) {
     const path = `${LAYERS_FOLDER}/${folder}`;
-    const drawn = (await listFolder(path)).filter(name => /^drawn-\d+\.geojson$/.test(name));
+    const drawn = (await listFolder(path)).filter(name =>
+      /^drawn-\d+\.geojson$/.test(name),
+    );
     await Promise.all(drawn.map(name => removePath(`${path}/${name}`)));
   }
 };

@@ -27,9 +27,12 @@ const libraryFiles = (folder, pattern) =>
 
 describe('the patches hold', () => {
   test('each is for the installed version', () => {
-    const patched = fs
-      .readdirSync(path.join(root, 'patches'))
-      .map(file => path.parse(file).name.replace(/^(@.+?)\+/, '$1/').split('+'));
+    const patched = fs.readdirSync(path.join(root, 'patches')).map(file =>
+      path
+        .parse(file)
+        .name.replace(/^(@.+?)\+/, '$1/')
+        .split('+'),
+    );
     expect(dependencies).toMatchObject(Object.fromEntries(patched));
   });
 

@@ -1,4 +1,8 @@
-import type {Database, SAHPoolUtil, Sqlite3Static} from '@sqlite.org/sqlite-wasm';
+import type {
+  Database,
+  SAHPoolUtil,
+  Sqlite3Static,
+} from '@sqlite.org/sqlite-wasm';
 import {messageOf} from '../../../utils/errors';
 import {isFullDisk} from '../storageRules';
 
@@ -14,7 +18,10 @@ const POOL_OPTIONS = {
 };
 
 /** The page before a reload may give up its lock a moment before its files. */
-const installPool = async (sqlite: Sqlite3Static, triesLeft = 20): Promise<SAHPoolUtil> => {
+const installPool = async (
+  sqlite: Sqlite3Static,
+  triesLeft = 20,
+): Promise<SAHPoolUtil> => {
   try {
     return await sqlite.installOpfsSAHPoolVfs(POOL_OPTIONS);
   } catch (error) {
@@ -45,7 +52,9 @@ const reserveJournal = (db: Database, isReserved: boolean): void => {
   }
 };
 
-export const openInBrowserStorage = async (sqlite: Sqlite3Static): Promise<Database> => {
+export const openInBrowserStorage = async (
+  sqlite: Sqlite3Static,
+): Promise<Database> => {
   const pool = await installPool(sqlite);
   const isReserved = pool.getFileNames().includes(`${PATH}-journal`);
   const db = new pool.OpfsSAHPoolDb(PATH);
