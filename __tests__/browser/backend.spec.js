@@ -33,6 +33,23 @@ test('a search result flies there and offers a marker, which can be edited and d
   await expect(app.text('No markers yet')).toBeVisible();
 });
 
+test('a result stays pinned and named, even Antarctica on the flat map', async ({
+  app,
+}) => {
+  await app.radio('2D').click();
+  await app.press('Search places or coordinates');
+  await app.field('Place or coordinates').fill('Antarctica');
+  await app.text(/^Antarctica$/).click();
+  await app.choose('Close');
+  await expect(app.map.readout).toHaveText(/^-7\d\./);
+  expect(await app.map.colorAt(195, 422)).toBe('#c4161c');
+  await expect(app.button('Search places or coordinates')).toHaveText(
+    'Antarctica',
+  );
+  await app.press('Remove the pin');
+  await expect.poll(() => app.map.colorAt(195, 422)).not.toBe('#c4161c');
+});
+
 test('a bad position is explained, old results go, a late reply replaces no newer one, and offline the text is kept', async ({
   app,
   page,

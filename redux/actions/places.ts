@@ -2,9 +2,10 @@ import type {Place} from '../../models/backend';
 import type {LonLat} from '../../models/geo';
 import {formatLatLon} from '../../services/coordinates/format';
 import {positionIn} from '../../services/coordinates/parse';
-import {flightRequested} from '../slices/mapSlice';
+import {selectReadableZoom} from '../selectors/basemap';
+import {flightRequested, type Flight} from '../slices/mapSlice';
 import {placePinned} from '../slices/markersSlice';
-import type {AsyncThunk} from '../store/createStore';
+import type {AsyncThunk, RootState} from '../store/createStore';
 import {dropMarker} from './markers';
 import {confirm, copy, showMenu} from './notices';
 import {requireConnection, runTask} from './tasks';
@@ -42,11 +43,25 @@ const offerMarker =
     return isWanted;
   };
 
+/** From further out, a flat map fills the screen and so stays on the equator. */
+const FLAT_POLAR_ZOOM = 2.5;
+
+const flightTo = ({bbox}: Place, state: RootState): Flight => {
+  const width = bbox[2] - bbox[0];
+  const isFlat = state.map.view.mode === '2d';
+  return {
+    extent: bbox,
+    minZoom: isFlat && width === 360 ? FLAT_POLAR_ZOOM : undefined,
+    // Typed coordinates mean the very spot, however little the basemap shows.
+    maxZoom: width > 0 ? selectReadableZoom(state) : undefined,
+  };
+};
+
 export const goToPlace =
   (place: Place): AsyncThunk =>
-  async dispatch => {
+  async (dispatch, getState) => {
     dispatch(placePinned(place));
-    dispatch(flightRequested({extent: place.bbox}));
+    dispatch(flightRequested(flightTo(place, getState())));
     if (await dispatch(offerMarker([place.lon, place.lat], place.name))) {
       dispatch(placePinned(null));
     }

@@ -58,7 +58,9 @@ export const regionPlace = (
         );
   const [[west, south], [east, north]] = geoBounds(shape);
   const margin = outlines.length > 0 ? 0 : MARGIN_DEGREES;
-  return placeIn(name, centre, [
+  // A flat map has no room at the pole, where Antarctica has its centroid.
+  const pin: LonLat = east - west === 360 ? [0, (south + north) / 2] : centre;
+  return placeIn(name, pin, [
     west - margin,
     south - margin,
     east + margin + (east < west ? 360 : 0),
