@@ -25,6 +25,8 @@ const createCamera = (start: Viewpoint) => {
     pointer: createLiveValue<MapPress | null>(null),
     /** Null until the map is ready. */
     map: createLiveValue<MapHandle | null>(null),
+    /** Whether the main map, and a swipe's second, have all their tiles. */
+    isDrawn: {left: createLiveValue(true), right: createLiveValue(true)},
     mapSize,
     centre: (): MapPress => {
       const {lon, lat} = viewpoint.get();

@@ -58,6 +58,7 @@ const GlobeMap = ({presses, touches}: Props) => {
           onReady={camera.map.set}
           onMove={follow}
           onRest={rememberCamera}
+          onDrawn={camera.isDrawn.left.set}
           onTileError={checkTiles}
         />
       )}

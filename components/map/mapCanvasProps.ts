@@ -39,6 +39,8 @@ export interface MapCanvasProps {
   onReady(map: MapHandle): void;
   onMove?(viewpoint: Viewpoint, isByHand: boolean): void;
   onRest?(): void;
+  /** False once there is more to draw, and true when every tile has come or failed. */
+  onDrawn?(isDrawn: boolean): void;
   onTap?(press: MapPress): void;
   onLongPress?(press: MapPress): void;
   onTileError?(): void;

@@ -66,7 +66,14 @@ export const watchMap = (map: MapLibre, props: () => MapCanvasProps): void => {
   });
   map.on('movestart', () => markBusy(map, true));
   map.on('moveend', () => props().onRest?.());
-  map.on('idle', () => markBusy(map, map.getLayersOrder().length === 0));
+  map.on('dataloading', () => props().onDrawn?.(false));
+  map.on('idle', () => {
+    const hasScene = map.getLayersOrder().length > 0;
+    markBusy(map, !hasScene);
+    props().onDrawn?.(hasScene);
+  });
+  // After a refused tile nothing else would lead to 'idle'.
+  map.on('error', () => map.triggerRepaint());
   map.on('error', event =>
     'sourceId' in event ? props().onTileError?.() : console.error(event.error),
   );
