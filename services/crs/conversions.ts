@@ -33,11 +33,11 @@ const covers = (
   (lon - west + margin + 720) % 360 <=
     east - west + (east < west ? 360 : 0) + 2 * margin;
 
-export const knownConversion = (
-  {projection, ellipsoid, shifts}: KnownSystem,
+const withShifts = (
+  grid: Conversion,
+  {ellipsoid, shifts}: KnownSystem,
   onUnshifted: () => void,
 ): Conversion => {
-  const grid = unproject(`${ellipsoid} ${projection}`);
   const helmerts: Record<string, Conversion> = {};
 
   /** As PROJ does, takes the most accurate shift that covers the point. */
@@ -62,15 +62,28 @@ export const knownConversion = (
   };
 };
 
+export const knownConversion = (
+  system: KnownSystem,
+  onUnshifted: () => void,
+): Conversion =>
+  withShifts(
+    unproject(`${system.ellipsoid} ${system.projection}`),
+    system,
+    onUnshifted,
+  );
+
+/** GDAL writes no shift into WKT, so that of its `base` system serves. */
 export const wktConversion = (
   wkt: string,
+  base: KnownSystem | undefined,
   onUnshifted: () => void,
 ): Conversion => {
-  if (
-    !('datum_params' in new proj4.Proj(wkt).datum) &&
-    !MODERN_ELLIPSOID.test(wkt)
-  ) {
+  const grid = unproject(wkt);
+  if ('datum_params' in new proj4.Proj(wkt).datum) {
+    return grid;
+  }
+  if (!base && !MODERN_ELLIPSOID.test(wkt)) {
     onUnshifted();
   }
-  return unproject(wkt);
+  return base ? withShifts(grid, base, onUnshifted) : grid;
 };

@@ -32,3 +32,11 @@ export const crsCode = (crs: string): number | null => {
 
 export const isWebMercator = (crs: string): boolean =>
   crsCode(crs) === WEB_MERCATOR;
+
+/** The code of the geographic system that WKT is built on; it follows the angular unit. */
+export const baseCodeOf = (wkt: string): number =>
+  Number(
+    /"91\d\d"\]\](?:,\s*AXIS\[[^\]]*\])*,\s*AUTHORITY\["EPSG",\s*"(\d+)"/.exec(
+      wkt,
+    )?.[1],
+  );

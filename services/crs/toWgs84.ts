@@ -1,6 +1,6 @@
 import type {Position} from 'geojson';
 import type {Conversion} from './conversions';
-import {crsCode, isWkt, WGS84} from './crsCode';
+import {baseCodeOf, crsCode, isWkt, WGS84} from './crsCode';
 import {knownSystem} from './crsTable';
 
 type Converter = (position: Position) => Position;
@@ -18,8 +18,9 @@ const conversionOf = async (
   const onUnshifted = () => notes.includes(note) || notes.push(note);
   const {knownConversion, wktConversion} = await import('./conversions');
   if (isWkt(crs)) {
+    const base = await knownSystem(baseCodeOf(crs));
     try {
-      return wktConversion(crs, onUnshifted);
+      return wktConversion(crs, base, onUnshifted);
     } catch {
       throw new Error(unknown);
     }

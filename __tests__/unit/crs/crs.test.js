@@ -152,3 +152,16 @@ test.each([
     expect.stringContaining(`No datum shift from ${name} `),
   ]);
 });
+
+test("shifts the datum of GDAL's WKT for a compound system", async () => {
+  const convert =
+    await toWgs84(`COMPD_CS["Cape / UTM zone 35S + EGM96 height",PROJCS["Cape / UTM zone 35S",GEOGCS["Cape",
+    DATUM["Cape",SPHEROID["Clarke 1880 (Arc)",6378249.145,293.4663077,AUTHORITY["EPSG","7013"]],AUTHORITY["EPSG","6222"]],
+    PRIMEM["Greenwich",0,AUTHORITY["EPSG","8901"]],UNIT["degree",0.0174532925199433,AUTHORITY["EPSG","9122"]],AUTHORITY["EPSG","4222"]],
+    PROJECTION["Transverse_Mercator"],PARAMETER["latitude_of_origin",0],PARAMETER["central_meridian",27],PARAMETER["scale_factor",0.9996],
+    PARAMETER["false_easting",500000],PARAMETER["false_northing",10000000],UNIT["metre",1,AUTHORITY["EPSG","9001"]],AXIS["Easting",EAST],AXIS["Northing",NORTH],AUTHORITY["EPSG","22235"]],
+    VERT_CS["EGM96 height",VERT_DATUM["EGM96 geoid",2005,AUTHORITY["EPSG","5171"]],UNIT["metre",1,AUTHORITY["EPSG","9001"]],AXIS["Gravity-related height",UP],AUTHORITY["EPSG","5773"]]]`);
+  expect(
+    metresBetween(convert([604941.4, 7102039.09]), [28.05, -26.2]),
+  ).toBeLessThan(1);
+});
