@@ -13,6 +13,8 @@ const importOrder = [
 // A service may import only those after it, so no two import each other.
 const serviceOrder = [
   'share',
+  'plan',
+  'page',
   'scene',
   'tiles',
   'remote',
@@ -21,6 +23,7 @@ const serviceOrder = [
   'charts',
   'storage',
   'formats',
+  'plots',
   'measure',
   'attributes',
   'text',

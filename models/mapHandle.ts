@@ -18,12 +18,20 @@ export interface MapPress {
   point: ScreenPoint;
 }
 
-/** The view as it was when the user chose Export. */
+/** A map as it goes on a page. */
 export interface MapPicture {
   size: Size;
   /** Metres per point at the centre. */
   scale: number;
   /** Bottom first. Each shows from `from`, a share of the width, to the right edge. */
   images: {uri: string; from: number}[];
+  heading: number;
+  /** The divider, as a share of the width, and what lies left and right of it. */
+  swipe?: {at: number; names: string[]};
   credits: string;
+  hasLogo: boolean;
+  /** What should be on the map, and did not load. */
+  missing: string[];
+  /** Milliseconds since 1970. */
+  time: number;
 }

@@ -20,6 +20,7 @@ import LayersScreen from '../screens/LayersScreen';
 import MarkersScreen from '../screens/MarkersScreen';
 import MetadataScreen from '../screens/MetadataScreen';
 import PlaceModelScreen from '../screens/PlaceModelScreen';
+import PlanScreen from '../screens/PlanScreen';
 import PortalScreen from '../screens/PortalScreen';
 import RenameLayerScreen from '../screens/RenameLayerScreen';
 import SaveMeasurementScreen from '../screens/SaveMeasurementScreen';
@@ -83,6 +84,7 @@ const RootStack = () => (
       <Stack.Screen name={Route.Markers} component={MarkersScreen} />
       <Stack.Screen name={Route.EditMarker} component={EditMarkerScreen} />
       <Stack.Screen name={Route.Export} component={ExportScreen} />
+      <Stack.Screen name={Route.Plan} component={PlanScreen} />
       <Stack.Screen name={Route.Share} component={ShareScreen} />
     </Stack.Navigator>
   </NavigationContainer>

@@ -34,5 +34,6 @@ export const HEADINGS: Record<Exclude<Route, Route.Globe>, Heading> = {
   [Route.Markers]: ['pin', 'Markers', 'Places that you have marked'],
   [Route.EditMarker]: ['edit', 'Edit marker', 'Give it a name and a note'],
   [Route.Export]: ['export', 'Export', 'This view as a PNG or PDF page'],
+  [Route.Plan]: ['export', 'Plan', 'A map and a table, as a PDF'],
   [Route.Share]: ['share', 'Share', 'A link to this view, and embed code'],
 };

@@ -1,4 +1,5 @@
 import type {Portal} from '../models/catalog';
+import type {Plot} from '../models/plot';
 
 export enum Route {
   Globe = 'Globe',
@@ -20,6 +21,7 @@ export enum Route {
   Markers = 'Markers',
   EditMarker = 'EditMarker',
   Export = 'Export',
+  Plan = 'Plan',
   Share = 'Share',
 }
 
@@ -43,6 +45,7 @@ export type RouteParams = {
   Markers: undefined;
   EditMarker: {markerId: string};
   Export: undefined;
+  Plan: {title: string; plots: Plot[]};
   Share: undefined;
 };
 

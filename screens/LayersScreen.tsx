@@ -7,15 +7,18 @@ import Page from '../components/common/Page';
 import {layout} from '../components/common/theme';
 import {usePagePadding} from '../components/common/usePagePadding';
 import LayerCard from '../components/layers/LayerCard';
+import TotalsCard from '../components/plan/TotalsCard';
 import {reorderLayers} from '../redux/actions/layers';
 import {useAppDispatch, useAppSelector} from '../redux/hooks/storeHooks';
 import {selectLayers} from '../redux/selectors/layers';
+import {selectVisiblePlots} from '../redux/selectors/measurements';
 
 const LayersScreen = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const padding = usePagePadding();
   const layers = useAppSelector(selectLayers);
+  const plots = useAppSelector(selectVisiblePlots);
   const topFirst = useMemo(() => [...layers].reverse(), [layers]);
   const addData = (
     <AppButton
@@ -43,6 +46,9 @@ const LayersScreen = () => {
       onDragEnd={({data}) => dispatch(reorderLayers([...data].reverse()))}
       // Leaves scrolling and the sliders alone until a row is really dragged.
       activationDistance={12}
+      ListHeaderComponent={
+        plots.length > 1 ? <TotalsCard plots={plots} /> : null
+      }
       ListFooterComponent={addData}
       containerStyle={layout.fill}
       contentContainerStyle={padding}

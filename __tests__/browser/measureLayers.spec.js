@@ -29,13 +29,13 @@ test('a saved measurement is reopened, saved over, copied and shared', async ({
   await extendAndSave('0, 3', 'Save as a copy');
   await expect(app.layers).toHaveText([/^Fence copy334 km/, /^Fence222\.6 km/]);
 
-  await app.layerMenu('Fence', 'Share as a file');
+  await app.layerMenu('Fence', 'Share as a plan or file');
   const geoJson = await app.download(() => app.choose('GeoJSON'));
   expect(JSON.parse(geoJson.bytes).features[0].properties).toEqual({
     name: 'Fence',
     length_m: 222638.982,
   });
-  await app.layerMenu('Fence', 'Share as a file');
+  await app.layerMenu('Fence', 'Share as a plan or file');
   const csv = await app.download(() => app.choose('CSV'));
   expect(String(csv.bytes)).toContain(
     'Fence,2,0.000000000,1.000000000,3,111319.491,90,222638.982',

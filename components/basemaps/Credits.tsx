@@ -1,11 +1,12 @@
 import {Fragment} from 'react';
 import {Linking, Platform, StyleSheet, Text, View} from 'react-native';
-import MapboxLogo from '../../assets/thumbnails/mapbox-logo.svg';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectBasemap} from '../../redux/selectors/layers';
 import {selectCredits} from '../../redux/selectors/scene';
+import {MAPBOX_LOGO} from '../../services/page/mapboxLogo';
 import AppText from '../common/AppText';
 import {colors, layout} from '../common/theme';
+import PageView from '../page/PageView';
 
 /** Whose data the map shows. On a phone the map draws Mapbox's logo itself. */
 const Credits = () => {
@@ -15,7 +16,7 @@ const Credits = () => {
     <View style={[layout.row, layout.passThrough, styles.row]}>
       {isMapbox && Platform.OS === 'web' && (
         <View role="img" aria-label="Mapbox">
-          <MapboxLogo />
+          <PageView page={MAPBOX_LOGO} />
         </View>
       )}
       <View style={[!isMapbox && layout.untouchable, styles.chip]}>

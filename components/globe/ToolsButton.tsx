@@ -3,7 +3,7 @@ import {showMenu} from '../../redux/actions/notices';
 import {startSwipe} from '../../redux/actions/swipe';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import IconButton from '../common/IconButton';
-import {useMapPicture} from '../export/useMapPicture';
+import {useMapPicture} from '../page/useMapPicture';
 
 interface Props {
   caption?: string;

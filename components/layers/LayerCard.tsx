@@ -6,8 +6,7 @@ import AppSlider from '../common/AppSlider';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
-import {GUTTER, colors, layout} from '../common/theme';
-import LayerRemarks from './LayerRemarks';
+import {colors, layout} from '../common/theme';
 import LayerTitle from './LayerTitle';
 import Legend from './Legend';
 import {useLayerMenu} from './useLayerMenu';
@@ -48,45 +47,49 @@ const LayerCard = ({layer, isLifted, onGrab}: Props) => {
             )
           }
         />
-        <LayerTitle layer={layer} />
-        <IconButton
-          icon={visible ? 'shown' : 'hidden'}
-          label={`Show ${name}`}
-          isOn={visible}
-          onPress={() => dispatch(changeLayers({id, visible: !visible}))}
-        />
-        <IconButton icon="more" label={`Menu for ${name}`} onPress={showMenu} />
-      </View>
-      <View style={styles.body}>
-        <LayerRemarks layer={layer} />
-        {style.legend.length > 0 && <Legend items={style.legend} />}
-        <View style={layout.row}>
-          <AppText size="small" tone="muted">
-            Opacity
-          </AppText>
-          <AppSlider
-            label={`Opacity of ${name}`}
-            value={percent}
-            maximumValue={100}
-            step={5}
-            onSlidingComplete={value =>
-              dispatch(changeLayers({id, opacity: value / 100}))
-            }
-          />
-          <AppText size="small" weight="bold" style={styles.percent}>
-            {percent}%
-          </AppText>
+        <View style={layout.fill}>
+          <LayerTitle layer={layer} />
+          <View style={layout.bar}>
+            <AppText size="caption" tone="muted" style={styles.opacity}>
+              Opacity {percent}%
+            </AppText>
+            <AppSlider
+              label={`Opacity of ${name}`}
+              value={percent}
+              maximumValue={100}
+              step={5}
+              onSlidingComplete={value =>
+                dispatch(changeLayers({id, opacity: value / 100}))
+              }
+            />
+            <IconButton
+              icon={visible ? 'shown' : 'hidden'}
+              label={`Show ${name}`}
+              isOn={visible}
+              onPress={() => dispatch(changeLayers({id, visible: !visible}))}
+            />
+            <IconButton
+              icon="more"
+              label={`Menu for ${name}`}
+              onPress={showMenu}
+            />
+          </View>
         </View>
       </View>
+      {style.legend.length > 0 && (
+        <View style={styles.legend}>
+          <Legend items={style.legend} />
+        </View>
+      )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {marginBottom: GUTTER},
+  card: {marginBottom: 6, paddingVertical: 0, paddingLeft: 0},
   lifted: {backgroundColor: colors.tealTint},
-  body: {gap: 4, paddingHorizontal: 12},
-  percent: {minWidth: 40, textAlign: 'right'},
+  opacity: {minWidth: 80},
+  legend: {gap: 4, paddingHorizontal: 12, paddingBottom: 10},
 });
 
 export default LayerCard;

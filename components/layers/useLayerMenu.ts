@@ -2,20 +2,19 @@ import {useNavigation} from '@react-navigation/native';
 import type {Layer} from '../../models/layer';
 import {removeLayer, zoomToLayers} from '../../redux/actions/layers';
 import {showMenu} from '../../redux/actions/notices';
-import {
-  editSavedMeasurement,
-  shareShape,
-} from '../../redux/actions/savedMeasurements';
+import {editSavedMeasurement} from '../../redux/actions/savedMeasurements';
 import {swipeWith} from '../../redux/actions/swipe';
 import {openTimeSlider} from '../../redux/actions/time';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import type {AppThunk} from '../../redux/store/createStore';
 import {whereToLook} from '../../services/geometry/tileZooms';
 import {useBackToGlobe} from '../common/useBackToGlobe';
+import {useShareMenu} from '../plan/useShareMenu';
 
 export const useLayerMenu = (layer: Layer): (() => void) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const share = useShareMenu();
   const backToGlobe = useBackToGlobe();
   const measurement = useAppSelector(
     state => state.layers.measurements[layer.id],
@@ -44,9 +43,10 @@ export const useLayerMenu = (layer: Layer): (() => void) => {
           run: onGlobe(editSavedMeasurement(layer.id)),
         },
         isMeasurement && {
-          label: 'Share as a file',
+          label: 'Share as a plan or file',
           icon: 'share',
-          run: () => dispatch(shareShape(layer.name, measurement)),
+          run: () =>
+            share([{name: layer.name, color: layer.style.color, measurement}]),
         },
         hasFields && {label: 'Table', icon: 'table', run: open('Table')},
         hasFields &&

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {chooseUnit} from '../../redux/actions/chooseUnit';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectOutline, selectUnits} from '../../redux/selectors/draft';
-import {formatAreaLike} from '../../services/measure/units';
+import {formatLike} from '../../services/measure/units';
 import AppText from '../common/AppText';
 import FactRow from '../common/FactRow';
 import {layout} from '../common/theme';
@@ -26,7 +26,7 @@ const DetailSummary = () => {
       <FactRow
         key={label}
         label={label}
-        value={formatAreaLike(value, areaM2 ?? value, units)}
+        value={formatLike('area', value, areaM2 ?? value, units)}
         onPress={() => dispatch(chooseUnit('area', value))}
       />
     );

@@ -4,6 +4,7 @@ import {editDraft, openAsDraft} from '../../redux/actions/draft';
 import {editSavedMeasurement} from '../../redux/actions/savedMeasurements';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectUnits} from '../../redux/selectors/draft';
+import {withStatedMargin} from '../../services/download/measurementFiles';
 import {changing} from '../../services/measure/edits';
 import {enclosureOf} from '../../services/measure/enclosure';
 import {measureGeometry} from '../../services/measure/geometryFigures';
@@ -48,7 +49,7 @@ const FeatureFigures = ({layerId, feature, onOpen}: Props) => {
   };
   return (
     <>
-      <FigureRows figures={figures} />
+      <FigureRows figures={withStatedMargin(figures, feature.properties)} />
       {enclosure && (
         <FactRow label="Encloses" value={headlineOf(enclosure, units)} />
       )}

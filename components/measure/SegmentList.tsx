@@ -3,13 +3,13 @@ import {useMemo} from 'react';
 import {StyleSheet, type ListRenderItemInfo} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {showSegment} from '../../redux/actions/draft';
-import {shareShape} from '../../redux/actions/savedMeasurements';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {
-  selectDraftName,
-  selectOutline,
-  selectUnits,
-} from '../../redux/selectors/draft';
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+} from '../../redux/hooks/storeHooks';
+import {selectOutline, selectUnits} from '../../redux/selectors/draft';
+import {selectDraftPlot} from '../../redux/selectors/measurements';
 import {segmentsOf, type Segment} from '../../services/measure/segments';
 import {whatIsMissing} from '../../services/measure/summary';
 import {
@@ -17,6 +17,7 @@ import {
   formatExactLength,
 } from '../../services/measure/units';
 import AppButton from '../common/AppButton';
+import {useShareMenu} from '../plan/useShareMenu';
 import CutOutHeading from './CutOutHeading';
 import DetailSummary from './DetailSummary';
 import SegmentRow from './SegmentRow';
@@ -26,7 +27,8 @@ const SegmentList = () => {
   const {bottom} = useSafeAreaInsets();
   const outline = useAppSelector(selectOutline);
   const units = useAppSelector(selectUnits);
-  const name = useAppSelector(selectDraftName);
+  const store = useAppStore();
+  const share = useShareMenu();
   const selection = useAppSelector(state => state.draft.selection);
   const segments = useMemo(() => segmentsOf(outline), [outline]);
 
@@ -61,9 +63,9 @@ const SegmentList = () => {
         whatIsMissing(outline) ? null : (
           <AppButton
             icon="share"
-            label="Share as a file"
+            label="Share as a plan or file"
             look="quiet"
-            onPress={() => dispatch(shareShape(name, outline))}
+            onPress={() => share([selectDraftPlot(store.getState())])}
             style={styles.share}
           />
         )

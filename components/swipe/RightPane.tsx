@@ -38,6 +38,7 @@ const RightPane = ({from}: Props) => {
           scene={useAppSelector(selectRightScene)}
           isFollower
           onReady={setMap}
+          onDrawn={camera.isDrawn.right.set}
         />
         <Scene3d side="right" />
       </View>

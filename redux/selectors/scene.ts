@@ -30,29 +30,32 @@ const layersOnSide = (side: 'left' | 'right') =>
 const selectLeftLayers = layersOnSide('left');
 const selectRightLayers = layersOnSide('right');
 
-const selectShownLayers = createSelector(
+export const selectShownLayers = createSelector(
   selectLeftLayers,
   selectRightLayers,
   (left, right) => [...new Set([...left, ...right])],
 );
 
+const sceneInputOf = (layers: typeof selectLeftLayers) =>
+  createStructuredSelector({
+    layers,
+    basemap: selectBasemap,
+    atlas: (state: RootState) => (selectHasAtlas(state) ? state.atlas : null),
+    markers: selectMarkers,
+    units: selectUnits,
+    time: selectTimeFilter,
+    is3d: (state: RootState) => state.map.view.mode !== '2d',
+    // Coarse, so that a small turn rebuilds nothing.
+    heading: (state: RootState) =>
+      30 * Math.round(state.map.view.camera.heading / 30),
+    fileUrls: (state: RootState) => state.layers.fileUrls,
+    measurements: (state: RootState) => state.layers.measurements,
+    localOrigin: (state: RootState) => state.device.localOrigin,
+    reconnections: (state: RootState) => state.device.reconnections,
+  });
+
 const sceneOf = (layers: typeof selectLeftLayers) =>
-  createSelector(
-    createStructuredSelector({
-      layers,
-      basemap: selectBasemap,
-      atlas: (state: RootState) => (selectHasAtlas(state) ? state.atlas : null),
-      markers: selectMarkers,
-      units: selectUnits,
-      time: selectTimeFilter,
-      is3d: (state: RootState) => state.map.view.mode !== '2d',
-      fileUrls: (state: RootState) => state.layers.fileUrls,
-      measurements: (state: RootState) => state.layers.measurements,
-      localOrigin: (state: RootState) => state.device.localOrigin,
-      reconnections: (state: RootState) => state.device.reconnections,
-    }),
-    buildScene,
-  );
+  createSelector(sceneInputOf(layers), buildScene);
 
 export const selectScene = createSelector(
   sceneOf(selectLeftLayers),
@@ -63,6 +66,17 @@ export const selectScene = createSelector(
 );
 
 export const selectRightScene = sceneOf(selectRightLayers);
+
+/** A plan draws its own measurements and grid, and shows no others. */
+export const selectSceneUnderPlan = createSelector(
+  sceneInputOf(selectLeftLayers),
+  input =>
+    buildScene({
+      ...input,
+      atlas: input.atlas && {grid: null, caption: null},
+      layers: input.layers.filter(({kind}) => kind !== 'measurement'),
+    }),
+);
 
 export const selectItems3d = (
   state: RootState,

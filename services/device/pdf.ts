@@ -1,46 +1,39 @@
-import escapeHtml from 'escape-html';
 import {generatePDF} from 'react-native-html-to-pdf';
-import {TITLE_COLOR, titleSizePt} from './pdfTitle';
-import {fromBase64, toBase64} from './phone/base64';
+import {FONTS, type PrintedPage} from '../../models/page';
+import {markupText} from '../../utils/markup';
+import {pageSvg} from '../../utils/pageSvg';
+import {fromBase64} from './phone/base64';
 import {removeIfPresent} from './phone/disk';
 import {createQueue} from './phone/queue';
-import type {PdfPage} from './types';
 
-/** Errs on the wide side, since text cannot be measured before printing. */
-const roughWidthEm = (text: string): number =>
-  Array.from(text).reduce(
-    (sum, char) => sum + (/[ -?a-ln-vx-z]/.test(char) ? 0.68 : 1),
-    0,
-  );
+const fontFace = (font: string): string =>
+  `@font-face {font-family: ${font}; src: url(fonts/${font}.ttf), url(bundled/fonts/${font}.ttf); font-display: swap}`;
 
-// The two platforms print CSS lengths at different scales, so all is relative
-// to the page's width. A point less in height keeps rounding from adding a page.
-const pageHtml = (page: PdfPage): string => `<!doctype html>
+// The two platforms print CSS lengths at different scales, so all is relative to the
+// page's width. Its empty last points are left off, or rounding would add blank pages.
+const htmlOf = (pages: PrintedPage[], title: string): string => {
+  const {width, height} = pages[0].size;
+  return `<!doctype html>
 <meta charset="utf-8">
+<title>${markupText(title)}</title>
 <style>
-  @font-face {font-family: Title; src: url(fonts/Rubik-Bold.ttf), url(bundled/fonts/Rubik-Bold.ttf); font-weight: bold; font-display: swap}
+  ${FONTS.map(fontFace).join('\n')}
   @page {margin: 0}
   body {margin: 0}
-  div {position: relative; overflow: hidden; padding-top: ${(100 * (page.heightPt - 1)) / page.widthPt}%}
-  img, svg {position: absolute; top: 0; width: 100%}
+  div {position: relative; overflow: hidden; padding-top: ${(100 * (height - 8)) / width}%}
+  div + div {page-break-before: always}
+  svg {position: absolute; top: 0; width: 100%; height: auto; text-rendering: geometricPrecision; font-variant-ligatures: none}
 </style>
-<div>
-  <img src="data:image/png;base64,${toBase64(page.png)}">
-  <svg viewBox="0 0 ${page.widthPt} ${page.titleBandPt}">
-    <text x="50%" y="50%" text-anchor="middle" dominant-baseline="central"
-      font-family="Title, sans-serif" font-weight="bold" fill="${TITLE_COLOR}"
-      font-size="${titleSizePt(page, roughWidthEm(page.title))}">${escapeHtml(page.title)}</text>
-  </svg>
-</div>`;
+${pages.map(page => `<div>${markupText(pageSvg(page))}</div>`).join('')}`;
+};
 
-const print = async (page: PdfPage): Promise<Uint8Array> => {
-  // Android takes whole points only.
-  const widthPt = Math.round(page.widthPt);
-  const heightPt = Math.round(page.heightPt);
+const print = async (
+  pages: PrintedPage[],
+  title: string,
+): Promise<Uint8Array> => {
   const {base64, filePath} = await generatePDF({
-    html: pageHtml({...page, widthPt, heightPt}),
-    width: widthPt,
-    height: heightPt,
+    html: htmlOf(pages, title),
+    ...pages[0].size,
     padding: 0,
     bgColor: '#FFFFFF',
     base64: true,
@@ -49,7 +42,7 @@ const print = async (page: PdfPage): Promise<Uint8Array> => {
   });
   await removeIfPresent(filePath);
   if (!base64) {
-    throw new Error('The PDF could not be made. Try a PNG instead.');
+    throw new Error('The PDF could not be made. Try again.');
   }
   return fromBase64(base64);
 };
@@ -57,5 +50,7 @@ const print = async (page: PdfPage): Promise<Uint8Array> => {
 const inTurn = createQueue();
 
 /** One at a time, since the library cannot overlap its calls. */
-export const imageToPdf = (page: PdfPage): Promise<Uint8Array> =>
-  inTurn(() => print(page));
+export const toPdf = (
+  pages: PrintedPage[],
+  title: string,
+): Promise<Uint8Array> => inTurn(() => print(pages, title));

@@ -1,78 +1,87 @@
 import {fromByteArray} from 'base64-js';
 import type {jsPDF} from 'jspdf';
+import {FONTS, type PageText, type PrintedPage} from '../../models/page';
+import {element, markupText, type Markup} from '../../utils/markup';
+import {isPlain, pageSvg, placing, shareBefore} from '../../utils/pageSvg';
 import {fetchBundled} from './browser/bundled.web';
-import {TITLE_COLOR, titleSizePt} from './pdfTitle';
-import type {PdfPage} from './types';
 
-const FONT = 'Rubik-Bold';
-const PIXELS_PER_PT = 4;
+const PIXELS_PER_PT = 8;
 
-// jsPDF sets glyphs one by one from the left, which suits only these.
-const SIMPLE_SCRIPTS = /^[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Common}]*$/u;
-
-const embedFont = async (pdf: jsPDF): Promise<void> => {
-  const font = await (await fetchBundled(`fonts/${FONT}.ttf`)).arrayBuffer();
-  pdf.addFileToVFS(FONT, fromByteArray(new Uint8Array(font)));
-  pdf.addFont(FONT, FONT, 'normal');
-  pdf.setFont(FONT);
-};
-
-const canSet = (pdf: jsPDF, text: string): boolean =>
-  SIMPLE_SCRIPTS.test(text) &&
-  Array.from(text).every(char =>
-    pdf.getFont().metadata.characterToGlyph(char.codePointAt(0)),
-  );
-
-const setTitle = (pdf: jsPDF, page: PdfPage): void => {
-  pdf
-    .setFontSize(titleSizePt(page, pdf.getStringUnitWidth(page.title)))
-    .setTextColor(TITLE_COLOR)
-    .text(page.title, page.widthPt / 2, page.titleBandPt / 2, {
-      align: 'center',
-      baseline: 'middle',
-    });
+const embedFont = async (pdf: jsPDF, font: string): Promise<void> => {
+  const file = await (await fetchBundled(`fonts/${font}.ttf`)).arrayBuffer();
+  pdf.addFileToVFS(font, fromByteArray(new Uint8Array(file)));
+  pdf.addFont(font, font, 'normal');
 };
 
 /** The browser's own fonts cover every script, but only as a picture. */
-const paintTitle = (pdf: jsPDF, page: PdfPage): void => {
+const painted = (line: PageText): Markup => {
+  const em = line.size * PIXELS_PER_PT;
+  const font = `${em}px ${line.font}, sans-serif`;
   const canvas = document.createElement('canvas');
-  canvas.width = page.widthPt * PIXELS_PER_PT;
-  canvas.height = page.titleBandPt * PIXELS_PER_PT;
-  const pen = canvas.getContext('2d')!;
-  const fontOf = (pixels: number) => `${pixels}px ${FONT}, sans-serif`;
-  pen.font = fontOf(100);
-  const widthEm = pen.measureText(page.title).width / 100;
-  pen.font = fontOf(titleSizePt(page, widthEm) * PIXELS_PER_PT);
-  pen.fillStyle = TITLE_COLOR;
-  pen.textAlign = 'center';
-  pen.textBaseline = 'middle';
-  pen.fillText(page.title, canvas.width / 2, canvas.height / 2);
-  pdf.addImage(
-    canvas,
-    'PNG',
-    0,
-    0,
-    page.widthPt,
-    page.titleBandPt,
-    'title',
-    'FAST',
-  );
+  const pen = Object.assign(canvas.getContext('2d')!, {font});
+  canvas.width = Math.ceil(pen.measureText(line.text).width) + 1;
+  canvas.height = 2 * em;
+  Object.assign(pen, {font, fillStyle: line.color});
+  pen.fillText(line.text, 0, 1.4 * em);
+  const width = canvas.width / PIXELS_PER_PT;
+  return element('image', {
+    href: canvas.toDataURL(),
+    transform: placing(line),
+    x: -width * shareBefore(line),
+    y: -1.4 * line.size,
+    width,
+    height: 2 * line.size,
+  });
 };
 
-export const imageToPdf = async (page: PdfPage): Promise<Uint8Array> => {
-  const {widthPt, heightPt, title} = page;
+/** Unseen letters that stand for a painted line, so that it can be found and copied. */
+const addWording = (pdf: jsPDF, line: PageText): void => {
+  const utf16 = line.text.replace(/[^]/g, unit =>
+    unit.charCodeAt(0).toString(16).padStart(4, '0'),
+  );
+  const standIn = 'x'.repeat(line.text.length);
+  pdf.setFont(line.font, 'normal').setFontSize(line.size);
+  const x = line.x - pdf.getTextWidth(standIn) * shareBefore(line);
+  // jsPDF's way for plug-ins to add operators, which its types leave out.
+  const {write} = pdf.internal as unknown as {write(operators: string): void};
+  pdf.saveGraphicsState();
+  write(`/Span <</ActualText <feff${utf16}>>> BDC`);
+  pdf.text(standIn, x, line.y, {renderingMode: 'invisible'});
+  write('EMC');
+  pdf.restoreGraphicsState();
+};
+
+const drawPage = async (pdf: jsPDF, page: PrintedPage): Promise<void> => {
+  const {svg2pdf} = await import('svg2pdf.js');
+  const others = page.texts.filter(line => !isPlain(line));
+  const holder = document.createElement('div');
+  holder.innerHTML = markupText(
+    pageSvg({
+      size: page.size,
+      shapes: [...page.shapes, ...others.map(painted)],
+      texts: page.texts.filter(isPlain),
+    }),
+  );
+  await svg2pdf(holder.children[0], pdf, page.size);
+  others.forEach(line => addWording(pdf, line));
+};
+
+export const toPdf = async (
+  pages: PrintedPage[],
+  title: string,
+): Promise<Uint8Array> => {
+  const {width, height} = pages[0].size;
   const library = await import('jspdf');
   const pdf = new library.jsPDF({
     unit: 'pt',
-    format: [widthPt, heightPt],
-    orientation: widthPt > heightPt ? 'landscape' : 'portrait',
+    format: [width, height],
+    orientation: width > height ? 'landscape' : 'portrait',
     putOnlyUsedFonts: true,
-  });
-  pdf.addImage(page.png, 'PNG', 0, 0, widthPt, heightPt, 'map', 'FAST');
-  if (title) {
-    pdf.setProperties({title});
-    await embedFont(pdf);
-    (canSet(pdf, title) ? setTitle : paintTitle)(pdf, page);
+    compress: true,
+  }).setProperties({title});
+  await Promise.all(FONTS.map(font => embedFont(pdf, font)));
+  for (const page of pages) {
+    await drawPage(page === pages[0] ? pdf : pdf.addPage(), page);
   }
   return new Uint8Array(pdf.output('arraybuffer'));
 };

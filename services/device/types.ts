@@ -54,13 +54,4 @@ export interface Fix {
 
 export type PositionProblem = 'denied' | 'off' | 'noFix';
 
-export interface PdfPage {
-  png: Uint8Array;
-  widthPt: number;
-  heightPt: number;
-  title: string;
-  /** The height of the blank band at the top of the image. */
-  titleBandPt: number;
-}
-
 export type Shortcut = 'undo' | 'redo' | 'delete' | 'escape';

@@ -1,13 +1,19 @@
 import type {Feature, Geometry} from 'geojson';
 import type {Attributes} from '../../models/layerDraft';
+import type {Shape} from '../../models/measurement';
+import type {Plot} from '../../models/plot';
 import {fixed} from '../../utils/numbers';
-import type {Outline} from '../measure/outline';
-import {outlineGeometry} from '../measure/outlineGeometry';
+import type {Figures, Outline} from '../measure/outline';
 import {segmentsOf} from '../measure/segments';
+import {drawingOf} from '../plots/drawing';
 import {BYTE_ORDER_MARK, csvText} from './csvText';
 
 const rounded = (value: number | null = null): number | null =>
   value === null ? null : Number(fixed(value, 3));
+
+/** To a ten-thousandth of a millimetre, and never with an exponent. */
+export const degreesText = (degrees: number): string =>
+  fixed(degrees, 12).replace(/\.?0+$/, '');
 
 export const measurementAttributes = (
   name: string,
@@ -25,12 +31,22 @@ export const measurementAttributes = (
         }),
       };
 
+/** A file has no GPS fixes, so the margin that it states holds while its area is the stated one. */
+export const withStatedMargin = (
+  figures: Figures,
+  {area_m2: area, area_margin_m2: margin}: Attributes,
+): Figures =>
+  typeof margin === 'number' &&
+  Math.abs(Number(figures.areaM2) / Number(area) - 1) < 1e-4
+    ? {...figures, areaMarginM2: margin}
+    : figures;
+
 /** An area that crosses itself is no valid polygon, so it leaves as its outline. */
 export const measurementFeature = (
   name: string,
-  outline: Outline,
+  shape: Shape,
 ): Feature<Geometry, Attributes> => {
-  const {line, fill} = outlineGeometry(outline);
+  const {outline, line, fill} = drawingOf(shape);
   return {
     type: 'Feature',
     geometry: fill ?? line,
@@ -38,32 +54,39 @@ export const measurementFeature = (
   };
 };
 
-export const measurementGeoJson = (name: string, outline: Outline): string =>
+export const measurementGeoJson = (plots: Plot[]): string =>
   JSON.stringify({
     type: 'FeatureCollection',
-    features: [measurementFeature(name, outline)],
+    features: plots.map(plot =>
+      measurementFeature(plot.name, plot.measurement),
+    ),
   });
 
-/** A row per vertex, with the segment that leaves it and the total at its end. */
-export const measurementCsv = (name: string, outline: Outline): string => {
+const LINE_COLUMNS =
+  'name,vertex,latitude,longitude,to_vertex,segment_m,bearing_deg,total_m';
+const AREA_COLUMNS = `${LINE_COLUMNS},ring,area_m2,area_margin_m2`;
+
+const rowsOf = ({name, measurement}: Plot): unknown[][] => {
+  const {outline} = drawingOf(measurement);
   const {isArea, areaM2, areaMarginM2} = outline;
   const segments = segmentsOf(outline);
-  const header = `name,vertex,latitude,longitude,to_vertex,segment_m,bearing_deg,total_m${isArea ? ',ring,area_m2,area_margin_m2' : ''}`;
-  const rows = outline.rings.flat().map(({position: [lon, lat]}, index) => {
+  return outline.rings.flat().map(({position: [lon, lat]}, index) => {
     const {toPoint, edge, totalM, ring} = segments[index] ?? {};
     return [
       name,
       index + 1,
       fixed(lat, 9),
       fixed(lon, 9),
-      ...[
-        toPoint,
-        edge?.lengthM,
-        edge?.bearing,
-        totalM,
-        ...(isArea ? [ring, areaM2, areaMarginM2] : []),
-      ].map(rounded),
+      ...[toPoint, edge?.lengthM, edge?.bearing, totalM].map(rounded),
+      ...[isArea ? ring : null, areaM2, areaMarginM2].map(rounded),
     ];
   });
-  return BYTE_ORDER_MARK + csvText([header.split(','), ...rows]);
+};
+
+/** A row per vertex, with the segment that leaves it and the total at its end. */
+export const measurementCsv = (plots: Plot[]): string => {
+  const hasArea = plots.some(({measurement}) => measurement.type === 'area');
+  const header = (hasArea ? AREA_COLUMNS : LINE_COLUMNS).split(',');
+  const rows = plots.flatMap(rowsOf).map(row => row.slice(0, header.length));
+  return BYTE_ORDER_MARK + csvText([header, ...rows]);
 };

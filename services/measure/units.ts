@@ -82,18 +82,19 @@ export const formatExactLength = (
   return `${grouped(fixed(metres / unit.size, finestDecimals(unit)))} ${unit.symbol}`;
 };
 
-/** In the unit and decimals of `model`, so that a column of areas can be seen to add up. */
-export const formatAreaLike = (
-  areaM2: number,
+/** In the unit and decimals of `model`, so that a column can be seen to add up. */
+export const formatLike = (
+  quantity: Quantity,
+  value: number,
   model: number,
   choice: UnitChoice,
 ): string => {
-  const unit = unitFor('area', model, choice);
+  const unit = unitFor(quantity, model, choice);
   const decimals = Math.max(
     decimalsOf(model, unit),
-    decimalsOf(areaM2, unit) - 1,
+    decimalsOf(value, unit) - 1,
   );
-  return `${grouped(fixed(areaM2 / unit.size, decimals))} ${unit.symbol}`;
+  return `${grouped(fixed(value / unit.size, decimals))} ${unit.symbol}`;
 };
 
 /** "3.02 ha ± 0.14": a figure with a margin has only the digits that the margin has. */

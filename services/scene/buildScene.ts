@@ -11,6 +11,7 @@ import {bundledUnder, type Basemap} from './basemaps';
 import {featureEntry} from './featureEntry';
 import {markerEntry} from './markerEntry';
 import {measurementEntry} from './measurementEntry';
+import {measurementLabels} from './measurementLabels';
 import {rasterEntry, vectorTileEntry, type TileAccess} from './tileEntries';
 
 export interface SceneInput extends TileAccess {
@@ -24,6 +25,7 @@ export interface SceneInput extends TileAccess {
   markers: Marker[];
   units: UnitChoice;
   is3d: boolean;
+  heading: number;
   time: {layerId: string; window: TimeSpan} | null;
 }
 
@@ -48,7 +50,7 @@ const entriesOf = (layer: Layer, input: SceneInput): Scene => {
     case 'vectorTiles':
       return [vectorTileEntry(layer, content, input)];
     case 'measurement':
-      return [measurementEntry(layer, input.measurements[id], input.units)];
+      return [measurementEntry(layer, input.measurements[id])];
     case 'model':
     case 'tileset':
       return [];
@@ -73,5 +75,6 @@ export const buildScene = (input: SceneInput): Scene => [
   ...input.layers
     .filter(({id}) => id !== input.basemap.id)
     .flatMap(layer => entriesOf(layer, input)),
+  ...measurementLabels(input),
   ...(input.markers.length > 0 ? [markerEntry(input.markers)] : []),
 ];

@@ -1,8 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {sharedFiles} from '../doubles/documents';
 import {NitroSQLite} from '../doubles/sqlite';
 import {system} from '../doubles/system';
 import {describeApp, launch, pause, press, restart} from './phoneApp';
+import {mountMap} from './phoneMap';
 
 const expectHeadline = text =>
   expect(screen.getByTestId('headline')).toHaveTextContent(text);
@@ -33,12 +34,27 @@ describeApp(() => {
     await press('Layers');
     expect(screen.getByTestId('layer')).toHaveTextContent(/Line 1.*69\.17 mi/);
     await press('Menu for Line 1');
-    await press('Share as a file');
+    await press('Share as a plan or file');
     await press(/GeoJSON/);
     await pause();
     expect(JSON.parse(sharedFiles.at(-1).bytes).features[0].properties).toEqual(
       {name: 'Line 1', length_m: 111319.491},
     );
+
+    await press('Menu for Line 1');
+    await press('Share as a plan or file');
+    await press(/PDF plan/);
+    await mountMap('swipe-map');
+    await screen.findByLabelText('Preview of the page');
+    await press('Share');
+    await waitFor(() => expect(sharedFiles.at(-1).name).toBe('Line 1.pdf'));
+    for (const printed of [
+      'data:image/png',
+      '>0.000000, 1.000000<',
+      '>111,319.49 m<',
+    ]) {
+      expect(String(sharedFiles.at(-1).bytes)).toContain(printed);
+    }
   });
 
   test('a vertex is placed and moved under the crosshair, and one undo takes the move back', async () => {

@@ -17,7 +17,7 @@ export const nativeViews = pattern =>
   ).map(({props}) => props);
 
 /** Plays the native map: a flat world of 100 points to the degree, and its events. */
-export const mountMap = async () => {
+export const mountMap = async (testID = 'map') => {
   let centre = [0, 0];
   const pointOf = ([lon, lat]) => [
     CENTRE[0] + (lon - centre[0]) * POINTS_PER_DEGREE,
@@ -36,9 +36,11 @@ export const mountMap = async () => {
 
   const send = (handler, payload, type) =>
     act(async () =>
-      nativeViews(/RNMBXMapView/)[0][handler]({
-        nativeEvent: {type, payload: JSON.stringify(payload)},
-      }),
+      nativeViews(/RNMBXMapView/)
+        .at(testID === 'map' ? 0 : -1)
+        [handler]({
+          nativeEvent: {type, payload: JSON.stringify(payload)},
+        }),
     );
   const change = name =>
     send('onMapChange', {}, modules.RNMBXModule.EventTypes[name]);
@@ -70,7 +72,11 @@ export const mountMap = async () => {
     /** Puts a finger on the topmost pad at a position. Gives the ways to move and lift it. */
     touch: async (position, pads = /^handle-/) => {
       const [x, y] = pointOf(position);
-      const {testID, left, top} = await waitFor(() => {
+      const {
+        testID: padId,
+        left,
+        top,
+      } = await waitFor(() => {
         const under = screen
           .getAllByTestId(pads)
           .map(({props}) => ({...props, ...StyleSheet.flatten(props.style)}))
@@ -84,7 +90,7 @@ export const mountMap = async () => {
         expect(under).not.toEqual([]);
         return under.at(-1);
       });
-      const {handlerTag} = getByGestureTestId(testID);
+      const {handlerTag} = getByGestureTestId(padId);
       const emit = (name, event) =>
         act(async () =>
           DeviceEventEmitter.emit(`onGestureHandler${name}`, {
@@ -111,14 +117,15 @@ export const mountMap = async () => {
       };
     },
     hold: press('onLongPress'),
-    panTo: async (position, isGestureActive = true) => {
+    moveTo: async (position, isGestureActive = true) => {
       centre = position;
       await send('onCameraChanged', {
         properties: {center: centre, zoom: 6.1, heading: 0, pitch: 0},
         gestures: {isGestureActive},
       });
-      await change('MapIdle');
     },
+    rest: () => change('MapIdle'),
+    panTo: (...move) => map.moveTo(...move).then(map.rest),
     /** The features that an inline source draws in a role. */
     features: (sourceId, role) =>
       nativeViews(/RNMBXShapeSource/)
@@ -137,7 +144,13 @@ export const mountMap = async () => {
       modules.RNMBXCameraModule.updateCameraStop.mock.lastCall[1],
   };
 
-  await waitFor(() => fireEvent(screen.getByTestId('map'), 'layout', layout));
+  await waitFor(() =>
+    fireEvent(
+      screen.getByTestId(testID, {includeHiddenElements: true}),
+      'layout',
+      layout,
+    ),
+  );
   await change('DidFinishLoadingStyle');
   await map.panTo(centre, false);
   return map;

@@ -124,16 +124,21 @@ describeApp(os => {
     expect(
       nativeViews(/RNMBXMapView/).map(({surfaceView}) => surfaceView),
     ).toEqual([true, false]);
-    expect(nativeViews(/RNMBXFillLayer/)).toHaveLength(1);
+    expect(nativeViews(/RNMBXShapeSource/).filter(({url}) => url)).toHaveLength(
+      1,
+    );
   });
 
   test.each([
     ['PNG', /^\x89PNG/],
     ['PDF', /^%PDF/],
   ])('the map is exported as %s', async (format, signature) => {
-    await launch();
+    const map = await launch();
+    await map.moveTo([1, 1]);
     await press('Tools');
     await press('Export');
+    await screen.findByText('Waiting for the map');
+    await map.rest();
     fireEvent.changeText(await screen.findByLabelText('Title'), `Plot ${os}`);
     await press(format, 'radio');
     await press('Save');

@@ -9,7 +9,6 @@ import {
   measurementFeature,
 } from '../../../services/download/measurementFiles';
 import {measureGeometry} from '../../../services/measure/geometryFigures';
-import {measureShape} from '../../../services/measure/outline';
 import {outlineExtent} from '../../../services/measure/outlineGeometry';
 import {measured} from './shapes';
 
@@ -20,7 +19,7 @@ const exported = cases.map(({geometry, properties}) => ({
   ...properties,
   feature: measurementFeature(
     properties.name,
-    measureShape(measureGeometry(geometry).simpleShape),
+    measureGeometry(geometry).simpleShape,
   ),
 }));
 const areas = exported.filter(shape => shape.expect.areaM2);
@@ -108,7 +107,7 @@ describeWithGdal('GDAL', () => {
     expect(
       read(
         'line.csv',
-        measurementCsv('=SUM(1,2)', outline),
+        measurementCsv([{name: '=SUM(1,2)', measurement: outline}]),
         ...options.split(' '),
       ),
     ).toMatchObject([

@@ -22,7 +22,7 @@ const triangle = {
 };
 const zooms = {minZoom: 0, maxZoom: 9};
 const layerOf = (id, content, more) => ({
-  ...newLayer({content, facts: {}}, []),
+  ...newLayer({name: id, content, facts: {}}, []),
   id,
   ...more,
 });
@@ -90,7 +90,7 @@ test("every kind of entry is valid in Mapbox's style specification", () => {
   expect(validate(JSON.stringify(style))).toEqual([]);
 });
 
-test('the basemap is at the bottom, then the layers in order, then the markers', () =>
+test('the basemap is at the bottom, then the layers in order, then all labels and markers', () =>
   expect(idsOf(buildScene(input))).toEqual([
     'natural-earth',
     'atlas',
@@ -100,6 +100,7 @@ test('the basemap is at the bottom, then the layers in order, then the markers',
     'xyz',
     'stored',
     'plot',
+    'measurement-labels',
     'markers',
   ]));
 

@@ -1,6 +1,6 @@
 import {Camera, MapView, type MapState} from '@rnmapbox/maps';
 import type {Feature, Point} from 'geojson';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {MapPress} from '../../../models/mapHandle';
 import {MAX_PITCH, MAX_ZOOM} from '../../../services/geometry/camera';
 import {wrapDegrees} from '../../../services/geometry/sphere';
@@ -32,6 +32,10 @@ const MapboxCanvas = (props: MapCanvasProps) => {
     start: props.start,
   }));
 
+  const {onDrawn} = props;
+  const sourceIds = scene.map(({id}) => id).join();
+  useEffect(() => onDrawn?.(false), [onDrawn, sourceIds]);
+
   const reportReady = () => {
     if (view.current && camera.current) {
       props.onReady(
@@ -42,7 +46,8 @@ const MapboxCanvas = (props: MapCanvasProps) => {
   const reportMove = ({
     properties: {center, zoom, heading, pitch},
     gestures,
-  }: MapState) =>
+  }: MapState) => {
+    onDrawn?.(false);
     props.onMove?.(
       {
         lon: wrapDegrees(center[0]),
@@ -53,6 +58,12 @@ const MapboxCanvas = (props: MapCanvasProps) => {
       },
       gestures.isGestureActive,
     );
+  };
+  // The map is idle once it is still and has every tile.
+  const reportIdle = () => {
+    onDrawn?.(true);
+    props.onRest?.();
+  };
 
   return (
     <EditingTouches editing={props.editing}>
@@ -79,7 +90,7 @@ const MapboxCanvas = (props: MapCanvasProps) => {
         }}
         onDidFinishLoadingStyle={reportReady}
         onCameraChanged={reportMove}
-        onMapIdle={() => props.onRest?.()}
+        onMapIdle={reportIdle}
         onPress={event => props.onTap?.(pressOf(event))}
         onLongPress={event => props.onLongPress?.(pressOf(event))}
         onMapLoadingError={() => props.onTileError?.()}>

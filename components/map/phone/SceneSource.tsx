@@ -13,7 +13,8 @@ import {
 import isEqual from 'fast-deep-equal';
 import {memo, type ComponentProps} from 'react';
 import {shallowEqual} from 'react-redux';
-import type {SceneEntry, SceneLayer} from '../../../models/scene';
+import type {SceneEntry} from '../../../models/scene';
+import {camelCased} from '../../../utils/camelCased';
 import {anchorId} from './phoneStyle';
 
 interface Props {
@@ -31,14 +32,6 @@ const LAYER_VIEWS = {
   symbol: SymbolLayer,
 };
 
-const styleOf = ({paint, layout}: SceneLayer) =>
-  Object.fromEntries(
-    Object.entries({...paint, ...layout}).map(([name, value]) => [
-      name.replace(/-(.)/g, (_, letter) => letter.toUpperCase()),
-      value,
-    ]),
-  );
-
 /** Keyed by slot, so that after a reorder the layers attach again in their own order. */
 const layerViews = ({entry, slot}: Props) =>
   entry.layers.map(layer => {
@@ -52,7 +45,7 @@ const layerViews = ({entry, slot}: Props) =>
         maxZoomLevel={layer.maxzoom}
         belowLayerID={anchorId(slot)}
         filter={layer.filter as ComponentProps<typeof FillLayer>['filter']}
-        style={styleOf(layer)}
+        style={camelCased({...layer.paint, ...layer.layout})}
       />
     );
   });

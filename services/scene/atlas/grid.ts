@@ -1,5 +1,6 @@
 import {weakMapMemoize} from 'reselect';
 import type {Caption, FromTown, Grid} from '../../../models/atlas';
+import type {LonLat} from '../../../models/geo';
 import type {Viewpoint} from '../../../models/mapState';
 import type {UnitChoice} from '../../../models/measurement';
 import type {SceneEntry} from '../../../models/scene';
@@ -42,9 +43,9 @@ export const gridAt = ({lon, lat, zoom}: Viewpoint): Grid | null => {
   );
 };
 
-const linesOf = weakMapMemoize((grid: Grid) => {
+export const gridLines = (grid: Grid): LonLat[][] => {
   const [middleLon] = fromUtm(grid);
-  const crossing = (east: number, north: number) => {
+  const crossing = (east: number, north: number): LonLat => {
     const [lon, lat] = fromUtm({
       ...grid,
       easting: grid.easting + east * grid.spacingM,
@@ -52,14 +53,23 @@ const linesOf = weakMapMemoize((grid: Grid) => {
     });
     return [middleLon + wrapDegrees(lon - middleLon), lat];
   };
-  const coordinates = Array.from({length: 2 * REACH + 1}, (_, index) => [
+  return Array.from({length: 2 * REACH + 1}, (_, index) => [
     BENDS.map(along => crossing(index - REACH, along)),
     BENDS.map(along => crossing(along, index - REACH)),
   ]).flat();
-  return feature({type: 'MultiLineString', coordinates}, {role: 'lines'});
-});
+};
 
-const townText = ({name, lengthM, bearing}: FromTown, choice: UnitChoice) => {
+const linesOf = weakMapMemoize((grid: Grid) =>
+  feature(
+    {type: 'MultiLineString', coordinates: gridLines(grid)},
+    {role: 'lines'},
+  ),
+);
+
+export const townText = (
+  {name, lengthM, bearing}: FromTown,
+  choice: UnitChoice,
+): string => {
   const {size, symbol} = unitFor('length', lengthM, {
     ...choice,
     pinned: {length: null, area: null},
@@ -70,7 +80,7 @@ const townText = ({name, lengthM, bearing}: FromTown, choice: UnitChoice) => {
     : `${Math.round(lengthM / size)} ${symbol} ${direction} of ${name}`;
 };
 
-const gridText = ({zone, isSouth, spacingM}: Grid) =>
+export const gridText = ({zone, isSouth, spacingM}: Grid): string =>
   `${spacingM < 1000 ? `${spacingM} m` : `${spacingM / 1000} km`} grid · UTM ${zone}${isSouth ? 'S' : 'N'}`;
 
 const PARTS = [
