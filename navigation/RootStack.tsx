@@ -30,6 +30,7 @@ import SublayersScreen from '../screens/SublayersScreen';
 import TableScreen from '../screens/TableScreen';
 import TypeCoordinatesScreen from '../screens/TypeCoordinatesScreen';
 import {HEADINGS} from './headings';
+import OpenedFiles from './OpenedFiles';
 import {Route, type RouteParams} from './routes';
 import StackHeader from './StackHeader';
 
@@ -87,6 +88,7 @@ const RootStack = () => (
       <Stack.Screen name={Route.Plan} component={PlanScreen} />
       <Stack.Screen name={Route.Share} component={ShareScreen} />
     </Stack.Navigator>
+    <OpenedFiles navigation={navigation} />
   </NavigationContainer>
 );
 

@@ -8,7 +8,6 @@ import ServiceForm, {
 import Page from '../components/common/Page';
 import Segmented from '../components/common/Segmented';
 import texts from '../fixtures/addDataTexts.json';
-import {addPickedFile, convertPickedFile} from '../redux/actions/addFiles';
 
 const TABS = [
   {value: 'file', label: 'File'},
@@ -44,7 +43,7 @@ const AddDataScreen = () => {
       ) : (
         <PickCard
           {...texts[tab]}
-          pick={tab === 'convert' ? convertPickedFile : addPickedFile}
+          verb={tab === 'convert' ? 'convert' : 'open'}
         />
       )}
       {tab === 'catalog' && <CatalogList />}

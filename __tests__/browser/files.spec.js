@@ -216,3 +216,20 @@ test('regions are shaded by the chosen column, and a tap counts their rows', asy
   await app.map.tap([270, 422]);
   await expect(app.sheet).toContainText('2 rows, whose mean sales is 800');
 });
+
+test('files that are dropped on the map are added in turn', async ({
+  app,
+  page,
+}) => {
+  const dataTransfer = await page.evaluateHandle(() => {
+    const dropped = new DataTransfer();
+    dropped.items.add(new File(['lat,lon\n48,11\n49,12'], 'wells.csv'));
+    dropped.items.add(
+      new File(['<gpx><wpt lat="48" lon="11"/></gpx>'], 'gate.gpx'),
+    );
+    return dropped;
+  });
+  await page.getByTestId('map').dispatchEvent('drop', {dataTransfer});
+  await page.getByRole('button', {name: /^Add/}).click();
+  await expect(app.layers).toHaveText([/^gate1 feature/, /^wells2 features/]);
+});

@@ -1,4 +1,4 @@
-import type {addPickedFile} from '../../redux/actions/addFiles';
+import {addPickedFile} from '../../redux/actions/addFiles';
 import AppButton from '../common/AppButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -8,10 +8,10 @@ interface Props {
   title: string;
   hint: string;
   action: string;
-  pick: typeof addPickedFile;
+  verb: 'open' | 'convert';
 }
 
-const PickCard = ({title, hint, action, pick}: Props) => {
+const PickCard = ({title, hint, action, verb}: Props) => {
   const follow = useAddFlow();
   return (
     <Card>
@@ -19,7 +19,11 @@ const PickCard = ({title, hint, action, pick}: Props) => {
         {title}
       </AppText>
       <AppText>{hint}</AppText>
-      <AppButton icon="file" label={action} onPress={() => follow(pick())} />
+      <AppButton
+        icon="file"
+        label={action}
+        onPress={() => follow(addPickedFile(verb))}
+      />
     </Card>
   );
 };

@@ -1,4 +1,5 @@
 import {
+  Platform,
   StyleSheet,
   type PressableStateCallbackType,
   type StyleProp,
@@ -42,6 +43,8 @@ export const layout = StyleSheet.create({
   target: {minWidth: TARGET, minHeight: TARGET},
   /** Lets touches beside its children reach the map. */
   passThrough: {pointerEvents: 'box-none'},
+  /** On Android, gesture-handler reaches the map through a view with no background. */
+  solid: {backgroundColor: '#00000001'},
   untouchable: {pointerEvents: 'none'},
   cover: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0},
   column: {width: '100%', maxWidth: WIDEST_CONTENT, alignSelf: 'center'},
@@ -56,6 +59,7 @@ export const pressable =
   (style: StyleProp<ViewStyle>, isDisabled = false) =>
   ({pressed}: PressableStateCallbackType): StyleProp<ViewStyle> => [
     layout.target,
+    Platform.OS === 'android' && layout.solid,
     style,
     pressed && layout.pressed,
     isDisabled && layout.disabled,

@@ -11,17 +11,24 @@ import MapboxCanvas from './phone/MapboxCanvas';
 const NO_TOKEN =
   'The map needs a Mapbox token, and this build has none. Put a public token in .env as MAPBOX_TOKEN, then build the app again.';
 
-/** On Android a map view, and the telemetry switch too, crash until the token is set. */
+let preparing: Promise<void> | undefined;
+
+/**
+ * On Android a map view crashes until the token is set, and the telemetry
+ * switch builds one that is never destroyed.
+ */
+const prepareMapbox = (): Promise<void> =>
+  (preparing ??= setAccessToken(mapboxToken).then(() =>
+    setTelemetryEnabled(false),
+  ));
+
 const MapCanvas = (props: MapCanvasProps) => {
   const [isReady, setIsReady] = useState(false);
   const [problem, setProblem] = useState(mapboxToken ? '' : NO_TOKEN);
   useEffect(() => {
     if (mapboxToken) {
-      setAccessToken(mapboxToken).then(
-        () => {
-          setTelemetryEnabled(false);
-          setIsReady(true);
-        },
+      prepareMapbox().then(
+        () => setIsReady(true),
         error => setProblem(messageOf(error)),
       );
     }

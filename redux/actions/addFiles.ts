@@ -4,7 +4,7 @@ import type {LonLat} from '../../models/geo';
 import type {LayerDraft} from '../../models/layerDraft';
 import {NeedsConversion} from '../../services/formats/otherFormats';
 import {pickFile} from '../../services/device/picker';
-import type {PickedFile} from '../../services/device/types';
+import type {OfferedFile} from '../../services/device/types';
 import {placedModel} from '../../services/layers/placedModel';
 import {withFileContents} from '../../services/layers/withFileContents';
 import {CancelledError} from '../../utils/errors';
@@ -80,32 +80,35 @@ export const addFile =
       return dispatch(addConverted(file, task, resource));
     });
 
-const withPickedFile = (
-  verb: string,
-  add: (file: PickedFile, task: Task) => AsyncThunk<AddStep>,
+const WAYS = {open: addFile, convert: addConverted};
+
+export const addOfferedFile = (
+  {name, take}: OfferedFile,
+  verb: keyof typeof WAYS = 'open',
+): AsyncThunk<AddStep | undefined> =>
+  runTask(
+    {label: `Reading ${name}`, failure: `Could not ${verb} ${name}`},
+    task => async dispatch => {
+      const file = await take();
+      const step = await dispatch(WAYS[verb](file, task)).catch(async error => {
+        await file.release();
+        throw error;
+      });
+      if (step.next === 'csvMapping' || step.next === 'placeModel') {
+        return {...step, release: file.release};
+      }
+      await file.release();
+      return step;
+    },
+  );
+
+export const addPickedFile = (
+  verb: keyof typeof WAYS = 'open',
 ): AsyncThunk<AddStep | undefined> =>
   reporting(`Could not ${verb} the file`, async dispatch => {
     const file = await pickFile();
-    if (!file) {
-      return undefined;
-    }
-    const wording = {
-      label: `Reading ${file.name}`,
-      failure: `Could not ${verb} ${file.name}`,
-    };
-    const step = await dispatch(runTask(wording, task => add(file, task)));
-    if (step?.next === 'csvMapping' || step?.next === 'placeModel') {
-      return {...step, release: file.release};
-    }
-    await file.release();
-    return step;
+    return file ? dispatch(addOfferedFile(file, verb)) : undefined;
   });
-
-export const addPickedFile = (): AsyncThunk<AddStep | undefined> =>
-  withPickedFile('open', addFile);
-
-export const convertPickedFile = (): AsyncThunk<AddStep | undefined> =>
-  withPickedFile('convert', addConverted);
 
 export const placeModel = (
   draft: LayerDraft,

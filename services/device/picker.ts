@@ -14,7 +14,7 @@ import {
   urlOf,
 } from './phone/disk';
 import {explainFullDisk} from './storageRules';
-import type {PickedFile} from './types';
+import type {OfferedFile, PickedFile} from './types';
 
 const copyPick = async (uri: string, target: string): Promise<void> => {
   const [copy] = await keepLocalCopy({
@@ -26,7 +26,6 @@ const copyPick = async (uri: string, target: string): Promise<void> => {
   }
   const copied = decodeURIComponent(copy.localUri);
   try {
-    await makeWayFor(target);
     await RNFS.moveFile(copied, target);
   } finally {
     await removeIfPresent(parentOf(copied));
@@ -44,20 +43,18 @@ export const forUpload = async (source: ByteSource): Promise<PickedFile> => {
   return {...source, formPart, release};
 };
 
-/** Offers every file, since phones know few of the types that maps use. */
-export const pickFile = async (): Promise<PickedFile | null> => {
-  const picked = (await pick().catch(nullIfCancelled))?.[0];
-  if (!picked) {
-    return null;
-  }
-  const name = picked.name ?? 'Untitled';
-  assertFileSize(name, picked.size ?? 0);
-
+export const takeFile = async (
+  name: string,
+  statedSize: number,
+  copyTo: (target: string) => Promise<void>,
+): Promise<PickedFile> => {
+  assertFileSize(name, statedSize);
   const path = newScratchPath();
   const absolute = absolutePath(path);
   const release = () => removeIfPresent(absolute);
   try {
-    await copyPick(picked.uri, absolute);
+    await makeWayFor(absolute);
+    await copyTo(absolute);
     const source = await diskSource(path, name);
     // Some providers give no size beforehand.
     assertFileSize(name, source.size);
@@ -66,4 +63,18 @@ export const pickFile = async (): Promise<PickedFile | null> => {
     await release();
     return explainFullDisk(error);
   }
+};
+
+/** Offers every file, since phones know few of the types that maps use. */
+export const pickFile = async (): Promise<OfferedFile | null> => {
+  const picked = (await pick().catch(nullIfCancelled))?.[0];
+  if (!picked) {
+    return null;
+  }
+  const name = picked.name ?? 'Untitled';
+  return {
+    name,
+    take: () =>
+      takeFile(name, picked.size ?? 0, target => copyPick(picked.uri, target)),
+  };
 };

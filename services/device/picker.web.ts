@@ -1,7 +1,7 @@
 import type {ByteSource} from '../../models/bytes';
 import {assertFileSize} from '../../utils/limits';
 import {blobOf, blobSource} from './browser/blobs.web';
-import type {PickedFile} from './types';
+import type {OfferedFile, PickedFile} from './types';
 
 export const forUpload = async (source: ByteSource): Promise<PickedFile> => ({
   ...source,
@@ -9,7 +9,15 @@ export const forUpload = async (source: ByteSource): Promise<PickedFile> => ({
   release: async () => {},
 });
 
-export const pickFile = async (): Promise<PickedFile | null> => {
+export const offerFile = (file: File): OfferedFile => ({
+  name: file.name,
+  take: async () => {
+    assertFileSize(file.name, file.size);
+    return forUpload(blobSource(file, file.name));
+  },
+});
+
+export const pickFile = async (): Promise<OfferedFile | null> => {
   const input = document.createElement('input');
   input.type = 'file';
   input.hidden = true;
@@ -22,9 +30,5 @@ export const pickFile = async (): Promise<PickedFile | null> => {
   input.remove();
 
   const file = input.files?.[0];
-  if (!file) {
-    return null;
-  }
-  assertFileSize(file.name, file.size);
-  return forUpload(blobSource(file, file.name));
+  return file ? offerFile(file) : null;
 };

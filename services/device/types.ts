@@ -14,6 +14,13 @@ export interface PickedFile extends ByteSource {
   release(): Promise<void>;
 }
 
+/** A file that was picked, dropped or opened from another app. */
+export interface OfferedFile {
+  name: string;
+  /** Makes the app's working copy. */
+  take(): Promise<PickedFile>;
+}
+
 export interface OpenArchive extends Archive {
   /** Entries that were opened cannot be read afterwards. */
   close(): Promise<void>;

@@ -51,7 +51,7 @@ describeApp(() => {
     for (const printed of [
       'data:image/png',
       '>0.000000, 1.000000<',
-      '>111,319.49 m<',
+      '>365,221.43 ft<',
     ]) {
       expect(String(sharedFiles.at(-1).bytes)).toContain(printed);
     }
@@ -129,6 +129,10 @@ describeApp(() => {
     const interrupted = await map.touch([0, 0]);
     await interrupted.moveTo([-1, 0]);
     await interrupted.lift('CANCELLED');
+    const pinching = await map.touch([0, 0]);
+    await map.setFingers(2);
+    await pinching.moveTo([-1, 0]);
+    await pinching.lift();
     expectHeadline('18,546 km²');
     await press('Undo');
     expectHeadline('15,455 km²');

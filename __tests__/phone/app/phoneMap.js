@@ -9,12 +9,24 @@ import {modules} from '../doubles/mapbox';
 
 const POINTS_PER_DEGREE = 100;
 const CENTRE = [195, 422];
+const TOUCHES_DOWN = 1;
 const layout = {nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 844}}};
 
 export const nativeViews = pattern =>
   screen.UNSAFE_root.findAll(
     ({type}) => typeof type === 'string' && pattern.test(type),
   ).map(({props}) => props);
+
+const gestureEvents = testID => {
+  const {handlerTag} = getByGestureTestId(testID);
+  return (name, event) =>
+    act(async () =>
+      DeviceEventEmitter.emit(`onGestureHandler${name}`, {
+        handlerTag,
+        ...event,
+      }),
+    );
+};
 
 /** Plays the native map: a flat world of 100 points to the degree, and its events. */
 export const mountMap = async (testID = 'map') => {
@@ -90,32 +102,30 @@ export const mountMap = async (testID = 'map') => {
         expect(under).not.toEqual([]);
         return under.at(-1);
       });
-      const {handlerTag} = getByGestureTestId(padId);
-      const emit = (name, event) =>
-        act(async () =>
-          DeviceEventEmitter.emit(`onGestureHandler${name}`, {
-            handlerTag,
-            ...event,
-          }),
-        );
+      const emit = gestureEvents(padId);
+      await map.setFingers(1);
       await emit('StateChange', {
         oldState: State.UNDETERMINED,
         state: State.BEGAN,
         x: x - left,
         y: y - top,
+        absoluteX: x,
+        absoluteY: y,
       });
       await emit('StateChange', {oldState: State.BEGAN, state: State.ACTIVE});
       return {
         moveTo: goal =>
           emit('Event', {
             state: State.ACTIVE,
-            translationX: pointOf(goal)[0] - x,
-            translationY: pointOf(goal)[1] - y,
+            absoluteX: pointOf(goal)[0],
+            absoluteY: pointOf(goal)[1],
           }),
         lift: (state = 'END') =>
           emit('StateChange', {oldState: State.ACTIVE, state: State[state]}),
       };
     },
+    setFingers: numberOfTouches =>
+      gestureEvents('tap')('Event', {eventType: TOUCHES_DOWN, numberOfTouches}),
     hold: press('onLongPress'),
     moveTo: async (position, isGestureActive = true) => {
       centre = position;

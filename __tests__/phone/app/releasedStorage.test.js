@@ -38,7 +38,9 @@ describeApp(() => {
       'surveyMBTiles[^.]*',
       'towns3 features · GeoJSON',
     ].forEach((text, index) =>
-      expect(rows[index]).toHaveTextContent(new RegExp(`^${text}Opacity100%$`)),
+      expect(rows[index]).toHaveTextContent(
+        new RegExp(`^${text}Opacity 100%(1 feature)*$`),
+      ),
     );
     expect(screen.getByRole('switch', {name: 'Show shifts'})).not.toBeChecked();
     await press('Menu for Line 1');

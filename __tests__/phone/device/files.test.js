@@ -52,7 +52,7 @@ describeOnBothPlatforms(() => {
 
   test('a picked file is copied natively, and outlives the pick', async () => {
     chooseFile('tiles.mbtiles', 'tiles');
-    const picked = await pickFile();
+    const picked = await (await pickFile()).take();
     await files.storeFile('layers/a/tiles', picked);
     await picked.release();
     expect(RNFSManager.read).not.toHaveBeenCalled();
@@ -114,7 +114,7 @@ describeOnBothPlatforms(() => {
 
   test('start-up clears leftovers and nothing else', async () => {
     chooseFile('left.csv', 'a,b');
-    await pickFile();
+    await (await pickFile()).take();
     await shareFile({
       name: 'map.png',
       mimeType: 'image/png',

@@ -19,9 +19,14 @@ fs.symlinkSync(assets, path.join(appBundle, 'bundled'), 'junction');
 export const removeSandbox = () =>
   fs.rmSync(sandbox, {recursive: true, force: true});
 
+/** Stands for another app's files. */
+export const PROVIDER = 'content://mail';
+
 /** Android opens a stream by parsing the path as a URI. */
 const streamed = (file: string): string =>
-  onAndroid() ? decodeURIComponent(file.split(/[:?#]/)[0]) : file;
+  onAndroid()
+    ? decodeURIComponent(file.replace(PROVIDER, '').split(/[:?#]/)[0])
+    : file;
 
 const refuseOverwriteOnIos = (target: string): void => {
   if (!onAndroid() && fs.existsSync(target)) {

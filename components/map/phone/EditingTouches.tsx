@@ -37,7 +37,7 @@ const EditingTouches = ({editing, children}: Props) => {
     <GestureDetector gesture={tap}>
       <View collapsable={false} style={layout.cover}>
         {children}
-        {editing && <HandlePads {...editing} />}
+        {editing && <HandlePads {...editing} fingers={fingers} />}
         {editing && tapped && (
           <ZoomPad
             centre={tapped}

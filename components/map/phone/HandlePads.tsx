@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState, type RefObject} from 'react';
 import {useCamera} from '../../../context/CameraContext';
 import {useLiveValue} from '../../../context/useLiveValue';
 import type {ScreenPoint} from '../../../models/geo';
@@ -8,11 +8,16 @@ import {gripAt, type Grip} from '../grips';
 import type {HandleDrag, MapEditing} from '../mapCanvasProps';
 import DragPad from './DragPad';
 
+interface Props extends MapEditing {
+  /** On the pads and the map together. A pad counts only those on itself. */
+  fingers: RefObject<number>;
+}
+
 const MOST_PADS = 80;
 const SETTLE_MS = 80;
 
 /** A pad on each handle, while the map is still. Mapbox takes all other touches. */
-const HandlePads = ({handles, onGrab}: MapEditing) => {
+const HandlePads = ({handles, onGrab, fingers}: Props) => {
   const camera = useCamera();
   const map = useLiveValue(camera.map);
   const size = useLiveValue(camera.mapSize);
@@ -66,7 +71,7 @@ const HandlePads = ({handles, onGrab}: MapEditing) => {
   };
   const move = (right: number, down: number) => {
     const {grip} = held.current;
-    if (grip) {
+    if (grip && fingers.current === 1) {
       held.current.drag ??= onGrab(grip.handle);
       held.current.drag.moveTo([grip.point[0] + right, grip.point[1] + down]);
     }

@@ -32,6 +32,31 @@
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:scheme="content" />
+            <data android:mimeType="application/vnd.google-earth.kml+xml" />
+            <data android:mimeType="application/vnd.google-earth.kmz" />
+            <data android:mimeType="application/gpx+xml" />
+            <data android:mimeType="application/gpx" />
+            <data android:mimeType="application/geo+json" />
+            <data android:mimeType="application/vnd.geo+json" />
+            <data android:mimeType="text/csv" />
+            <data android:mimeType="text/comma-separated-values" />
+            <data android:mimeType="application/csv" />
+            <data android:mimeType="application/geopackage+sqlite3" />
+            <!-- What mail and Files call the same files. An address seldom shows a file's ending. -->
+            <data android:mimeType="application/octet-stream" />
+            <data android:mimeType="application/json" />
+            <data android:mimeType="application/xml" />
+            <data android:mimeType="text/xml" />
+            <data android:mimeType="text/plain" />
+            <data android:mimeType="application/zip" />
+            <data android:mimeType="application/vnd.sqlite3" />
+            <data android:mimeType="application/x-sqlite3" />
+            <data android:mimeType="application/vnd.ms-excel" />
+        </intent-filter>
       </activity>
     </application>
 </manifest>
