@@ -6,7 +6,7 @@ import {useAppStore} from '../redux/hooks/storeHooks';
 import {toastShown} from '../redux/slices/feedbackSlice';
 import {watchOpenedFiles} from '../services/device/openedFiles';
 import type {OfferedFile} from '../services/device/types';
-import {Route, type RouteParams} from './routes';
+import {Route, type RouteParams} from '../models/routes';
 
 interface Props {
   navigation: NavigationContainerRef<RouteParams>;

@@ -31,7 +31,7 @@ import TableScreen from '../screens/TableScreen';
 import TypeCoordinatesScreen from '../screens/TypeCoordinatesScreen';
 import {HEADINGS} from './headings';
 import OpenedFiles from './OpenedFiles';
-import {Route, type RouteParams} from './routes';
+import {Route, type RouteParams} from '../models/routes';
 import StackHeader from './StackHeader';
 
 const Stack = createNativeStackNavigator<RouteParams>();

@@ -1,5 +1,5 @@
 import type {IconName} from '../assets/svgs';
-import {Route} from './routes';
+import {Route} from '../models/routes';
 
 export type Heading = [icon: IconName, title: string, description: string];
 

@@ -8,6 +8,7 @@ import {layout} from '../components/common/theme';
 import {usePagePadding} from '../components/common/usePagePadding';
 import LayerCard from '../components/layers/LayerCard';
 import TotalsCard from '../components/plan/TotalsCard';
+import {Route} from '../models/routes';
 import {reorderLayers} from '../redux/actions/layers';
 import {useAppDispatch, useAppSelector} from '../redux/hooks/storeHooks';
 import {selectLayers} from '../redux/selectors/layers';
@@ -24,7 +25,7 @@ const LayersScreen = () => {
     <AppButton
       icon="add"
       label="Add data"
-      onPress={() => navigation.navigate('AddData')}
+      onPress={() => navigation.navigate(Route.AddData)}
     />
   );
 

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
+import {Route} from '../../models/routes';
 import {removeCatalog} from '../../redux/actions/catalogs';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectCatalogs} from '../../redux/selectors/collections';
@@ -18,7 +19,7 @@ const CatalogList = () => {
           icon="catalog"
           label={catalog.name}
           onPress={() =>
-            navigation.navigate('Catalog', {catalogId: catalog.id})
+            navigation.navigate(Route.Catalog, {catalogId: catalog.id})
           }
         />
       </View>

@@ -1,6 +1,7 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
+import {Route} from '../../models/routes';
 import {
   holdQuestion,
   heldQuestion,
@@ -11,9 +12,9 @@ import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import type {AsyncThunk} from '../../redux/store/createStore';
 
 const QUESTION_SCREENS = {
-  csvMapping: 'CsvMapping',
-  sublayers: 'Sublayers',
-  placeModel: 'PlaceModel',
+  csvMapping: Route.CsvMapping,
+  sublayers: Route.Sublayers,
+  placeModel: Route.PlaceModel,
 } as const;
 
 /** Runs a step of adding data, and goes wherever that leads. */
@@ -28,15 +29,15 @@ export const useAddFlow = () => {
       // portal's so that Back leads to its results.
       navigation.dispatch(({routes}) => {
         const kept = routes
-          .filter(({name}, index) => index === 0 || name === 'Portal')
+          .filter(({name}, index) => index === 0 || name === Route.Portal)
           .map(({key, name, params}) => ({key, name, params}));
         return CommonActions.reset({
           index: kept.length,
-          routes: [...kept, {name: 'Layers'}],
+          routes: [...kept, {name: Route.Layers}],
         });
       });
     } else if (step?.next === 'catalog') {
-      navigation.navigate('Catalog', {catalogId: step.catalogId});
+      navigation.navigate(Route.Catalog, {catalogId: step.catalogId});
     } else if (step) {
       dispatch(holdQuestion(step));
       navigation.navigate(QUESTION_SCREENS[step.next]);

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {Pressable, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {Route} from '../../models/routes';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectNeedsAtlasHint} from '../../redux/selectors/basemap';
 import {settingsChanged} from '../../redux/slices/settingsSlice';
@@ -19,7 +20,7 @@ const AtlasHint = () => {
     <View style={[layout.bar, layout.raised, styles.card]}>
       <Pressable
         role="button"
-        onPress={() => navigation.navigate('Basemaps')}
+        onPress={() => navigation.navigate(Route.Basemaps)}
         style={pressable([layout.row, layout.fill, styles.words])}>
         <Icon name="basemaps" tone="teal" />
         <AppText size="small" isCompact style={layout.fill}>

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {Route} from '../../models/routes';
 import {mapboxToken} from '../../services/device/config';
 import AppButton from '../common/AppButton';
 import AppText from '../common/AppText';
@@ -19,13 +20,13 @@ const MoreDetail = () => {
       <AppButton
         icon="link"
         label="Add a tile address"
-        onPress={() => navigation.navigate('AddData', {tab: 'service'})}
+        onPress={() => navigation.navigate(Route.AddData, {tab: 'service'})}
       />
       <AppButton
         icon="file"
         label="Add a tile file"
         look="quiet"
-        onPress={() => navigation.navigate('AddData', {tab: 'tiles'})}
+        onPress={() => navigation.navigate(Route.AddData, {tab: 'tiles'})}
       />
       {!mapboxToken && (
         <AppText size="small" tone="muted">

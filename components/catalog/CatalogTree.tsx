@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {View} from 'react-native';
 import type {Catalog, CatalogEntry} from '../../models/catalog';
+import {Route} from '../../models/routes';
 import {toggled} from '../../utils/toggled';
 import AppText from '../common/AppText';
 import CardList from '../common/CardList';
@@ -61,7 +62,7 @@ const CatalogTree = ({catalog}: Props) => {
             isDisabled={Boolean(unavailable)}
             endIcon="right"
             onPress={() =>
-              navigation.navigate('Portal', {name, portal: entry.portal})
+              navigation.navigate(Route.Portal, {name, portal: entry.portal})
             }
           />
         );

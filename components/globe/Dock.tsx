@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {IconName} from '../../assets/svgs';
+import {Route} from '../../models/routes';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {viewChanged} from '../../redux/slices/mapSlice';
 import Card from '../common/Card';
@@ -17,14 +18,14 @@ const Dock = () => {
   const navigation = useNavigation();
   return (
     <Card isTight style={layout.bar}>
-      {entry('layers', 'Layers', () => navigation.navigate('Layers'))}
-      {entry('addData', 'Add data', () => navigation.navigate('AddData'))}
+      {entry('layers', 'Layers', () => navigation.navigate(Route.Layers))}
+      {entry('addData', 'Add data', () => navigation.navigate(Route.AddData))}
       <RoundAction
         icon="ruler"
         caption="Measure"
         onPress={() => dispatch(viewChanged({tool: 'measure'}))}
       />
-      {entry('basemaps', 'Basemaps', () => navigation.navigate('Basemaps'))}
+      {entry('basemaps', 'Basemaps', () => navigation.navigate(Route.Basemaps))}
       <ToolsButton caption="Tools" />
     </Card>
   );

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {Route} from '../../models/routes';
 import {showMenu} from '../../redux/actions/notices';
 import {startSwipe} from '../../redux/actions/swipe';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
@@ -14,14 +15,23 @@ const ToolsButton = ({caption}: Props) => {
   const navigation = useNavigation();
   const takePicture = useMapPicture();
   const menu = showMenu('Tools', [
-    {label: 'Markers', icon: 'pin', run: () => navigation.navigate('Markers')},
+    {
+      label: 'Markers',
+      icon: 'pin',
+      run: () => navigation.navigate(Route.Markers),
+    },
     {label: 'Swipe compare', icon: 'swipe', run: () => dispatch(startSwipe())},
     {
       label: 'Export',
       icon: 'export',
-      run: async () => (await takePicture()) && navigation.navigate('Export'),
+      run: async () =>
+        (await takePicture()) && navigation.navigate(Route.Export),
     },
-    {label: 'Share', icon: 'share', run: () => navigation.navigate('Share')},
+    {
+      label: 'Share',
+      icon: 'share',
+      run: () => navigation.navigate(Route.Share),
+    },
   ]);
   return (
     <IconButton

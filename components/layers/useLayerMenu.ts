@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Layer} from '../../models/layer';
+import {Route} from '../../models/routes';
 import {removeLayer, zoomToLayers} from '../../redux/actions/layers';
 import {showMenu} from '../../redux/actions/notices';
 import {editSavedMeasurement} from '../../redux/actions/savedMeasurements';
@@ -22,8 +23,10 @@ export const useLayerMenu = (layer: Layer): (() => void) => {
   const isMeasurement = measurement !== undefined;
   const hasFields = layer.facts.fields.length > 0;
   const hasTime = layer.timeField !== null || layer.timing.range !== null;
-  const open = (screen: 'Table' | 'Chart' | 'Metadata' | 'RenameLayer') => () =>
-    navigation.navigate(screen, {layerId: layer.id});
+  const open =
+    (screen: Route.Table | Route.Chart | Route.Metadata | Route.RenameLayer) =>
+    () =>
+      navigation.navigate(screen, {layerId: layer.id});
   const onGlobe = (action: AppThunk<unknown>) => () => {
     dispatch(action);
     backToGlobe();
@@ -48,10 +51,14 @@ export const useLayerMenu = (layer: Layer): (() => void) => {
           run: () =>
             share([{name: layer.name, color: layer.style.color, measurement}]),
         },
-        hasFields && {label: 'Table', icon: 'table', run: open('Table')},
+        hasFields && {label: 'Table', icon: 'table', run: open(Route.Table)},
         hasFields &&
-          !isMeasurement && {label: 'Chart', icon: 'chart', run: open('Chart')},
-        {label: 'Metadata', icon: 'info', run: open('Metadata')},
+          !isMeasurement && {
+            label: 'Chart',
+            icon: 'chart',
+            run: open(Route.Chart),
+          },
+        {label: 'Metadata', icon: 'info', run: open(Route.Metadata)},
         hasTime && {
           label: 'Time settings',
           icon: 'time',
@@ -62,7 +69,7 @@ export const useLayerMenu = (layer: Layer): (() => void) => {
           icon: 'swipe',
           run: onGlobe(swipeWith('left', layer.id)),
         },
-        {label: 'Rename', icon: 'edit', run: open('RenameLayer')},
+        {label: 'Rename', icon: 'edit', run: open(Route.RenameLayer)},
         {
           label: 'Remove',
           icon: 'remove',

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../../assets/svgs';
 import type {Marker} from '../../models/marker';
+import {Route} from '../../models/routes';
 import {deleteMarker} from '../../redux/actions/markers';
 import {copy} from '../../redux/actions/notices';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
@@ -50,7 +51,7 @@ const MarkerRow = ({marker}: Props) => {
         })}
         {action('copy', 'Copy', () => dispatch(copy(coordinates)))}
         {action('edit', 'Edit', () =>
-          navigation.navigate('EditMarker', {markerId: id}),
+          navigation.navigate(Route.EditMarker, {markerId: id}),
         )}
         {action('remove', 'Delete', () => dispatch(deleteMarker(marker)))}
       </View>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
+import {Route} from '../../models/routes';
 import {editDraft} from '../../redux/actions/draft';
 import {finishWalk} from '../../redux/actions/draftGps';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
@@ -68,7 +69,7 @@ const EditBar = ({onAdd}: Props) => {
           label="Save"
           caption="Save"
           isDisabled={whatIsMissing(outline) !== null}
-          onPress={() => navigation.navigate('SaveMeasurement')}
+          onPress={() => navigation.navigate(Route.SaveMeasurement)}
         />
       )}
     </View>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
+import {Route} from '../../models/routes';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectIsWalking} from '../../redux/selectors/draft';
 import {fixAwaited} from '../../redux/slices/draftSlice';
@@ -48,7 +49,7 @@ const InputBar = ({isExpanded, onToggleDetails, onAdd}: Props) => {
         icon="keyboard"
         label="Type coordinates"
         caption="Type"
-        onPress={() => navigation.navigate('TypeCoordinates')}
+        onPress={() => navigation.navigate(Route.TypeCoordinates)}
       />
       {hasRoom && <CutOutButton />}
       <UnitsButton />

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Plot} from '../../models/plot';
+import {Route} from '../../models/routes';
 import {sharePlots} from '../../redux/actions/plotFiles';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 
@@ -9,6 +10,8 @@ export const useShareMenu = (): ((plots: Plot[]) => void) => {
   const navigation = useNavigation();
   return plots =>
     dispatch(
-      sharePlots(plots, title => navigation.navigate('Plan', {title, plots})),
+      sharePlots(plots, title =>
+        navigation.navigate(Route.Plan, {title, plots}),
+      ),
     );
 };

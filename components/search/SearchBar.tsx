@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {Route} from '../../models/routes';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {placePinned} from '../../redux/slices/markersSlice';
 import AppText from '../common/AppText';
@@ -20,7 +21,7 @@ const SearchBar = () => {
         aria-label="Search places or coordinates"
         onPress={() => {
           unpin();
-          navigation.navigate('Search');
+          navigation.navigate(Route.Search);
         }}
         style={pressable([layout.row, layout.fill, styles.field])}>
         <Icon name="search" tone="teal" />
