@@ -19,6 +19,7 @@ const serviceOrder = [
   'tiles',
   'remote',
   'layers',
+  'pieces',
   'download',
   'charts',
   'storage',

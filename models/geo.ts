@@ -3,6 +3,11 @@ export type LonLat = [lon: number, lat: number];
 /** WGS84 degrees. `east` passes 180 where the extent crosses the date line. */
 export type Extent = [west: number, south: number, east: number, north: number];
 
+export interface Reach {
+  position: LonLat;
+  reachM: number;
+}
+
 /** XYZ: row 0 is in the north. */
 export interface TileAddress {
   z: number;

@@ -95,16 +95,10 @@ export type TiledContent = RasterContent | VectorTileContent;
 /** An http(s) URL, or a path in the layer's folder. */
 export type ContentAddress = string;
 
-/** The map draws one feature, and one vertex, in so many. */
-export interface Thinning {
-  featureStep: number;
-  vertexStep: number;
-}
-
 export interface FeatureContent {
   type: 'features';
-  /** Set where the whole would not fit in the map's memory. */
-  thinning?: Thinning;
+  /** Set for a large layer, which reaches the map as tiles cut from these. */
+  bundles?: 'wanted' | 'made';
   /** Keyed by the value of a feature's `icon` property; sizes are pixels. */
   icons?: Record<string, {path: string; width: number; height: number}>;
   /** The CZML document that draws these features in 3D. */

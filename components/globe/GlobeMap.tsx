@@ -12,6 +12,7 @@ import type {MapCanvasProps} from '../map/mapCanvasProps';
 import type {DraftTouches} from '../measure/useDraftTouches';
 import {useCanvasSettings} from './useCanvasSettings';
 import {useFlights} from './useFlights';
+import {useLayerUpkeep} from './useLayerUpkeep';
 import {useMapScale} from './useMapScale';
 import {useRememberedCamera} from './useRememberedCamera';
 import {useTileChecks} from './useTileChecks';
@@ -30,6 +31,7 @@ const GlobeMap = ({presses, touches}: Props) => {
   const settings = useCanvasSettings();
   const rememberCamera = useRememberedCamera();
   const checkTiles = useTileChecks();
+  const noteDrawn = useLayerUpkeep();
   useFlights();
   useMapScale();
   useAtlasGrid();
@@ -58,7 +60,7 @@ const GlobeMap = ({presses, touches}: Props) => {
           onReady={camera.map.set}
           onMove={follow}
           onRest={rememberCamera}
-          onDrawn={camera.isDrawn.left.set}
+          onDrawn={noteDrawn}
           onTileError={checkTiles}
         />
       )}

@@ -2,7 +2,6 @@ import type {Layer} from '../../models/layer';
 import {useAppSelector} from '../../redux/hooks/storeHooks';
 import {selectBasemap} from '../../redux/selectors/layers';
 import {toViewpoint} from '../../services/geometry/camera';
-import {SIMPLIFY_ABOVE} from '../../services/scene/featureEntry';
 import {itemOf3d} from '../../services/scene/items3d';
 import {isTooFarOut} from '../../services/geometry/tileZooms';
 import AppText from '../common/AppText';
@@ -20,15 +19,9 @@ const LayerRemarks = ({layer}: Props) => {
   );
   const problem =
     layer.status === 'offlineUnavailable' ? 'Unavailable offline' : layer.error;
-  const thinning = layer.content.type === 'features' && layer.content.thinning;
   const remarks = [
     needsZoom && 'Zoom in to see it.',
     isBasemap && 'Shown as the basemap.',
-    (thinning || (layer.featureCount ?? 0) > SIMPLIFY_ABOVE) &&
-      'Drawn simplified.',
-    thinning &&
-      thinning.featureStep > 1 &&
-      `The map shows 1 feature in ${thinning.featureStep}; the table has all.`,
     itemOf3d(layer) && !isFlat && '3D content draws above flat layers.',
     'address' in layer.content &&
       isFlat &&

@@ -17,7 +17,7 @@ import {draftEdited, handleDragged, partSelected} from '../slices/draftSlice';
 import {toastShown} from '../slices/feedbackSlice';
 import type {AppThunk, AsyncThunk, RootState} from '../store/createStore';
 import {editDraft, placeVertex} from './draft';
-import {loadFeature} from './features';
+import {loadGeometryNear} from './largeLayers';
 
 export const findSnap =
   (
@@ -30,7 +30,7 @@ export const findSnap =
       ? snapTarget(map, press, {
           draft: selectDraft(getState()),
           moved: dragged ?? selectMovingVertex(getState()),
-          geometryOf: async hit => (await dispatch(loadFeature(hit))).geometry,
+          geometryOf: (hit, near) => dispatch(loadGeometryNear(hit, near)),
         })
       : null;
 

@@ -1,12 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import type {Field, Layer} from '../../models/layer';
 import type {DateOrder, TimeStep} from '../../models/time';
-import {removePath} from '../../services/device/files';
 import {assertOrderCanChange} from '../../services/layers/dateOrder';
-import {redraw} from '../../services/layers/drawnFile';
-import {drawnPath} from '../../services/layers/layerFiles';
 import {openLayers} from '../../services/layers/openLayers';
-import {layerTable} from '../../services/storage/tables';
+import {redraw} from '../../services/layers/redraw';
 import {clamp} from '../../utils/numbers';
 import {selectLayer} from '../selectors/layers';
 import {layersPut} from '../slices/layersSlice';
@@ -26,14 +23,14 @@ export const timeFieldOf = (
   fieldName = timeField,
 ): Field | undefined => facts.fields.find(({name}) => name === fieldName);
 
-/** Times go into the drawn file only when the slider needs them, which keeps imports quick. */
+/** Times go into the drawing only when the slider needs them, which keeps imports quick. */
 const applyTimeField = (
   layer: Layer,
   field: Field,
 ): AsyncThunk<Layer | undefined> =>
   runTask(
     {label: 'Reading the times', failure: 'Could not read the times'},
-    () =>
+    task =>
       async (dispatch, _getState, {db}) => {
         const before = timeFieldOf(layer, field.name);
         if (before && before.time?.order !== field.time?.order) {
@@ -42,20 +39,13 @@ const applyTimeField = (
         const fields = layer.facts.fields.map(known =>
           known === before ? field : known,
         );
-        const next = {
+        const untimed = {
           ...layer,
-          timeField: field.name,
-          revision: layer.revision + 1,
+          timing: {...layer.timing, range: null},
           facts: {...layer.facts, fields},
         };
-        const timed = {...next, timing: await redraw(db, next)};
-        if (!timed.timing.range) {
-          await removePath(drawnPath(next));
-          throw new Error(`No value of "${field.name}" reads as a time.`);
-        }
-        await db.write([layerTable.put([timed])]);
+        const timed = await redraw(db, untimed, field.name, task);
         dispatch(layersPut(await openLayers(db, [timed])));
-        await removePath(drawnPath(layer));
         return timed;
       },
   );

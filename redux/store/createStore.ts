@@ -48,7 +48,7 @@ interface Resources {
 export const createStore = (db: SqlDatabase) => {
   const resources: Resources = {
     db,
-    tiles: createTileRoute(id =>
+    tiles: createTileRoute(db, id =>
       store.getState().layers.items.find(layer => layer.id === id),
     ),
     backend: async () =>

@@ -4,6 +4,7 @@ import {isFullDisk} from '../../services/device/storageRules';
 import {deleteDrawnFiles} from '../../services/layers/deleteLayers';
 import {migrate} from '../../services/storage/schema';
 import {restoreSavedState} from '../actions/restore';
+import {guardStart} from '../actions/safeStart';
 import {openSharedView} from '../actions/sharing';
 import {autosave} from './autosave';
 import {createStore, type AppStore} from './createStore';
@@ -25,6 +26,7 @@ export const startApp = async (sharedViewId?: string): Promise<AppStore> => {
   } else {
     await Promise.all([store.dispatch(restoreSavedState()), clearScratch()]);
     autosave(store, db);
+    await store.dispatch(guardStart());
   }
   return store;
 };

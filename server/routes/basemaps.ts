@@ -9,7 +9,7 @@ const GZIP_MARK = 0x1f;
 /** Serves the bundled basemaps a tile at a time, so that a first view is small. */
 export const basemapRoutes = async (
   app: FastifyInstance,
-  {webDir}: Config,
+  {webDir}: Pick<Config, 'webDir'>,
 ): Promise<void> => {
   const folder = path.join(webDir, 'bundled/basemaps');
   const names = existsSync(folder) ? readdirSync(folder) : [];

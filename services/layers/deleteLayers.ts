@@ -7,18 +7,21 @@ import {LAYERS_FOLDER} from './layerFiles';
 const FIRST_STEP_ROWS = 4096;
 
 /** In steps that fit the journal's room. Start-up finishes a layer left `loading`. */
-const dropFeatures = async (db: SqlDatabase, id: string): Promise<void> => {
+const dropRows = async (
+  db: SqlDatabase,
+  id: string,
+  table: string,
+): Promise<void> => {
   const write = async (sql: string, ...values: number[]) => {
     // Lets a phone's write-ahead log start again from its beginning.
     await db.all('PRAGMA wal_checkpoint').catch(() => {});
     await db.write([{sql, rows: [[id, ...values]]}]);
   };
-  const last =
-    'SELECT rowid FROM features WHERE layerId = ? ORDER BY featureId DESC LIMIT ?';
+  const last = `SELECT rowid FROM ${table} WHERE layerId = ? ORDER BY ${table === 'features' ? 'featureId' : 'id'} DESC LIMIT ?`;
   await write("UPDATE layers SET status = 'loading' WHERE id = ?");
   let step = FIRST_STEP_ROWS;
   while ((await db.all(last, [id, 1])).length > 0) {
-    await write(`DELETE FROM features WHERE rowid IN (${last})`, step).catch(
+    await write(`DELETE FROM ${table} WHERE rowid IN (${last})`, step).catch(
       error => {
         if (step === 1) {
           throw error;
@@ -49,19 +52,26 @@ export const deleteLayers = async (
       throw error;
     }
     for (const id of ids) {
-      await dropFeatures(db, id);
+      await dropRows(db, id, 'bundles');
+      await dropRows(db, id, 'features');
     }
     await removeRows();
   });
 };
 
+export const deleteDrawnFilesIn = async (
+  folder: string,
+  kept?: string,
+): Promise<void> => {
+  const paths = (await listFolder(folder))
+    .filter(name => /^drawn-\d+\.geojson$/.test(name))
+    .map(name => `${folder}/${name}`);
+  await Promise.all(paths.filter(path => path !== kept).map(removePath));
+};
+
 /** Frees room and loses nothing, since these files are made again from the database. */
 export const deleteDrawnFiles = async (): Promise<void> => {
   for (const folder of await listFolder(LAYERS_FOLDER)) {
-    const path = `${LAYERS_FOLDER}/${folder}`;
-    const drawn = (await listFolder(path)).filter(name =>
-      /^drawn-\d+\.geojson$/.test(name),
-    );
-    await Promise.all(drawn.map(name => removePath(`${path}/${name}`)));
+    await deleteDrawnFilesIn(`${LAYERS_FOLDER}/${folder}`);
   }
 };

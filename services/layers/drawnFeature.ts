@@ -1,6 +1,7 @@
 import type {Geometry, Position} from 'geojson';
+import type {DrawnFeature, DrawnTimes} from '../../models/drawn';
 import type {LonLat} from '../../models/geo';
-import type {Attributes} from '../../models/layerDraft';
+import type {Attributes, IncomingFeature} from '../../models/layerDraft';
 import type {Appearance, TimeSpan} from '../../models/time';
 import {unmarked} from '../attributes/exactNumbers';
 import {shadedLook} from '../attributes/shading';
@@ -19,8 +20,14 @@ const OTHER_KEYS = [
 const BARE_HEX = /^([\da-f]{3}){1,2}$/i;
 const EDGE_OF_SPACE_M = 100_000;
 
+/** The parts of a row that are at hand without parsing. */
+type Known = Pick<IncomingFeature, 'properties'> & Partial<IncomingFeature>;
+
 /** The simplestyle keys alone: the map needs no other attribute. */
-const lookOf = (row: FeatureRow, attributes: Attributes): Attributes => {
+const lookOf = (
+  row: FeatureRow,
+  {properties: attributes, extras}: Known,
+): Attributes => {
   const look: Attributes = {};
   for (const key of COLOR_KEYS) {
     const color = attributes[key];
@@ -33,11 +40,14 @@ const lookOf = (row: FeatureRow, attributes: Attributes): Attributes => {
       look[key] = unmarked(attributes[key]);
     }
   }
-  const {shade, regionShade = shade} = extrasOf(row);
+  const {shade, regionShade = shade} = extras ?? extrasOf(row);
   return regionShade ? {...look, ...shadedLook(regionShade)} : look;
 };
 
-const timesOf = (span: TimeSpan) => ({start: span[0], end: lastMoment(span)});
+export const timesOf = (span: TimeSpan): DrawnTimes => ({
+  start: span[0],
+  end: lastMoment(span),
+});
 
 const reachesSpace = (geometry: Geometry): boolean =>
   geometry.type === 'Point'
@@ -67,46 +77,43 @@ const follows = (next: Appearance, previous?: Appearance): boolean =>
   !next.isPath &&
   previous.span[1] <= next.span[0];
 
-const featureText = (id: number, look: Attributes, geometry: string): string =>
-  `{"type":"Feature","id":${id},"properties":${JSON.stringify(look)},"geometry":${geometry}}`;
+export const featureText = ({id, look, times, text}: DrawnFeature): string =>
+  `{"type":"Feature","id":${id},"properties":${JSON.stringify(times ? {...look, ...times} : look)},"geometry":${text}}`;
 
-/** What the map draws for a stored feature: comma-separated GeoJSON, or nothing. */
-export const drawnFeatureText = (
+/** What the map draws for a stored feature. */
+export const drawnFeatures = (
   row: FeatureRow,
-  attributes: Attributes,
+  known: Known,
   span?: TimeSpan | null,
-  more?: Attributes,
-): string => {
-  const look = lookOf(row, attributes);
+): DrawnFeature[] => {
+  const id = row.featureId;
+  const look = lookOf(row, known);
   if (row.appearances === null) {
+    const times = span ? timesOf(span) : undefined;
     return row.geometry === 'null'
-      ? ''
-      : featureText(
-          row.featureId,
-          span ? {...look, ...timesOf(span), ...more} : look,
-          row.geometry,
-        );
+      ? []
+      : [{id, look, times, text: row.geometry, geometry: known.geometry}];
   }
-  const appearances: Appearance[] = JSON.parse(row.appearances);
-  return appearances
-    .map((appearance, index) => {
-      const {geometry, isPath} = appearance;
-      const previous = appearances[index - 1];
-      const properties = {
-        ...look,
-        ...timesOf(appearance.span),
-        ...(isPath && {stroke: look['marker-color'], 'stroke-width': 1}),
-        // Lets the time filter show a shape once, as it is when the step begins.
-        ...(follows(appearance, previous) && {
-          previousEnd: lastMoment(previous.span),
-        }),
-        ...(reachesSpace(geometry) && {inSpace: true}),
-      };
-      return featureText(
-        row.featureId,
-        properties,
-        JSON.stringify(drawnGeometry(appearance)),
-      );
-    })
-    .join(',');
+  const appearances: Appearance[] =
+    known.appearances ?? JSON.parse(row.appearances);
+  return appearances.map((appearance, index) => {
+    const previous = appearances[index - 1];
+    const times = timesOf(appearance.span);
+    if (follows(appearance, previous)) {
+      times.previousEnd = lastMoment(previous.span);
+    }
+    const own = appearance.isPath
+      ? {...look, stroke: look['marker-color'], 'stroke-width': 1}
+      : look;
+    const geometry = drawnGeometry(appearance);
+    return {
+      id,
+      look: reachesSpace(appearance.geometry)
+        ? {...own, inSpaceFrom: times.start}
+        : own,
+      times,
+      text: JSON.stringify(geometry),
+      geometry,
+    };
+  });
 };

@@ -16,7 +16,7 @@ export const drawnPath = (layer: Layer): string =>
 export const pathsForMap = (layer: Layer): string[] =>
   layer.content.type === 'features'
     ? [
-        drawnPath(layer),
+        ...(layer.content.bundles ? [] : [drawnPath(layer)]),
         ...Object.values(layer.content.icons ?? {}).map(icon =>
           layerPath(layer, icon.path),
         ),

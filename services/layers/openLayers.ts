@@ -4,8 +4,8 @@ import {messageOf} from '../../utils/errors';
 import {fileExists, fileUrl} from '../device/files';
 import {layerTable} from '../storage/tables';
 import {deleteLayers} from './deleteLayers';
-import {redraw} from './drawnFile';
 import {contentPath, drawnPath, pathsForMap} from './layerFiles';
+import {redraw} from './redraw';
 
 export interface OpenedLayers {
   layers: Layer[];
@@ -13,19 +13,13 @@ export interface OpenedLayers {
   fileUrls: Record<string, string>;
 }
 
-/** The drawn file is only a cache. A new revision counts only once it is whole. */
-const withDrawnFile = async (db: SqlDatabase, layer: Layer): Promise<Layer> => {
-  if (
-    layer.content.type !== 'features' ||
-    (await fileExists(drawnPath(layer)))
-  ) {
-    return layer;
-  }
-  const next = {...layer, revision: layer.revision + 1};
-  await redraw(db, next);
-  await db.write([layerTable.put([next])]);
-  return next;
-};
+/** The drawn file is only a cache. */
+const withDrawnFile = async (db: SqlDatabase, layer: Layer): Promise<Layer> =>
+  layer.content.type !== 'features' ||
+  layer.content.bundles ||
+  (await fileExists(drawnPath(layer)))
+    ? layer
+    : redraw(db, layer);
 
 /** Finds each layer's files. A layer that has lost one is in error on its own. */
 export const openLayers = async (

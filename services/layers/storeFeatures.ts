@@ -1,18 +1,17 @@
+import type {DrawnFeature} from '../../models/drawn';
 import type {Layer} from '../../models/layer';
 import type {LayerDraft} from '../../models/layerDraft';
 import type {SqlDatabase} from '../../models/sql';
 import type {TaskControls} from '../../models/task';
-import {throwIfCancelled} from '../../utils/errors';
-import {createPacer} from '../../utils/pacer';
 import {createFeatureSummary} from '../attributes/featureSummary';
+import {createCheckpoint} from '../formats/featureFlow';
 import {putFeatures, toFeatureRow, type FeatureRow} from '../storage/features';
-import {drawnFeatureText} from './drawnFeature';
-import {redraw, writeDrawnFile} from './drawnFile';
-import {thinningFor, type DrawnSize} from './thinning';
+import {drawLayer} from './drawLayer';
+import {drawnFeatures} from './drawnFeature';
 
 const WRITE_CHARACTERS = 1_000_000;
 
-/** One pass fills the feature table and the drawn file, and describes the layer. */
+/** One pass fills the feature table, draws the layer and describes it. */
 export const storeFeatures = async (
   db: SqlDatabase,
   layer: Layer,
@@ -20,60 +19,51 @@ export const storeFeatures = async (
   {signal, onProgress}: TaskControls,
 ): Promise<Layer> => {
   const summary = createFeatureSummary();
-  const pace = createPacer();
-  const size: DrawnSize = {features: 0, characters: 0, shapeCharacters: 0};
+  const checkpoint = createCheckpoint(signal);
+  let count = 0;
   let rows: FeatureRow[] = [];
-  let drawn: string[] = [];
   let characters = 0;
   let writing: Promise<unknown> = Promise.resolve();
 
-  await writeDrawnFile(layer, async add => {
-    // The next batch is read while this one is written.
-    const flush = async () => {
-      await writing;
-      writing = Promise.all([
-        db.write(putFeatures(layer.id, rows)),
-        add(drawn),
-      ]);
-      writing.catch(() => {}); // The next wait for it reports the failure.
-      [rows, drawn, characters] = [[], [], 0];
-      await pace();
-    };
+  // The next rows are read while these are written.
+  const flush = async () => {
+    await writing;
+    writing = db.write(putFeatures(layer.id, rows));
+    writing.catch(() => {}); // The next wait for it reports the failure.
+    [rows, characters] = [[], 0];
+  };
+  const drawn = await drawLayer(db, layer, checkpoint, async draw => {
     await draft.readFeatures?.(async (batch, progress) => {
+      let pictures: DrawnFeature[] = [];
       for (const feature of batch) {
-        throwIfCancelled(signal);
-        const row = toFeatureRow(feature, ++size.features);
-        const text = drawnFeatureText(row, feature.properties);
+        const row = toFeatureRow(feature, ++count);
+        drawnFeatures(row, feature).forEach(picture => pictures.push(picture));
         summary.add(feature);
         rows.push(row);
-        drawn.push(text);
-        size.characters += text.length;
-        size.shapeCharacters +=
-          text && !row.appearances ? row.geometry.length : 0;
         characters +=
           row.geometry.length +
           row.props.length +
           (row.appearances?.length ?? 0);
         if (characters > WRITE_CHARACTERS) {
           await flush();
+          await draw(pictures);
+          pictures = [];
+          await checkpoint();
         }
       }
+      await draw(pictures);
+      await checkpoint();
       onProgress(progress ?? null);
     });
     await flush();
-    await writing;
   });
+  await writing;
 
   const {featureCount, extent, fields, timeField, legend} = summary.finish();
-  const thinning = thinningFor(size);
-  const content = {...draft.content, thinning};
-  if (thinning) {
-    await redraw(db, {...layer, content});
-  }
   return {
     ...layer,
     name: draft.name,
-    content,
+    content: {...draft.content, ...drawn},
     featureCount,
     extent: extent ?? layer.extent,
     timeField: draft.timing ? null : timeField,

@@ -1,6 +1,6 @@
 import type {Geometry, Position} from 'geojson';
 import {weakMapMemoize} from 'reselect';
-import type {LonLat} from '../../models/geo';
+import type {LonLat, Reach} from '../../models/geo';
 import type {MapHandle, MapPress} from '../../models/mapHandle';
 import type {Place, Shape} from '../../models/measurement';
 import type {SceneHit} from '../../models/scene';
@@ -15,7 +15,7 @@ interface SnapContext {
   draft: Shape;
   /** The vertex that is being moved, which must not snap back to where it was. */
   moved: Place | null;
-  geometryOf(hit: SceneHit): Promise<Geometry | null>;
+  geometryOf(hit: SceneHit, near: Reach): Promise<Geometry | null>;
 }
 
 const verticesOf = weakMapMemoize((geometry: Geometry): Position[] => {
@@ -48,14 +48,16 @@ export const snapTarget = async (
     map.featuresAt(point, SNAP_REACH),
     scaleAt(map, point),
   ]);
+  const reachM = SNAP_REACH * scale;
   const geometries = await Promise.all(
-    hits.slice(0, MOST_SNAP_FEATURES).map(geometryOf),
+    hits
+      .slice(0, MOST_SNAP_FEATURES)
+      .map(hit => geometryOf(hit, {position, reachM})),
   );
   const left = moved && draft.rings[moved.ring][moved.index].position;
   const targets = lineStart(draft).concat(
     ...geometries.map(geometry => (geometry ? verticesOf(geometry) : [])),
   );
-  const nearest =
-    targets[nearestIndex(targets, position, SNAP_REACH * scale, left)];
+  const nearest = targets[nearestIndex(targets, position, reachM, left)];
   return nearest ? [nearest[0], nearest[1]] : null;
 };

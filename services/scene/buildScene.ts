@@ -8,23 +8,21 @@ import {drawnPath} from '../layers/layerFiles';
 import {atlasEntry, onPaper} from './atlas/atlasEntries';
 import {gridEntry} from './atlas/grid';
 import {bundledUnder, type Basemap} from './basemaps';
-import {featureEntry} from './featureEntry';
+import {featureEntry, type FeatureAccess} from './featureEntry';
 import {markerEntry} from './markerEntry';
 import {measurementEntry} from './measurementEntry';
 import {measurementLabels} from './measurementLabels';
 import {rasterEntry, vectorTileEntry, type TileAccess} from './tileEntries';
 
-export interface SceneInput extends TileAccess {
+export interface SceneInput extends TileAccess, FeatureAccess {
   basemap: Basemap;
   /** Null where the basemap hides the atlas. */
   atlas: CloseUp | null;
   /** The layers to draw, bottom first. */
   layers: Layer[];
-  fileUrls: Record<string, string>;
   measurements: Record<string, Measurement>;
   markers: Marker[];
   units: UnitChoice;
-  is3d: boolean;
   heading: number;
   time: {layerId: string; window: TimeSpan} | null;
 }
@@ -34,14 +32,13 @@ const entriesOf = (layer: Layer, input: SceneInput): Scene => {
   const {fileUrls, time} = input;
   switch (content.type) {
     case 'features':
-      return drawnPath(layer) in fileUrls
+      return content.bundles === 'made' || drawnPath(layer) in fileUrls
         ? [
             featureEntry(
               layer,
               content,
-              fileUrls,
               time?.layerId === id ? time.window : null,
-              input.is3d,
+              input,
             ),
           ]
         : [];

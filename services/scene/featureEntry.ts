@@ -2,13 +2,12 @@ import type {FeatureContent, Layer} from '../../models/layer';
 import type {Expression, SceneEntry} from '../../models/scene';
 import type {TimeSpan} from '../../models/time';
 import {drawnPath, layerPath} from '../layers/layerFiles';
+import {SOURCE_LAYER, cutTileSource} from '../pieces/source';
 import {ALL_TIME} from '../time/spans';
 import {momentOf3d} from './items3d';
 import {numbered} from './parts';
 import {isOfType, vectorParts} from './vectorParts';
 
-export const SIMPLIFY_ABOVE = 50_000;
-const SIMPLIFIED = {tolerance: 1.5, maxzoom: 15};
 const ICON_POINTS = 28;
 
 /** A feature with no time is always shown, and one that moves is shown once. */
@@ -20,9 +19,9 @@ const within = ([start, end]: TimeSpan): Expression[] => [
 
 /** Cesium shows a satellite far from the ground below it, where a dot would be a second one. */
 const notInSpaceAt = (moment: number): Expression => [
-  'any',
-  ['!', ['has', 'inSpace']],
-  ['>', ['number', ['get', 'start'], moment], moment],
+  '>',
+  ['number', ['get', 'inSpaceFrom'], moment + 1],
+  moment,
 ];
 
 const timeFilters = (
@@ -31,25 +30,32 @@ const timeFilters = (
   timeWindow: TimeSpan | null,
   is3d: boolean,
 ): Expression[] => [
-  ...(timeWindow || layer.kind === 'czml'
+  // Tiles are cut for their window.
+  ...(!content.bundles && (layer.timing.range || timeWindow)
     ? within(timeWindow ?? ALL_TIME)
-    : []),
-  ...(layer.timing.range && layer.timeField && !timeWindow
-    ? [['!', ['has', 'onlyOnSlider']]]
     : []),
   ...(is3d && content.czml && layer.status === 'ready'
     ? [notInSpaceAt(momentOf3d(layer, timeWindow))]
     : []),
 ];
 
+export interface FeatureAccess {
+  fileUrls: Record<string, string>;
+  localOrigin: string;
+  is3d: boolean;
+}
+
 export const featureEntry = (
   layer: Layer,
   content: FeatureContent,
-  fileUrls: Record<string, string>,
   timeWindow: TimeSpan | null,
-  is3d: boolean,
+  {fileUrls, localOrigin, is3d}: FeatureAccess,
 ): SceneEntry => {
-  const id = `${layer.id}-${layer.revision}`;
+  const id = [
+    layer.id,
+    layer.revision,
+    ...((content.bundles && timeWindow) ?? []),
+  ].join('-');
   const shown = timeFilters(layer, content, timeWindow, is3d);
   const icons = Object.entries(content.icons ?? {})
     .map(([key, icon]) => ({
@@ -90,13 +96,15 @@ export const featureEntry = (
   return {
     id,
     layerId: layer.id,
-    source: {
-      type: 'geojson',
-      data: fileUrls[drawnPath(layer)],
-      buffer: 32,
-      ...((layer.featureCount ?? 0) > SIMPLIFY_ABOVE && SIMPLIFIED),
-    },
-    layers: numbered(id, parts),
+    source: content.bundles
+      ? cutTileSource(`${localOrigin}/${layer.id}`, timeWindow)
+      : {type: 'geojson', data: fileUrls[drawnPath(layer)], buffer: 32},
+    layers: numbered(
+      id,
+      content.bundles
+        ? parts.map(part => ({...part, 'source-layer': SOURCE_LAYER}))
+        : parts,
+    ),
     images: Object.fromEntries(icons.map(({name}) => [name, fileUrls[name]])),
   };
 };

@@ -42,7 +42,12 @@ export const vectorParts = (
       faded('fill-opacity', FILL_OPACITY),
     ),
     stroke(
-      ['all', isOfType('Polygon', 'LineString'), ...shown],
+      [
+        'all',
+        isOfType('Polygon', 'LineString'),
+        ['!', ['has', 'isSpeck']],
+        ...shown,
+      ],
       ownColor('stroke'),
       ownNumber('stroke-width', ['case', isOfType('Polygon'), 1.25, 2.5]),
       {'line-opacity': faded('stroke-opacity', 1)},

@@ -7,6 +7,7 @@ interface AppState {
   mapView: MapView;
   appliedDraftEdits: number;
   walkPhase: WalkPhase;
+  failedStarts: number;
 }
 
 const table = defineTable<{name: string; value: unknown}>('appState', {

@@ -1,5 +1,6 @@
 import type {SqlDatabase, SqlReader, SqlStatement} from '../../models/sql';
 import {addFeatureExtras} from './migrations/featureExtras';
+import {bundleLargeLayers} from './migrations/largeLayers';
 import {addShareKeys} from './migrations/shareKeys';
 import {periodsAndPaths} from './migrations/times';
 import {vertexRings} from './migrations/vertexRings';
@@ -49,6 +50,7 @@ const MIGRATIONS: Step[][] = [
     addFeatureExtras,
     addShareKeys,
     periodsAndPaths,
+    bundleLargeLayers,
   ],
 ];
 

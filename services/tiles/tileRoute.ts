@@ -2,6 +2,7 @@ import basemaps from '../../fixtures/basemaps.json';
 import type {TileAddress} from '../../models/geo';
 import type {Layer} from '../../models/layer';
 import type {SqlReader} from '../../models/sql';
+import type {TimeSpan} from '../../models/time';
 import {gunzipped} from '../../utils/gunzipped';
 import {fetchBasemapTile} from '../device/basemapTiles';
 import {openBundledDatabase, openStoredDatabase} from '../device/sqlite';
@@ -10,7 +11,7 @@ import {layerPath} from '../layers/layerFiles';
 import {readStoredTile} from './readStoredTile';
 
 export interface TileRoute {
-  /** Answers `/{layer}/{z}/{x}/{y}`. */
+  /** Answers `/{layer}/{z}/{x}/{y}`, which for a large layer may go on with the slider's `/{start}/{end}`. */
   answer: LocalRoute;
   /** Closes a layer's file, so that it can be deleted. */
   release(layerId: string): Promise<void>;
@@ -18,9 +19,11 @@ export interface TileRoute {
 
 const BUNDLED_IDS = [basemaps.atlas, ...basemaps.bundled].map(({id}) => id);
 
-const TILE_PATH = /^\/([\w-]+)\/(\d{1,2})\/(\d{1,10})\/(\d{1,10})$/;
+const TILE_PATH =
+  /^\/([\w-]+)\/(\d{1,2})\/(\d{1,10})\/(\d{1,10})(?:\/(-?\d+)\/(-?\d+))?$/;
 
 export const createTileRoute = (
+  appDatabase: SqlReader,
   findLayer: (id: string) => Layer | undefined,
 ): TileRoute => {
   const databases = new Map<string, Promise<SqlReader>>();
@@ -38,11 +41,19 @@ export const createTileRoute = (
     return readStoredTile(db, {via: 'mbtiles', path}, address);
   };
 
-  const readTile = async (id: string, address: TileAddress) => {
+  const readTile = async (
+    id: string,
+    address: TileAddress,
+    window: TimeSpan | null,
+  ) => {
     if (BUNDLED_IDS.includes(id)) {
       return (fetchBasemapTile ?? readBundledTile)(id, address);
     }
     const layer = findLayer(id);
+    if (layer?.content.type === 'features') {
+      const {cutInTurn} = await import('../pieces/tileCutter');
+      return cutInTurn(appDatabase, layer, address, window);
+    }
     if (!layer || !('tiles' in layer.content)) {
       return null;
     }
@@ -59,8 +70,10 @@ export const createTileRoute = (
 
   return {
     answer: async path => {
-      const [, id, z, x, y] = TILE_PATH.exec(path) ?? [];
-      const bytes = id ? await readTile(id, {z: +z, x: +x, y: +y}) : null;
+      const [, id, z, x, y, start, end] = TILE_PATH.exec(path) ?? [];
+      const bytes = id
+        ? await readTile(id, {z: +z, x: +x, y: +y}, end ? [+start, +end] : null)
+        : null;
       return (
         bytes && {
           bytes: gunzipped(bytes),

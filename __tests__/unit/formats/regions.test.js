@@ -1,7 +1,10 @@
 import {featureFilter} from '@mapbox/mapbox-gl-style-spec';
 import {timeSpanOf} from '../../../services/attributes';
 import {shadingOf} from '../../../services/attributes/shading';
-import {drawnFeatureText} from '../../../services/layers/drawnFeature';
+import {
+  drawnFeatures,
+  featureText,
+} from '../../../services/layers/drawnFeature';
 import {createRegionRows} from '../../../services/layers/regionRows';
 import {featureEntry} from '../../../services/scene/featureEntry';
 import {attributesOf} from '../../../services/storage/features';
@@ -27,9 +30,8 @@ const described = (layer, features) =>
 test('a region is stored and drawn once, shaded by the mean of its rows', async () => {
   const layer = await store('a.csv', DEATHS);
   const drawn = layer.storedRows
-    .map(row => drawnFeatureText(row, attributesOf(row)))
-    .filter(Boolean)
-    .map(text => JSON.parse(text));
+    .flatMap(row => drawnFeatures(row, {properties: attributesOf(row)}))
+    .map(picture => JSON.parse(featureText(picture)));
   expect(layer.legend[0]).toEqual({label: 'Mean deaths:'});
   expect(described(layer, drawn)).toEqual([
     '1 700 to under 1,000',

@@ -24,6 +24,7 @@ jest.mock('../../../services/device/files', () => ({
     const parts = mockFiles.set(path, []).get(path);
     return {append: async text => parts.push(text), close: async () => {}};
   },
+  listFolder: async () => [],
   storeFile: async () => {},
   fileExists: async path => mockFiles.has(path),
   fileUrl: async path => path,
@@ -43,13 +44,10 @@ const startApp = async () => {
   const layer = () => getState().layers.items.at(-1);
   const drawn = (is3d = false) => {
     const window = selectTimeFilter(getState())?.window;
-    const filters = featureEntry(
-      layer(),
-      layer().content,
-      {},
-      window,
+    const filters = featureEntry(layer(), layer().content, window, {
+      fileUrls: {},
       is3d,
-    ).layers.map(({filter}) => featureFilter(filter).filter);
+    }).layers.map(({filter}) => featureFilter(filter).filter);
     return JSON.parse(
       mockFiles.get(drawnPath(layer())).join(''),
     ).features.filter(({geometry, properties}) =>

@@ -1,6 +1,6 @@
 import {Camera, MapView, type MapState} from '@rnmapbox/maps';
 import type {Feature, Point} from 'geojson';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {MapPress} from '../../../models/mapHandle';
 import {MAX_PITCH, MAX_ZOOM} from '../../../services/geometry/camera';
 import {wrapDegrees} from '../../../services/geometry/sphere';
@@ -33,8 +33,9 @@ const MapboxCanvas = (props: MapCanvasProps) => {
   }));
 
   const {onDrawn} = props;
+  const reportWork = useEffectEvent(() => onDrawn?.(false));
   const sourceIds = scene.map(({id}) => id).join();
-  useEffect(() => onDrawn?.(false), [onDrawn, sourceIds]);
+  useEffect(() => reportWork(), [sourceIds]);
 
   const reportReady = () => {
     if (view.current && camera.current) {

@@ -50,26 +50,19 @@ const layerViews = ({entry, slot}: Props) =>
     );
   });
 
-const SceneSource = (props: Props) => {
-  const {id, source, images = {}} = props.entry;
+const sourceView = (props: Props) => {
+  const {id, source} = props.entry;
   if (source.type === 'geojson') {
     const {data, tolerance, buffer, maxzoom} = source;
-    const icons = Object.entries(images).map(([name, url]) => [
-      name,
-      {url, scale: 1},
-    ]);
     return (
-      <>
-        {icons.length > 0 && <Images images={Object.fromEntries(icons)} />}
-        <ShapeSource
-          id={id}
-          {...(typeof data === 'string' ? {url: data} : {shape: data})}
-          tolerance={tolerance}
-          buffer={buffer}
-          maxZoomLevel={maxzoom}>
-          {layerViews(props)}
-        </ShapeSource>
-      </>
+      <ShapeSource
+        id={id}
+        {...(typeof data === 'string' ? {url: data} : {shape: data})}
+        tolerance={tolerance}
+        buffer={buffer}
+        maxZoomLevel={maxzoom}>
+        {layerViews(props)}
+      </ShapeSource>
     );
   }
   const tiles = {
@@ -89,6 +82,19 @@ const SceneSource = (props: Props) => {
     </RasterSource>
   ) : (
     <VectorSource {...tiles}>{layerViews(props)}</VectorSource>
+  );
+};
+
+const SceneSource = (props: Props) => {
+  const icons = Object.entries(props.entry.images ?? {}).map(([name, url]) => [
+    name,
+    {url, scale: 1},
+  ]);
+  return (
+    <>
+      {icons.length > 0 && <Images images={Object.fromEntries(icons)} />}
+      {sourceView(props)}
+    </>
   );
 };
 
