@@ -21,7 +21,7 @@ const refusal = (name: string, paths: string[]): Error => {
   return new Error(
     inside
       ? `Unzip ${name}, and open ${inside}.`
-      : `${name} holds nothing that opens from a zip. Unzip it, and open the file inside.`,
+      : `${name} holds no KML or 3D Tiles. Unzip it, and open the file inside.`,
   );
 };
 

@@ -6,6 +6,7 @@ import type {Appearance, TimeSpan} from '../../models/time';
 import {unmarked} from '../attributes/exactNumbers';
 import {shadedLook} from '../attributes/shading';
 import {cutLine} from '../geometry/dateLine';
+import {wrapDegrees} from '../geometry/sphere';
 import {extrasOf, type FeatureRow} from '../storage/features';
 import {lastMoment} from '../time/spans';
 
@@ -57,7 +58,7 @@ const reachesSpace = (geometry: Geometry): boolean =>
 
 /** To a centimetre and with no height, which halves the text of a computed position. */
 const brief = (position: Position): LonLat => [
-  Math.round(position[0] * 1e7) / 1e7,
+  Math.round(wrapDegrees(position[0]) * 1e7) / 1e7,
   Math.round(position[1] * 1e7) / 1e7,
 ];
 

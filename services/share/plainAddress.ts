@@ -5,7 +5,7 @@ import {decodeUrlPart, queryValue} from '../../utils/url';
 const ADDRESS = /^\w+:\/\/([^/?#]*)([^?#]*)\??([^#]*)#?([^]*)$/;
 /** Tile placeholders, CRS codes, dates, versions and file endings. */
 const STANDARD =
-  /\{[\w-]+\}|EPSG\W?\d{4,6}|\d{4}-\d\d-\d\d|^\d\.\d\.\d$|(@\dx)?\.[a-z]{3,4}$/gi;
+  /\{[\w-]+\}|EPSG\W?\d{4,6}|\d{4}-\d\d-\d\d|^\d\.\d\.\d$|(@\dx)?\.([a-z]{3,4}|(geo|topo)json|mbtiles)$/gi;
 /** "roads", "ROADS", "MainRoads" or "WMTSCapabilities", and perhaps a small number. */
 const WORDS =
   /^(\p{Lu}+|(\p{Ll}{3,}|(WM|WF|WC)T?S)?(\p{Lu}\p{Ll}{2,}){0,4})\d{0,4}$/u;

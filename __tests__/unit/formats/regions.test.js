@@ -78,14 +78,14 @@ test.each([
     layer.storedRows.forEach(row =>
       regions.take(row, timeSpanOf(attributesOf(row), layer.fieldOf('year'))),
     );
-    await regions.draw(async texts =>
-      features.push(...JSON.parse(`[${texts}]`)),
+    await regions.draw(async drawn =>
+      features.push(...JSON.parse(`[${drawn.map(featureText)}]`)),
     );
     const {layers} = featureEntry(
       {...layer, id: 'a', style: {}, timing: {range: layer.timeRange}},
       layer.content,
-      {},
       years && years.map(Date.parse),
+      {fileUrls: {}},
     );
     const {filter} = featureFilter(layers[0].filter);
     expect(

@@ -4,7 +4,8 @@ import {replay} from '../../../services/measure/history';
 import {measureShape} from '../../../services/measure/outline';
 import {readTyped} from '../../../services/measure/typed/readTyped';
 import {measurementCsv} from '../../../services/download/measurementFiles';
-import {box, change, expectArea, measured} from './shapes';
+import {areaPlot} from '../plots/plots';
+import {box, change, expectArea} from './shapes';
 
 const RING = '0, 0\n0, 1\n1, 1\n1, 0\n0, 0';
 const DEED = "N45°30'E 660 ft\nS44°30'E 330\nS45°30'W 660\nN44°30'W 329.5";
@@ -35,13 +36,13 @@ test('a deed is an area, and keeps its misclosure until its outline changes', ()
 });
 
 test("the app's own CSV gives back the field and its pond", () => {
-  const field = measured(
-    'area',
+  const field = areaPlot(
+    'Field',
     box(11, 48, 11.01, 48.01),
     box(11.004, 48.004, 11.006, 48.006),
   );
   expectArea(
-    measureShape(after(typing(measurementCsv('Field', field)))).areaM2,
+    measureShape(after(typing(measurementCsv([field])))).areaM2,
     827256.0 - 33090.2,
   );
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {measurementCsv} from '../../../services/download/measurementFiles';
-import {measureShape} from '../../../services/measure/outline';
 import {readTyped} from '../../../services/measure/typed/readTyped';
+import {plotOf} from '../plots/plots';
 
 const read = text => readTyped(text, null);
 const TWO = [
@@ -82,13 +82,12 @@ describe("a measurement's CSV", () => {
     [-1, 2],
   ];
   const csvOf = (name, type, ...rings) =>
-    measurementCsv(
-      name,
-      measureShape({
+    measurementCsv([
+      plotOf(name, {
         type,
         rings: rings.map(ring => ring.map(position => ({position}))),
       }),
-    );
+    ]);
 
   test('comes back with its cut-outs', () =>
     expect(read(csvOf('#1, "top"', 'area', outline, pond))).toEqual({
