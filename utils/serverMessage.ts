@@ -1,5 +1,5 @@
 import {DomUtils, parseDocument} from 'htmlparser2';
-import {plainText} from './plainText';
+import {htmlToText} from './htmlToText';
 
 const MAX_MESSAGE_LENGTH = 500;
 /** How much of a reply is searched for a message. */
@@ -56,11 +56,11 @@ export const pageMessage = (html: string, known = ''): string | null => {
   const head = html.slice(0, MAX_MESSAGE_REPLY_LENGTH).replace(SIGNATURE, '');
   const [element = '', title = ''] =
     /<title>([^<]*)<\/title>/i.exec(head) ?? [];
-  const body = plainText(head.replace(element, ''));
+  const body = htmlToText(head.replace(element, ''));
   const words =
-    body && body.length <= 2 * MAX_MESSAGE_LENGTH ? body : plainText(title);
+    body && body.length <= 2 * MAX_MESSAGE_LENGTH ? body : htmlToText(title);
   return sentenceOf(
-    (words ?? '').split('\n').filter(line => !known.includes(line.trim())),
+    words.split('\n').filter(line => !known.includes(line.trim())),
   );
 };
 

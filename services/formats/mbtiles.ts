@@ -3,7 +3,7 @@ import type {ByteSource} from '../../models/bytes';
 import type {LayerDraft} from '../../models/layerDraft';
 import type {SqlReader} from '../../models/sql';
 import {crsCode, isWebMercator} from '../crs/crsCode';
-import {htmlToText} from '../text/htmlToText';
+import {htmlToText} from '../../utils/htmlToText';
 import {fileDraft} from './drafts';
 import {listOf, recordOf, stringOf} from './json/values';
 import {MAX_ZOOM, tileSizeFor} from '../geometry/tiles';

@@ -1,5 +1,5 @@
 import type {Attributes} from '../../../models/layerDraft';
-import {htmlToText} from '../../text/htmlToText';
+import {htmlToText} from '../../../utils/htmlToText';
 import {isRecord, numbersOf, recordOf} from '../json/values';
 import type {JsonObject} from '../json/values';
 import {asList} from './intervals';
@@ -45,7 +45,7 @@ export const entityAttributes = (entity: JsonObject): Attributes => {
     ...(id !== undefined && {id}),
     ...(name !== undefined && {name}),
     ...(typeof description === 'string' && {
-      description: htmlToText(description),
+      description: htmlToText(description, {withAddresses: true}),
     }),
   };
   for (const [key, value] of Object.entries(recordOf(entity.properties))) {

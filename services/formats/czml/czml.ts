@@ -3,7 +3,7 @@ import type {ByteSource} from '../../../models/bytes';
 import type {LayerDraft} from '../../../models/layerDraft';
 import type {TimeSpan} from '../../../models/time';
 import {emptyRange, widen} from '../../../utils/range';
-import {htmlToText} from '../../text/htmlToText';
+import {htmlToText} from '../../../utils/htmlToText';
 import {isBounded, lastMoment} from '../../time/spans';
 import {createTimingTracker} from '../../time/timingTracker';
 import {featureDraft, oneLayer} from '../drafts';

@@ -1,6 +1,6 @@
 import {kml} from '@tmcw/togeojson';
 import type {Attributes} from '../../../models/layerDraft';
-import {htmlToText} from '../../text/htmlToText';
+import {htmlToText} from '../../../utils/htmlToText';
 import {isRecord} from '../json/values';
 import {attributeOf} from '../numbers';
 import {
@@ -50,7 +50,8 @@ export const placemarkAttributes = (
   for (const name of TEXTS) {
     const text = textIn(placemark, name);
     if (text) {
-      attributes[name] = name === 'description' ? htmlToText(text) : text;
+      attributes[name] =
+        name === 'description' ? htmlToText(text, {withAddresses: true}) : text;
     }
   }
   const add = (name: string, value: unknown) => {

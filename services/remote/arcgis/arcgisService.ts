@@ -6,7 +6,7 @@ import {assertNesting} from '../../../utils/limits';
 import {decodeUrlPart, withoutParameters, withQuery} from '../../../utils/url';
 import {projectedExtent} from '../../crs/projectedExtent';
 import {fetchJson, loose, looseList, looseText} from '../json';
-import {plainText} from '../../../utils/plainText';
+import {htmlToText} from '../../../utils/htmlToText';
 import {approved, optional} from '../request';
 
 export const SPATIAL_REFERENCE = loose(
@@ -131,12 +131,12 @@ export const factsOf = (
     format,
     crs: /"([^"]+)"/.exec(crs)?.[1] ?? crs,
     abstract: abstractOf(about),
-    credit: plainText(about.copyrightText),
+    credit: htmlToText(about.copyrightText) || undefined,
   };
 };
 
 export const abstractOf = (about: Description): string | undefined =>
-  plainText(about.description || about.serviceDescription);
+  htmlToText(about.description || about.serviceDescription) || undefined;
 
 /** An unknown CRS costs only the extent: the server reprojects what it draws. */
 export const serviceExtent = async (

@@ -8,7 +8,7 @@ import {
   type JsonObject,
 } from '../../formats/json/values';
 import {assertNesting} from '../../../utils/limits';
-import {plainText} from '../../../utils/plainText';
+import {htmlToText} from '../../../utils/htmlToText';
 import {ckanFilter} from './ckanFilter';
 import {itemResource, urlFault, urlOf} from './itemResource';
 
@@ -42,7 +42,7 @@ const entryOf = (
     id: path.join('.'),
     name:
       stringOf(own.name) ?? stringOf(own.id) ?? stringOf(value) ?? 'Unnamed',
-    description: plainText(stringOf(own.description) ?? ''),
+    description: htmlToText(stringOf(own.description) ?? '') || undefined,
   };
   const members = own.members ?? own.items;
   if (own.type === 'group' || (!own.type && members)) {

@@ -15,7 +15,7 @@ import {
 } from '../features/featureDraft';
 import {fetchJson, looseList, looseText, parseReply} from '../json';
 import {eachInTurn} from '../offer';
-import {plainText} from '../../../utils/plainText';
+import {htmlToText} from '../../../utils/htmlToText';
 import {fetchText} from '../request';
 
 const VIEW = z
@@ -130,7 +130,7 @@ export const describeRows = async (
   const urlOf = (folder: string, id: string) =>
     resolveUrl(`/${folder}/${encodeURIComponent(id)}.json`, site);
   const view = await fetchJson(urlOf('api/views', datasetId), VIEW, context);
-  const abstract = plainText(view.description);
+  const abstract = htmlToText(view.description) || undefined;
   const facts = {
     format: 'Socrata dataset',
     crs: 'EPSG:4326',

@@ -6,7 +6,7 @@ import {resolveUrl} from '../../../utils/url';
 import {extentOf} from '../../geometry/extent';
 import {fetchJson, loose, looseList, looseText, parseReply} from '../json';
 import {eachInTurn} from '../offer';
-import {plainText} from '../../../utils/plainText';
+import {htmlToText} from '../../../utils/htmlToText';
 import {approved, optional, unexpectedReply} from '../request';
 import {tileTemplate, type TileTemplate} from './tileTemplate';
 
@@ -60,8 +60,8 @@ const fetchTileJson = async (url: string, context: RequestContext) => {
     isTms: json.scheme === 'tms',
     facts: {
       name: json.name || undefined,
-      abstract: plainText(json.description),
-      credit: plainText(json.attribution),
+      abstract: htmlToText(json.description) || undefined,
+      credit: htmlToText(json.attribution) || undefined,
       extent: extentOf(json.bounds),
       minZoom: json.minzoom,
       maxZoom: json.maxzoom,

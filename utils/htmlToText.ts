@@ -4,8 +4,11 @@ const HIDDEN = /^(script|style|title)$/;
 const BLOCK = /^(br|hr|p|div|tr|li|dt|h[1-6]|table|pre|blockquote)$/;
 const CELL = /^(td|th|dd)$/;
 
-/** A line for each block or table row, with link and image addresses kept. */
-export const htmlToText = (html: string): string => {
+/** A line for each block or table row; `withAddresses`, those of links and images too. */
+export const htmlToText = (
+  html: string,
+  {withAddresses = false} = {},
+): string => {
   if (!/<\/\w|<(br|hr|p|img|li)\b|&#?\w+;/i.test(html)) {
     return html.trim();
   }
@@ -17,9 +20,9 @@ export const htmlToText = (html: string): string => {
       hidden = HIDDEN.test(tag);
       if (BLOCK.test(tag) || CELL.test(tag)) {
         text += BLOCK.test(tag) ? '\n' : ' ';
-      } else if (tag === 'a') {
+      } else if (withAddresses && tag === 'a') {
         link = href;
-      } else if (tag === 'img' && /^https?:/.test(src)) {
+      } else if (withAddresses && tag === 'img' && /^https?:/.test(src)) {
         text += ` ${src} `;
       }
     },
