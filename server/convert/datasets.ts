@@ -1,53 +1,50 @@
-import {createWriteStream, mkdirSync} from 'node:fs';
+import {createWriteStream, mkdirSync, openAsBlob} from 'node:fs';
 import path from 'node:path';
-import {pipeline} from 'node:stream/promises';
-import {openPromise, type Entry} from 'yauzl';
-import {archiveErrors} from '../../services/device/archiveRules';
+import {Writable} from 'node:stream';
+import {BlobReader, ZipReader, type FileEntry} from '@zip.js/zip.js';
+import {archiveErrors, entryPath} from '../../services/device/archiveRules';
 import {MAX_UNPACKED_BYTES, MAX_ZIP_ENTRIES, MB} from '../limits';
 import {datasetsAmong, type Dataset} from './fileSets';
 import {jobPaths, UnfitFile, type Task} from './task';
 
-const FOLDER_OR_CLUTTER = /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$)/;
+const CLUTTER = /(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$)/;
 const GEODATABASE = /^.*\.gdb(?=[\\/][^\\/]+$)/i;
 
-/** Writes plain files only, and yauzl refuses false sizes and escaping paths. */
+/** Writes plain files only, and zip.js refuses false sizes and escaping paths. */
 const unzip = async (file: string, folder: string): Promise<string[]> => {
-  const zip = await openPromise(file, {autoClose: false});
-  try {
-    if (zip.entryCount > MAX_ZIP_ENTRIES) {
+  const zip = new ZipReader(new BlobReader(await openAsBlob(file)), {
+    useWebWorkers: false,
+    normalizeFilename: entryPath,
+  });
+  const entries = new Map<string, FileEntry>();
+  let count = 0;
+  let size = 0;
+  for await (const entry of zip.getEntriesGenerator()) {
+    if (++count > MAX_ZIP_ENTRIES) {
       throw new UnfitFile(
         `The archive holds more than the limit of ${MAX_ZIP_ENTRIES} files.`,
       );
     }
-    const entries = new Map<string, Entry>();
-    let size = 0;
-    for await (const entry of zip.eachEntry()) {
-      size += entry.uncompressedSize;
-      if (size > MAX_UNPACKED_BYTES) {
-        throw new UnfitFile(
-          `The archive unpacks to more than the limit of ${MAX_UNPACKED_BYTES / MB} MB.`,
-        );
-      }
-      if (entry.isEncrypted()) {
-        throw new UnfitFile(
-          'The archive needs a password. Zip the files again without one.',
-        );
-      }
-      if (!FOLDER_OR_CLUTTER.test(entry.fileName)) {
-        entries.set(path.join(folder, entry.fileName), entry);
-      }
-    }
-    for (const [target, entry] of entries) {
-      mkdirSync(path.dirname(target), {recursive: true});
-      await pipeline(
-        await zip.openReadStreamPromise(entry),
-        createWriteStream(target),
+    size += entry.uncompressedSize;
+    if (size > MAX_UNPACKED_BYTES) {
+      throw new UnfitFile(
+        `The archive unpacks to more than the limit of ${MAX_UNPACKED_BYTES / MB} MB.`,
       );
     }
-    return [...entries.keys()].sort();
-  } finally {
-    zip.close();
+    if (entry.encrypted) {
+      throw new UnfitFile(
+        'The archive needs a password. Zip the files again without one.',
+      );
+    }
+    if (!entry.directory && !CLUTTER.test(entry.filename)) {
+      entries.set(path.join(folder, entry.filename), entry);
+    }
   }
+  for (const [target, entry] of entries) {
+    mkdirSync(path.dirname(target), {recursive: true});
+    await entry.getData(Writable.toWeb(createWriteStream(target)));
+  }
+  return [...entries.keys()].sort();
 };
 
 /** What GDAL should open: the upload, or what a zip of them holds. */

@@ -1,8 +1,4 @@
-import type {
-  Database,
-  Sqlite3Result,
-  Sqlite3Static,
-} from '@sqlite.org/sqlite-wasm';
+import type {Database, Sqlite3Static} from '@sqlite.org/sqlite-wasm';
 
 declare const FileReaderSync: new () => {
   readAsArrayBuffer(blob: Blob): ArrayBuffer;
@@ -44,8 +40,7 @@ export const installBlobVfs = (
   const io = Object.assign(new capi.sqlite3_io_methods(), {$iVersion: 1});
   const ioMethods = {
     // SQLite neither locks nor journals an immutable file.
-    xDeviceCharacteristics: (_file: number) =>
-      capi.SQLITE_IOCAP_IMMUTABLE as Sqlite3Result,
+    xDeviceCharacteristics: (_file: number) => capi.SQLITE_IOCAP_IMMUTABLE,
     xFileControl: (_file: number, _operation: number, _argument: number) =>
       capi.SQLITE_NOTFOUND,
     xFileSize: (file: number, result: number) => {

@@ -9,15 +9,6 @@ import {runRows} from './runRows.web';
 import {openInBrowserStorage} from './storedDatabase.web';
 import {claimStorage} from './tabLock.web';
 
-// The other storage back ends would each start a worker of their own.
-Object.assign(globalThis, {
-  sqlite3ApiConfig: {
-    disable: {
-      vfs: {kvvfs: true, opfs: true, 'opfs-vfs': true, 'opfs-wl': true},
-    },
-  },
-});
-
 let sqlite: Sqlite3Static;
 const engine = initSqlite().then(loaded => (sqlite = loaded));
 const blobOpener = engine.then(installBlobVfs);

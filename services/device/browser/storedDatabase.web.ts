@@ -13,8 +13,6 @@ const POOL_OPTIONS = {
   directory: 'database',
   initialCapacity: 3,
   forceReinitIfPreviouslyFailed: true,
-  // Otherwise a failed start deletes the database.
-  preserveOnInitFailure: true,
 };
 
 /** The page before a reload may give up its lock a moment before its files. */
