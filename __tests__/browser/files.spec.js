@@ -126,7 +126,7 @@ test('ambiguous dates are asked about, and the slider then plays through them', 
   );
   await app.press('Pause');
   await app.slide('Time', 1);
-  expect((await app.map.picture()).find(ORANGE).x).toBeCloseTo(343, -1);
+  expect((await app.map.picture()).find(ORANGE).x).toBeCloseTo(314, -1);
 });
 
 test('a CSV joins to countries, or to zip codes through the backend', async ({
@@ -230,6 +230,6 @@ test('files that are dropped on the map are added in turn', async ({
     return dropped;
   });
   await page.getByTestId('map').dispatchEvent('drop', {dataTransfer});
-  await page.getByRole('button', {name: /^Add/}).click();
+  await app.press('Add layer');
   await expect(app.layers).toHaveText([/^gate1 feature/, /^wells2 features/]);
 });

@@ -32,6 +32,7 @@ for (const [type, sublayer, addressOf] of [
     await (sublayer ? app.addSublayer(sublayer) : app.onLayers());
     await app.toGlobe();
     await app.goTo('54, 10');
+    await app.press('Remove the pin');
     await app.map.zoomBy(-2);
     const drawn = await app.map.picture();
     await app.press('Layers');

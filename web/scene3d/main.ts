@@ -18,8 +18,11 @@ const tellApp = (report: Report3d): void =>
     JSON.stringify(report),
   );
 
+/** Cesium's first line may only name the app's own copy of the file. */
 const causeOf = (fault: {message?: string}): string =>
-  String(fault.message ?? fault).split('\n')[0];
+  String(fault.message ?? fault)
+    .split('\n')
+    .find(line => !/\b(blob|file):/.test(line)) ?? '';
 
 const reportFault = (ids: string[], fault: {message?: string}): void =>
   tellApp({
@@ -41,9 +44,10 @@ const open = async (
       id,
       message: fault && `Some 3D content did not load. ${causeOf(fault)}`,
     });
+  const fail: OnFault = fault => reportFault([id], fault);
   return isWebAddress(item.address)
     ? retrying(load, reportGap)
-    : load(reportGap).catch(fault => reportFault([id], fault));
+    : load(item.type === 'model' ? fail : reportGap).catch(fail);
 };
 
 const show = (items: Item3d[], files: FileAccess3d): void => {

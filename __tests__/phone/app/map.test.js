@@ -1,6 +1,4 @@
 import {readFileSync} from 'node:fs';
-import {get} from 'node:http';
-import {buffer} from 'node:stream/consumers';
 import {fileURLToPath} from 'node:url';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {PNG} from 'pngjs';
@@ -9,14 +7,7 @@ import {TOWNS, mbtilesFile, squareFile} from '../../support/testFiles';
 import {modules} from '../doubles/mapbox';
 import {setOnline, system} from '../doubles/system';
 import {addFile, describeApp, launch, press, restart} from './phoneApp';
-import {nativeViews} from './phoneMap';
-
-const fetchTile = (template, address) =>
-  new Promise(resolve =>
-    get(template.replace('{z}/{x}/{y}', address), {agent: false}, async reply =>
-      resolve({status: reply.statusCode, bytes: await buffer(reply)}),
-    ),
-  );
+import {fetchTile, nativeViews} from './phoneMap';
 
 const drawnFile = ({url}) =>
   JSON.parse(readFileSync(fileURLToPath(url), 'utf8'));

@@ -1,3 +1,5 @@
+import {get} from 'node:http';
+import {buffer} from 'node:stream/consumers';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {DeviceEventEmitter, StyleSheet} from 'react-native';
 import {State} from 'react-native-gesture-handler';
@@ -16,6 +18,13 @@ export const nativeViews = pattern =>
   screen.UNSAFE_root.findAll(
     ({type}) => typeof type === 'string' && pattern.test(type),
   ).map(({props}) => props);
+
+export const fetchTile = (template, address) =>
+  new Promise(resolve =>
+    get(template.replace('{z}/{x}/{y}', address), {agent: false}, async reply =>
+      resolve({status: reply.statusCode, bytes: await buffer(reply)}),
+    ),
+  );
 
 const gestureEvents = testID => {
   const {handlerTag} = getByGestureTestId(testID);
