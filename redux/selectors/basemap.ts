@@ -8,7 +8,7 @@ export const selectBasemapFault = (state: RootState): string | null => {
   return fault?.id === selectBasemap(state).id ? fault.message : null;
 };
 
-const selectIsOnlineBasemapDrawn = (state: RootState): boolean =>
+export const selectIsOnlineBasemapDrawn = (state: RootState): boolean =>
   !selectBasemap(state).isBundled &&
   state.device.isOnline &&
   selectBasemapFault(state) === null;

@@ -6,7 +6,7 @@ import {buildScene} from '../../services/scene/buildScene';
 import {foundEntry} from '../../services/scene/foundEntry';
 import {itemOf3d} from '../../services/scene/items3d';
 import type {RootState} from '../store/createStore';
-import {selectHasAtlas} from './basemap';
+import {selectHasAtlas, selectIsOnlineBasemapDrawn} from './basemap';
 import {selectMarkers} from './collections';
 import {selectDraft, selectDraftEntry, selectUnits} from './draft';
 import {selectBasemap, selectLayers} from './layers';
@@ -40,6 +40,7 @@ const sceneInputOf = (layers: typeof selectLeftLayers) =>
   createStructuredSelector({
     layers,
     basemap: selectBasemap,
+    isBasemapLost: (state: RootState) => !selectIsOnlineBasemapDrawn(state),
     atlas: (state: RootState) => (selectHasAtlas(state) ? state.atlas : null),
     markers: selectMarkers,
     units: selectUnits,

@@ -4,6 +4,7 @@ import type {Marker} from '../../models/marker';
 import type {Measurement, UnitChoice} from '../../models/measurement';
 import type {Scene} from '../../models/scene';
 import type {TimeSpan} from '../../models/time';
+import {clamp} from '../../utils/numbers';
 import {drawnPath} from '../layers/layerFiles';
 import {atlasEntry, onPaper} from './atlas/atlasEntries';
 import {gridEntry} from './atlas/grid';
@@ -16,6 +17,8 @@ import {rasterEntry, vectorTileEntry, type TileAccess} from './tileEntries';
 
 export interface SceneInput extends TileAccess, FeatureAccess {
   basemap: Basemap;
+  /** An online basemap that is offline or failing. */
+  isBasemapLost: boolean;
   /** Null where the basemap hides the atlas. */
   atlas: CloseUp | null;
   /** The layers to draw, bottom first. */
@@ -54,16 +57,28 @@ const entriesOf = (layer: Layer, input: SceneInput): Scene => {
   }
 };
 
+const FIRST_DETAILED_ZOOM = 11;
+
+/** Detailed tiles that a cache still holds are worth showing. A coarse one, enlarged, would only hide the atlas. */
+const detailOf = ({content, ...basemap}: Basemap): Basemap => ({
+  ...basemap,
+  content: {
+    ...content,
+    minZoom: clamp(FIRST_DETAILED_ZOOM, content.minZoom, content.maxZoom),
+  },
+});
+
 const basemapEntries = (input: SceneInput): Scene => {
   const {basemap, atlas, localOrigin, units} = input;
-  const picture = ({id, content}: Basemap) =>
-    rasterEntry({id, revision: 0, extent: null, opacity: 1}, content, input);
+  const picture = ({id, content}: Basemap, revision = 0) =>
+    rasterEntry({id, revision, extent: null, opacity: 1}, content, input);
   const bundled = bundledUnder(basemap);
   return [
     onPaper(picture(bundled), bundled),
     atlas && atlasEntry(bundled, localOrigin),
     atlas?.grid && gridEntry(atlas.grid, atlas.caption, units),
-    basemap !== bundled && picture(basemap),
+    basemap !== bundled &&
+      (input.isBasemapLost ? picture(detailOf(basemap), 1) : picture(basemap)),
   ].filter(entry => !!entry);
 };
 

@@ -63,10 +63,18 @@ const api = {
       .selectObjects(sql, params.length > 0 ? params : undefined)
       .map(withoutBigInts),
 
-  write: (id: number, statements: SqlStatement[]) =>
-    databaseOf(id).transaction(db =>
-      statements.forEach(statement => runRows(sqlite, db, statement)),
-    ),
+  write: (id: number, statements: SqlStatement[]) => {
+    const db = databaseOf(id).exec('BEGIN');
+    try {
+      statements.forEach(statement => runRows(sqlite, db, statement));
+      db.exec('COMMIT');
+    } finally {
+      // On a full disk SQLite has rolled back already.
+      if (!sqlite.wasm.exports.sqlite3_get_autocommit(db.pointer)) {
+        db.exec('ROLLBACK');
+      }
+    }
+  },
 
   close: (id: number) => {
     databases.get(id)?.close();
