@@ -11,7 +11,7 @@
     <link rel="apple-touch-icon" href="/icon-512.png" />
     <link rel="stylesheet" href="./page.css" />
     <script defer vite-ignore src="/config.js"></script>
-    <script type="module" src="./main.tsx"></script>
+    <script type="module" src="./main.ts"></script>
     <script type="module" src="./offline.ts"></script>
   </head>
   <body>

@@ -41,6 +41,16 @@ export default defineConfig(({mode}) => ({
         );
       },
     },
+    {
+      name: 'preload-app',
+      transformIndexHtml: (_html, {bundle = {}}) =>
+        Object.keys(bundle)
+          .filter(name => /^assets\/app-.*\.js$/.test(name))
+          .map(name => ({
+            tag: 'link',
+            attrs: {rel: 'modulepreload', href: `/${name}`},
+          })),
+    },
     offlinePlugin(),
   ],
   define: {

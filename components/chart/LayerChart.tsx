@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {lazy, Suspense, useCallback, useState} from 'react';
 import type {Layer} from '../../models/layer';
 import {loadChart} from '../../redux/actions/attributes';
 import {useLoaded} from '../../redux/hooks/useLoaded';
@@ -8,7 +8,9 @@ import LoadStatus from '../common/LoadStatus';
 import Page from '../common/Page';
 import Segmented from '../common/Segmented';
 import SelectField from '../common/SelectField';
-import ChartCard from './ChartCard';
+
+// The chart library is large, and few starts need it.
+const ChartCard = lazy(() => import('./ChartCard'));
 
 interface Props {
   layer: Layer;
@@ -46,7 +48,9 @@ const LayerChart = ({layer}: Props) => {
         />
       </Card>
       <LoadStatus of={chart} />
-      {chart.value && !chart.isLoading && <ChartCard chart={chart.value} />}
+      <Suspense>
+        {chart.value && !chart.isLoading && <ChartCard chart={chart.value} />}
+      </Suspense>
     </Page>
   );
 };

@@ -1,6 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import {
   Map as MapLibre,
+  prewarm,
+  setWorkerCount,
   setWorkerUrl,
   type ProjectionSpecification,
 } from 'maplibre-gl';
@@ -15,6 +17,9 @@ import {watchMap} from './browser/watchMap.web';
 import type {MapCanvasProps} from './mapCanvasProps';
 
 setWorkerUrl(workerUrl);
+// With one, the atlas would wait behind a layer's file.
+setWorkerCount(2);
+prewarm();
 
 // Flat from zoom 6, as on phones. MapLibre's own globe lasts to zoom 12, where
 // a GPU with rough trigonometry draws things 20 points from their place.
@@ -66,9 +71,17 @@ const MapCanvas = (props: MapCanvasProps) => {
       transformRequest: withTileTimeout,
     });
     // Under another screen the map has no size, and must keep the one it had.
-    const resizes = new ResizeObserver(
-      () => element.clientWidth > 0 && map.resize(),
-    );
+    const resizes = new ResizeObserver(() => {
+      const {clientWidth, clientHeight} = element;
+      const canvas = map.getCanvas();
+      if (
+        clientWidth > 0 &&
+        (clientWidth !== canvas.clientWidth ||
+          clientHeight !== canvas.clientHeight)
+      ) {
+        map.resize();
+      }
+    });
     resizes.observe(element);
     watchMap(map, () => latest.current);
     map.once('style.load', () => {

@@ -106,7 +106,11 @@ export const addPickedFile = (
   verb: keyof typeof WAYS = 'open',
 ): AsyncThunk<AddStep | undefined> =>
   reporting(`Could not ${verb} the file`, async dispatch => {
-    const file = await pickFile();
+    // The readers load while the user chooses.
+    const [file] = await Promise.all([
+      pickFile(),
+      import('../../services/formats/readFile'),
+    ]);
     return file ? dispatch(addOfferedFile(file, verb)) : undefined;
   });
 

@@ -5,7 +5,6 @@ import {
   otherFormatError,
 } from '../../services/formats/otherFormats';
 import {forUpload} from '../../services/device/picker';
-import {readHead} from '../../services/formats/fileHead';
 import {withFileContents} from '../../services/layers/withFileContents';
 import type {AsyncThunk} from '../store/createStore';
 import {requireConnection, type Task} from './tasks';
@@ -22,6 +21,7 @@ const LABELS = {
 export const convertToDrafts =
   (file: ByteSource, task: Task): AsyncThunk<LayerDraft[]> =>
   async (dispatch, _getState, {backend}) => {
+    const {readHead} = await import('../../services/formats/fileHead');
     const refusal = otherFormatError(file.name, await readHead(file));
     if (refusal && !(refusal instanceof NeedsConversion)) {
       throw refusal;

@@ -7,7 +7,6 @@ import type {SqliteWorker} from './browser/sqliteWorker.web';
 import {openFile} from './files.web';
 import {explainFullDisk} from './storageRules';
 
-// Started on import, so that SQLite compiles while the app does.
 const thread = new Worker(
   new URL('./browser/sqliteWorker.web.ts', import.meta.url),
   {type: 'module'},
@@ -28,10 +27,23 @@ const connect = async (opening: Promise<number>): Promise<SqlDatabase> => {
   };
 };
 
+let openedEarly: Promise<number> | undefined;
+
+/** Lets storage open while the app is still loading. */
+export const openStorageEarly = (): void => {
+  openedEarly = worker.openPersistent();
+  openedEarly.catch(() => {}); // openAppDatabase reports the failure.
+};
+
 export const openAppDatabase = (options: {
   inMemory: boolean;
-}): Promise<SqlDatabase> =>
-  connect(options.inMemory ? worker.openInMemory() : worker.openPersistent());
+}): Promise<SqlDatabase> => {
+  const opening = options.inMemory
+    ? worker.openInMemory()
+    : (openedEarly ?? worker.openPersistent());
+  openedEarly = undefined;
+  return connect(opening);
+};
 
 export const openSourceDatabase = async (
   file: ByteSource,

@@ -1,7 +1,6 @@
 import type {ByteSource} from '../../models/bytes';
 import {openArchive} from '../device/archive';
 import {openSourceDatabase} from '../device/sqlite';
-import {readFile} from '../formats/readFile';
 import type {FileContents} from '../formats/types';
 
 /** Reads a file, and closes whatever its reader opened once `take` has ended. */
@@ -10,6 +9,7 @@ export const withFileContents = async <Result>(
   signal: AbortSignal,
   take: (contents: FileContents) => Promise<Result>,
 ): Promise<Result> => {
+  const {readFile} = await import('../formats/readFile');
   const opened: {close(): Promise<void>}[] = [];
   const tracked =
     <Opened extends (typeof opened)[number]>(

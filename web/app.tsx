@@ -14,13 +14,7 @@ const expectBack = catchBrowserBack(() => {
 });
 navigation.addListener('state', () => hasEarlierScreen() && expectBack());
 
-const [, sharedViewId] = /^\/s\/([\w-]+)/.exec(location.pathname) ?? [];
-
-// The map draws its labels with this face, and keeps whichever it finds first.
-document.fonts
-  .load('1em Rubik-Medium')
-  .finally(() =>
-    createRoot(document.getElementById('app') as HTMLElement).render(
-      <App sharedViewId={sharedViewId} />,
-    ),
+export const showApp = (sharedViewId?: string): void =>
+  createRoot(document.getElementById('app') as HTMLElement).render(
+    <App sharedViewId={sharedViewId} />,
   );
