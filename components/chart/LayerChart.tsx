@@ -1,4 +1,4 @@
-import {lazy, Suspense, useCallback, useState} from 'react';
+import {useCallback, useState} from 'react';
 import type {Layer} from '../../models/layer';
 import {loadChart} from '../../redux/actions/attributes';
 import {useLoaded} from '../../redux/hooks/useLoaded';
@@ -8,9 +8,7 @@ import LoadStatus from '../common/LoadStatus';
 import Page from '../common/Page';
 import Segmented from '../common/Segmented';
 import SelectField from '../common/SelectField';
-
-// The chart library is large, and few starts need it.
-const ChartCard = lazy(() => import('./ChartCard'));
+import ChartCard from './ChartCard';
 
 interface Props {
   layer: Layer;
@@ -48,9 +46,7 @@ const LayerChart = ({layer}: Props) => {
         />
       </Card>
       <LoadStatus of={chart} />
-      <Suspense>
-        {chart.value && !chart.isLoading && <ChartCard chart={chart.value} />}
-      </Suspense>
+      {chart.value && !chart.isLoading && <ChartCard chart={chart.value} />}
     </Page>
   );
 };

@@ -28,7 +28,11 @@ export const useFlights = (): void => {
   const tool = useAppSelector(selectTool);
   // Late on purpose: iOS drops a flight that starts before the map is back on screen.
   const isSeen = useDeferredValue(useIsFocused());
-  const [framing, setFraming] = useState<{flight: Flight; tool: Tool}>();
+  const [framing, setFraming] = useState<{
+    flight: Flight;
+    tool: Tool;
+    wasSeen: boolean;
+  }>();
   const lastGoal = useRef<Viewpoint>(null);
 
   const goalOf = (flight: Flight) => {
@@ -49,16 +53,18 @@ export const useFlights = (): void => {
     return {...from, lon, lat, zoom: clamp(from.zoom, minZoom, maxZoom)};
   };
 
-  const fly = (goal: Viewpoint) => {
+  const fly = (goal: Viewpoint, isAnimated: boolean) => {
     lastGoal.current = goal;
     // A phone's map that is off screen may never come to rest, so the goal is stored now.
     store.dispatch(flightStarted(toCamera(goal)));
-    map?.moveTo(goal, isSeen ? FLIGHT_MS : 0);
+    map?.moveTo(goal, isAnimated ? FLIGHT_MS : 0);
   };
 
   const start = useEffectEvent((flight: Flight) => {
-    fly(goalOf(flight));
-    setFraming('extent' in flight ? {flight, tool} : undefined);
+    fly(goalOf(flight), isSeen);
+    setFraming(
+      'extent' in flight ? {flight, tool, wasSeen: isSeen} : undefined,
+    );
   });
   useEffect(() => {
     if (requested && map) {
@@ -71,7 +77,7 @@ export const useFlights = (): void => {
   const correct = useEffectEvent((flight: Flight) => {
     const goal = goalOf(flight);
     if (!requested && !isEqual(goal, lastGoal.current)) {
-      fly(goal);
+      fly(goal, isSeen && !!framing?.wasSeen);
     }
   });
   useEffect(() => {

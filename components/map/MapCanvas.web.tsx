@@ -12,6 +12,7 @@ import {withTileTimeout} from '../../services/device/browser/timedTiles.web';
 import {MAX_PITCH, MAX_ZOOM} from '../../services/geometry/camera';
 import {colors} from '../common/theme';
 import {browserMapHandle} from './browser/browserMapHandle.web';
+import {paceRepaints} from './browser/paceRepaints.web';
 import {createSceneDrawer, type SceneDrawer} from './browser/sceneDrawer.web';
 import {watchMap} from './browser/watchMap.web';
 import type {MapCanvasProps} from './mapCanvasProps';
@@ -83,6 +84,7 @@ const MapCanvas = (props: MapCanvasProps) => {
       }
     });
     resizes.observe(element);
+    paceRepaints(map);
     watchMap(map, () => latest.current);
     map.once('style.load', () => {
       setLoaded({map, draw: createSceneDrawer(map)});

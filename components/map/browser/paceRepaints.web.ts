@@ -1,0 +1,43 @@
+import type {Map as MapLibre} from 'maplibre-gl';
+
+const SLOW_FRAME_MS = 50;
+const LONGEST_REST_MS = 500;
+
+/**
+ * MapLibre repaints for each tile that arrives. Where frames are slow, they follow
+ * one another with no gap and starve the loading. So while a still map loads, a
+ * slow frame is followed by a rest, which ends as soon as all has come.
+ */
+export const paceRepaints = (map: MapLibre): void => {
+  const repaint = map.triggerRepaint.bind(map);
+  let restEnd = 0;
+  let timer: number | undefined;
+
+  const repaintWhenRested = () => {
+    const restMs = restEnd - performance.now();
+    timer =
+      restMs > 0 ? window.setTimeout(repaintWhenRested, restMs) : undefined;
+    timer ?? repaint();
+  };
+  map.triggerRepaint = () => {
+    if (map.isMoving() || map.isStyleLoaded()) {
+      window.clearTimeout(timer);
+      timer = undefined;
+      repaint();
+    } else {
+      // Not at once, since a frame under way has yet to be timed.
+      timer ??= window.setTimeout(repaintWhenRested);
+    }
+  };
+  map.on('render', () => {
+    const start = performance.now();
+    // The browser runs this once it has taken the frame.
+    window.setTimeout(() => {
+      const end = performance.now();
+      if (end - start > SLOW_FRAME_MS) {
+        restEnd = end + Math.min(2 * (end - start), LONGEST_REST_MS);
+      }
+    });
+  });
+  map.on('remove', () => window.clearTimeout(timer));
+};
