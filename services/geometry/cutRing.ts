@@ -52,11 +52,16 @@ const stitch = (parts: Path[]): Path[][] => {
 
 /** In square degrees; positive where the ring runs anticlockwise. */
 const flatArea = (ring: Path): number => {
+  const base = ring[0][1];
   let sum = 0;
+  let fromLon = ring[0][0];
+  let fromLat = 0;
   for (let index = 1; index < ring.length; index++) {
-    const from = ring[index - 1];
-    const to = ring[index];
-    sum += (from[0] - to[0]) * (from[1] + to[1] - 2 * ring[0][1]);
+    const lon = ring[index][0];
+    const lat = ring[index][1] - base;
+    sum += (fromLon - lon) * (fromLat + lat);
+    fromLon = lon;
+    fromLat = lat;
   }
   return sum / 2;
 };

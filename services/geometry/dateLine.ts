@@ -70,9 +70,16 @@ export const shortWayPolygon = (rings: Position[][]): Position[][] => {
 
 /** The parts of a path, none of which crosses 180°. */
 export const cutLine = (path: LonLat[]): LonLat[][] => {
-  let part = path.slice(0, 1);
+  let whole = 1;
+  while (
+    whole < path.length &&
+    Math.abs(path[whole][0] - path[whole - 1][0]) <= 180
+  ) {
+    whole++;
+  }
+  let part = path.slice(0, whole);
   const parts = [part];
-  for (let index = 1; index < path.length; index++) {
+  for (let index = whole; index < path.length; index++) {
     const from = part[part.length - 1];
     const to = path[index];
     if (Math.abs(to[0] - from[0]) <= 180) {

@@ -7,6 +7,7 @@ import {
   cross,
   eastAt,
   toVector,
+  unit,
   type Vector,
 } from '../geometry/sphere';
 
@@ -24,6 +25,13 @@ const chordM = (start: Vector, end: Vector): number => {
   return EQUATOR_RADIUS_M * Math.sqrt(x * x + y * y + z * z);
 };
 
+/** Crossing with the chord keeps the digits that a short edge would lose. */
+const crossOf = (start: Vector, end: Vector): Vector => ({
+  x: start.y * (end.z - start.z) - start.z * (end.y - start.y),
+  y: start.z * (end.x - start.x) - start.x * (end.z - start.z),
+  z: start.x * (end.y - start.y) - start.y * (end.x - start.x),
+});
+
 const geodesic = (from: LonLat, to: LonLat) =>
   Geodesic.WGS84.Inverse(from[1], from[0], to[1], to[0]);
 
@@ -33,39 +41,39 @@ export class Edge {
   to: LonLat;
   start: Vector;
   end: Vector;
-  /** The pole of the edge's great circle. */
-  normal: Vector;
   /** The great-circle arc, in radians. */
   angle: number;
   /** Along the WGS84 geodesic. */
   lengthM: number;
 
+  private pole: Vector | undefined;
+
   constructor(from: LonLat, to: LonLat, start: Vector) {
     const end = toVector(to);
-    // Crossing with the chord keeps the digits that a short edge would lose.
-    const x = start.y * (end.z - start.z) - start.z * (end.y - start.y);
-    const y = start.z * (end.x - start.x) - start.x * (end.z - start.z);
-    const z = start.x * (end.y - start.y) - start.y * (end.x - start.x);
-    const sine = Math.sqrt(x * x + y * y + z * z);
+    const {x, y, z} = crossOf(start, end);
     const angle = Math.atan2(
-      sine,
+      Math.sqrt(x * x + y * y + z * z),
       start.x * end.x + start.y * end.y + start.z * end.z,
     );
-    const size = sine || 1;
     this.from = from;
     this.to = to;
     this.start = start;
     this.end = end;
-    // Opposite points lie on every meridian; the geodesic takes the northward one.
-    this.normal =
-      Math.PI - angle < 1e-12
-        ? eastAt(from[0] + 180)
-        : {x: x / size, y: y / size, z: z / size};
+    this.pole = undefined;
     this.angle = angle;
     this.lengthM =
       angle < SHORT_ANGLE
         ? chordM(start, end) * (1 + (angle * angle) / 24)
         : (geodesic(from, to).s12 ?? 0);
+  }
+
+  /** The pole of the edge's great circle. Most edges of a long outline never need it. */
+  get normal(): Vector {
+    // Opposite points lie on every meridian; the geodesic takes the northward one.
+    return (this.pole ??=
+      Math.PI - this.angle < 1e-12
+        ? eastAt(this.from[0] + 180)
+        : unit(crossOf(this.start, this.end)));
   }
 
   /** Degrees from true north, at `from`. */

@@ -9,9 +9,15 @@ const GOLDEN_RATIO = 0.6180339887;
 /** Six numbers an edge, side by side, since every cut reads them all. */
 const packEnds = (ring: Edge[]): Float64Array => {
   const ends = new Float64Array(6 * ring.length);
-  ring.forEach(({start, end}, index) =>
-    ends.set([start.x, start.y, start.z, end.x, end.y, end.z], 6 * index),
-  );
+  let at = 0;
+  for (const {start, end} of ring) {
+    ends[at++] = start.x;
+    ends[at++] = start.y;
+    ends[at++] = start.z;
+    ends[at++] = end.x;
+    ends[at++] = end.y;
+    ends[at++] = end.z;
+  }
   return ends;
 };
 

@@ -12,8 +12,20 @@ const isBetweenEnds = (edge: Edge, point: Vector): boolean =>
 export const liesOn = (edge: Edge, point: Vector): boolean =>
   Math.abs(dot(edge.normal, point)) <= ON_CIRCLE && isBetweenEnds(edge, point);
 
+/** An edge lies within half its length of the middle of its chord. */
+const areFarApart = (a: Edge, b: Edge): boolean => {
+  const x = a.start.x + a.end.x - b.start.x - b.end.x;
+  const y = a.start.y + a.end.y - b.start.y - b.end.y;
+  const z = a.start.z + a.end.z - b.start.z - b.end.z;
+  const reach = a.angle + b.angle + 10 * ON_CIRCLE;
+  return x * x + y * y + z * z > reach * reach;
+};
+
 /** Where two great-circle edges cross or touch, if they do. */
 export const meetingPoint = (a: Edge, b: Edge): Vector | undefined => {
+  if (areFarApart(a, b)) {
+    return undefined;
+  }
   const startSide = dot(a.normal, b.start);
   const endSide = dot(a.normal, b.end);
   if (
@@ -34,19 +46,18 @@ export const meetingPoint = (a: Edge, b: Edge): Vector | undefined => {
   );
 };
 
-/** The indices of the only edges that can meet one: those that reach its great circle. */
+/** The indices of the only edges that can meet one: those that may reach its great circle. */
 export const reachingCircleOf = (
   {normal: {x, y, z}}: Edge,
   edges: Edge[],
 ): number[] => {
   const indices = [];
+  const margin = 10 * ON_CIRCLE;
   for (let index = 0; index < edges.length; index++) {
-    const {start, end} = edges[index];
+    const {start, angle} = edges[index];
     const startSide = x * start.x + y * start.y + z * start.z;
-    if (
-      startSide * (x * end.x + y * end.y + z * end.z) <=
-      ON_CIRCLE * edges[index].angle * 2
-    ) {
+    // No edge reaches further than it is long.
+    if (startSide <= angle + margin && -startSide <= angle + margin) {
       indices.push(index);
     }
   }

@@ -1,8 +1,7 @@
 import type {ShapeType, Vertex} from '../../models/measurement';
-import {sumOf} from '../../utils/numbers';
 import type {Vector} from '../geometry/sphere';
 import {findCrossings, type Crossing} from './crossings';
-import {createEdge, hasLength, type Edge} from './edge';
+import {SAME_SPOT_M, createEdge, hasLength, type Edge} from './edge';
 import {sphericalArea} from './sphericalArea';
 
 /** Edge `i` leaves vertex `i`. */
@@ -10,6 +9,8 @@ export interface MeasuredRing {
   vertices: Vertex[];
   edges: Edge[];
   isClosed: boolean;
+  /** Some edge has no length. */
+  hasRepeats: boolean;
   crossings: Crossing[];
   lengthM: number;
   /** Null unless the ring is closed and never crosses itself. */
@@ -43,6 +44,17 @@ const edgesOf = (
   return {edges, fresh};
 };
 
+const tally = (edges: Edge[]) => {
+  let lengthM = 0;
+  let shortestM = Infinity;
+  for (let index = 0; index < edges.length; index++) {
+    const own = edges[index].lengthM;
+    lengthM += own;
+    shortestM = own < shortestM ? own : shortestM;
+  }
+  return {lengthM, hasRepeats: shortestM < SAME_SPOT_M};
+};
+
 /** `previous` only saves work: the edges that it shares are not solved again. */
 export const measureRing = (
   vertices: Vertex[],
@@ -55,10 +67,11 @@ export const measureRing = (
   }
   const count = isClosed ? vertices.length : vertices.length - 1;
   const {edges, fresh} = edgesOf(vertices, count, previous);
-  const ring = isClosed ? edges.filter(hasLength) : [];
+  const {lengthM, hasRepeats} = tally(edges);
+  const ring = !isClosed ? [] : hasRepeats ? edges.filter(hasLength) : edges;
   // A repeated vertex makes neighbours of edges that an edit may part again.
   const suspects =
-    previous?.isClosed && previous.edges.every(hasLength)
+    previous?.isClosed && !previous.hasRepeats
       ? new Set(fresh.concat(...previous.crossings.map(met => met.edges)))
       : undefined;
   const crossings = findCrossings(ring, suspects);
@@ -68,7 +81,8 @@ export const measureRing = (
     edges,
     isClosed,
     crossings,
-    lengthM: sumOf(edges, edge => edge.lengthM),
+    hasRepeats,
+    lengthM,
     areaM2: hasArea ? sphericalArea(ring) : null,
   };
 };

@@ -1,6 +1,9 @@
 import {sumOf} from '../../utils/numbers';
 import {createEdge, type Edge} from './edge';
 
+export const isOnDateLine = ({from}: Edge): boolean =>
+  Math.abs(from[0]) === 180;
+
 const spansAlong = (edges: Edge[], lon: number) =>
   edges
     .filter(({from, to}) => from[0] === lon && to[0] === lon)

@@ -20,22 +20,23 @@ const WITHIN_ONE = 1 - 1e-15;
 
 /** Turns the globe so that the ring's centre is at 0,0. */
 const centring = (ring: Edge[]): ((point: Vector) => LonLat) => {
-  const sum = {x: 0, y: 0, z: 0};
-  for (const {start} of ring) {
-    sum.x += start.x;
-    sum.y += start.y;
-    sum.z += start.z;
+  let [sumX, sumY, sumZ] = [0, 0, 0];
+  for (let at = 0; at < ring.length; at++) {
+    const {start} = ring[at];
+    sumX += start.x;
+    sumY += start.y;
+    sumZ += start.z;
   }
-  const centre = toLonLat(sum);
+  const centre = toLonLat({x: sumX, y: sumY, z: sumZ});
   const up = toVector(centre);
   const east = eastAt(centre[0]);
   const north = cross(up, east);
   // The products are written out, since this runs for every vertex on every edit.
   const degrees = 1 / RADIANS;
+  const {atan2, asin} = Math;
   return ({x, y, z}) => [
-    degrees *
-      Math.atan2(x * east.x + y * east.y, x * up.x + y * up.y + z * up.z),
-    degrees * Math.asin(WITHIN_ONE * (x * north.x + y * north.y + z * north.z)),
+    degrees * atan2(x * east.x + y * east.y, x * up.x + y * up.y + z * up.z),
+    degrees * asin(WITHIN_ONE * (x * north.x + y * north.y + z * north.z)),
   ];
 };
 
@@ -60,7 +61,8 @@ export const sphericalArea = (ring: Edge[]): number => {
   const fine = [centred(ring[0].start)];
   const coarse = [fine[0]];
   let lon = fine[0][0];
-  for (const edge of ring) {
+  for (let at = 0; at < ring.length; at++) {
+    const edge = ring[at];
     const steps = edge.angle > step ? 2 * Math.ceil(edge.angle / step / 2) : 1;
     for (let taken = 1; taken <= steps; taken++) {
       const point = centred(
