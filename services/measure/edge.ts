@@ -46,8 +46,6 @@ export class Edge {
   /** Along the WGS84 geodesic. */
   lengthM: number;
 
-  private pole: Vector | undefined;
-
   constructor(from: LonLat, to: LonLat, start: Vector) {
     const end = toVector(to);
     const {x, y, z} = crossOf(start, end);
@@ -59,7 +57,6 @@ export class Edge {
     this.to = to;
     this.start = start;
     this.end = end;
-    this.pole = undefined;
     this.angle = angle;
     this.lengthM =
       angle < SHORT_ANGLE
@@ -67,13 +64,12 @@ export class Edge {
         : (geodesic(from, to).s12 ?? 0);
   }
 
-  /** The pole of the edge's great circle. Most edges of a long outline never need it. */
+  /** The pole of the edge's great circle. Not kept, since most edges of a long outline never need it. */
   get normal(): Vector {
     // Opposite points lie on every meridian; the geodesic takes the northward one.
-    return (this.pole ??=
-      Math.PI - this.angle < 1e-12
-        ? eastAt(this.from[0] + 180)
-        : unit(crossOf(this.start, this.end)));
+    return Math.PI - this.angle < 1e-12
+      ? eastAt(this.from[0] + 180)
+      : unit(crossOf(this.start, this.end));
   }
 
   /** Degrees from true north, at `from`. */

@@ -26,8 +26,9 @@ export const meetingPoint = (a: Edge, b: Edge): Vector | undefined => {
   if (areFarApart(a, b)) {
     return undefined;
   }
-  const startSide = dot(a.normal, b.start);
-  const endSide = dot(a.normal, b.end);
+  const {normal} = a;
+  const startSide = dot(normal, b.start);
+  const endSide = dot(normal, b.end);
   if (
     (startSide > ON_CIRCLE && endSide > ON_CIRCLE) ||
     (startSide < -ON_CIRCLE && endSide < -ON_CIRCLE)

@@ -79,12 +79,22 @@ const anchorFor = (bearing: number): string => {
 
 /** Labels go on the outside of the bend, where they have the most room. */
 const bendsLeft = (edges: Edge[]): boolean => {
-  const {x = 0, y = 0, z = 0} = edges[0]?.start ?? {};
+  const first = edges[0]?.start;
   return (
-    sumOf(
-      edges,
-      ({normal, angle}) => angle * (x * normal.x + y * normal.y + z * normal.z),
-    ) > STRAIGHT
+    sumOf(edges, ({start, end}) => {
+      // Differences keep the digits that a small shape would lose.
+      const x = start.x - first.x;
+      const y = start.y - first.y;
+      const z = start.z - first.z;
+      const dx = end.x - start.x;
+      const dy = end.y - start.y;
+      const dz = end.z - start.z;
+      return (
+        first.x * (y * dz - z * dy) +
+        first.y * (z * dx - x * dz) +
+        first.z * (x * dy - y * dx)
+      );
+    }) > STRAIGHT
   );
 };
 

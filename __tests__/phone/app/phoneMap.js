@@ -1,5 +1,7 @@
 import {get} from 'node:http';
 import {buffer} from 'node:stream/consumers';
+import {VectorTile} from '@mapbox/vector-tile';
+import {PbfReader} from 'pbf';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {DeviceEventEmitter, StyleSheet} from 'react-native';
 import {State} from 'react-native-gesture-handler';
@@ -25,6 +27,21 @@ export const fetchTile = (template, address) =>
       resolve({status: reply.statusCode, bytes: await buffer(reply)}),
     ),
   );
+
+/** The whole degrees at which the one large layer has points in a tile. */
+export const placesInTile = async (z, x, y) => {
+  const [template] = await waitFor(
+    () =>
+      nativeViews(/RNMBXVectorSource/).find(({id}) => !id.startsWith('atlas'))
+        .tileUrlTemplates,
+  );
+  const {bytes} = await fetchTile(template, `${z}/${x}/${y}`);
+  const layer = new VectorTile(new PbfReader(bytes)).layers.features;
+  const places = Array.from({length: layer.length}, (_, at) =>
+    layer.feature(at).toGeoJSON(x, y, z).geometry.coordinates.map(Math.round),
+  );
+  return [...new Set(places.map(String))].sort();
+};
 
 const gestureEvents = testID => {
   const {handlerTag} = getByGestureTestId(testID);

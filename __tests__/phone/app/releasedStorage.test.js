@@ -1,21 +1,30 @@
-import {cpSync, readFileSync} from 'node:fs';
+import {cpSync, existsSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+import {gunzipSync} from 'node:zlib';
 import {screen} from '@testing-library/react-native';
 import {writeSettings} from '../../../services/device/settings';
 import {documentsFolder} from '../doubles/fs';
 import {describeApp, launch, press} from './phoneApp';
+import {placesInTile} from './phoneMap';
 
-// Written by the app at storage version 1. Never write it again: add a folder per version.
-const STORED = path.join(__dirname, '../../data/storage-1');
+/** Each folder was written by the app at that version. Never write one again: add another. */
+const restore = version => {
+  const stored = path.join(__dirname, `../../data/storage-${version}`);
+  cpSync(path.join(stored, 'documents'), documentsFolder, {recursive: true});
+  const database = path.join(documentsFolder, 'fieldglobe.sqlite');
+  if (existsSync(`${database}.gz`)) {
+    writeFileSync(database, gunzipSync(readFileSync(`${database}.gz`)));
+  }
+  return writeSettings(
+    readFileSync(path.join(stored, 'settings.json'), 'utf8'),
+  );
+};
 
 const headline = () => screen.getByTestId('headline');
 
 describeApp(() => {
   test('what storage version 1 holds opens whole', async () => {
-    cpSync(path.join(STORED, 'documents'), documentsFolder, {recursive: true});
-    await writeSettings(
-      readFileSync(path.join(STORED, 'settings.json'), 'utf8'),
-    );
+    await restore(1);
     const map = await launch();
     expect(map.drawn('markers', 'marker')).toEqual([1.25, -0.5]);
 
@@ -56,5 +65,29 @@ describeApp(() => {
     await press('Catalog', 'radio');
     await press('region.json');
     expect(screen.getByRole('button', {name: 'Add Soils'})).toBeEnabled();
+  });
+
+  test('what storage version 2 holds opens whole', async () => {
+    await restore(2);
+    const map = await launch();
+    expect(map.drawn('markers', 'marker')).toEqual([1.25, -0.5]);
+    expect(await placesInTile(4, 8, 5)).toEqual(['10,50', '11,51', '12,52']);
+
+    expect(headline()).toHaveTextContent('34.59 mi');
+    await map.tap([-1, 0]);
+    expect(screen.getByTestId('task')).toHaveTextContent(/^Point 1, ±4 m/);
+    await press('Undo');
+    expect(map.vertices()).toEqual([[-1, 0]]);
+    await press('Exit Measure');
+
+    await press('Layers');
+    const rows = screen.getAllByTestId('layer');
+    // Planimeter: 12,364.03 km² less a cut-out of 1,545.55.
+    [/^Area 14,177 mi²/, /^trees50,001 features/, /^towns3 features/].forEach(
+      (text, index) => expect(rows[index]).toHaveTextContent(text),
+    );
+    await press('Menu for towns');
+    await press('Table');
+    expect(await screen.findByText('Birch')).toBeOnTheScreen();
   });
 });

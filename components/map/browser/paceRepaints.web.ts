@@ -1,7 +1,14 @@
 import type {Map as MapLibre} from 'maplibre-gl';
 
 const SLOW_FRAME_MS = 50;
-const LONGEST_REST_MS = 500;
+const LONGEST_REST_MS = 1000;
+
+const isLoading = (map: MapLibre): boolean =>
+  !map.areTilesLoaded() ||
+  map.getLayersOrder().some(id => {
+    const source = map.getLayer(id)?.source;
+    return source && map.getSource(source)?.loaded() === false;
+  });
 
 /**
  * MapLibre repaints for each tile that arrives. Where frames are slow, they follow
@@ -20,7 +27,7 @@ export const paceRepaints = (map: MapLibre): void => {
     timer ?? repaint();
   };
   map.triggerRepaint = () => {
-    if (map.isMoving() || map.isStyleLoaded()) {
+    if (map.isMoving() || !isLoading(map)) {
       window.clearTimeout(timer);
       timer = undefined;
       repaint();

@@ -43,7 +43,7 @@ export const streamXml = async (
       },
       ontext: text => current.children.push(text),
       onclosetag: (tag, isImplied) => {
-        const [{parent, heldBefore, tagEnd}] = open.splice(-1);
+        const {parent, heldBefore, tagEnd} = open.pop()!;
         const closesItself = tagEnd === parser.endIndex;
         if (isImplied && !closesItself) {
           throw new Error(

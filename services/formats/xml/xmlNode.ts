@@ -35,14 +35,20 @@ export const forEachLeaf = (
   parent: XmlNode,
   visit: (name: string, text: string) => void,
 ): void => {
-  for (const node of nodesIn(parent)) {
-    if (node.children.some(child => typeof child !== 'string')) {
+  for (const node of parent.children) {
+    if (typeof node === 'string') {
+      continue;
+    }
+    const {children} = node;
+    const text =
+      children.length === 1 && typeof children[0] === 'string'
+        ? children[0]
+        : children.every(child => typeof child === 'string') &&
+          children.join('');
+    if (text === false) {
       forEachLeaf(node, visit);
-    } else {
-      const text = node.children.join('').trim();
-      if (text) {
-        visit(node.name, text);
-      }
+    } else if (text.trim()) {
+      visit(node.name, text.trim());
     }
   }
 };
