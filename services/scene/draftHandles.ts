@@ -1,3 +1,4 @@
+import {weakMapMemoize} from 'reselect';
 import type {Feature} from 'geojson';
 import colors from '../../assets/colors/colors.json';
 import type {Handle, Place, UnitChoice} from '../../models/measurement';
@@ -105,8 +106,8 @@ export const handlesEntry = ({
   metresPerPoint,
   units,
 }: HandleInput): SceneEntry => {
-  const labelTurns = outline.parts.map(({edges}) =>
-    bendsLeft(edges) ? 180 : 0,
+  const labelTurnOf = weakMapMemoize((ring: number) =>
+    bendsLeft(outline.parts[ring].edges) ? 180 : 0,
   );
   const featureOf = (handle: Handle): Feature => {
     const {ring, index, position} = handle;
@@ -115,7 +116,7 @@ export const handlesEntry = ({
       return point(position, {
         role: 'midpoint',
         label: formatFigure('length', edges[index].lengthM, units),
-        anchor: anchorFor(edges[index].bearing + labelTurns[ring]),
+        anchor: anchorFor(edges[index].bearing + labelTurnOf(ring)),
       });
     }
     const isSelected = selected?.ring === ring && selected.index === index;

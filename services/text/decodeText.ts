@@ -16,9 +16,11 @@ const sampleStart = (bytes: Uint8Array): number | null => {
   if (bytes[0] === 0 || bytes[1] === 0) {
     return 0;
   }
-  for (let at = 0; at < bytes.length; at++) {
-    if (bytes[at] > 127) {
-      return at - (at % SAMPLE_ALIGNMENT);
+  for (let at = 0; at < bytes.length; at += SAMPLE_ALIGNMENT) {
+    // One native call, where an interpreter would loop over each byte.
+    const block = bytes.subarray(at, at + SAMPLE_ALIGNMENT);
+    if (Reflect.apply(Math.max, null, block) > 127) {
+      return at;
     }
   }
   return null;

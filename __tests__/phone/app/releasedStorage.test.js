@@ -75,7 +75,7 @@ describeApp(() => {
 
     expect(headline()).toHaveTextContent('34.59 mi');
     await map.tap([-1, 0]);
-    expect(screen.getByTestId('task')).toHaveTextContent(/^Point 1, ±4 m/);
+    expect(screen.getByTestId('task')).toHaveTextContent(/^Point 1, ±14 ft/);
     await press('Undo');
     expect(map.vertices()).toEqual([[-1, 0]]);
     await press('Exit Measure');

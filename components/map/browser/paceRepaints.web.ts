@@ -17,10 +17,21 @@ const isLoading = (map: MapLibre): boolean =>
  */
 export const paceRepaints = (map: MapLibre): void => {
   const repaint = map.triggerRepaint.bind(map);
+  let frameStart: number | undefined;
   let restEnd = 0;
   let timer: number | undefined;
 
+  // A timer runs only once the browser has taken the frame.
+  const timeFrame = () => {
+    const now = performance.now();
+    const frameMs = now - (frameStart ?? now);
+    frameStart = undefined;
+    if (frameMs > SLOW_FRAME_MS) {
+      restEnd = now + Math.min(2 * frameMs, LONGEST_REST_MS);
+    }
+  };
   const repaintWhenRested = () => {
+    timeFrame();
     const restMs = restEnd - performance.now();
     timer =
       restMs > 0 ? window.setTimeout(repaintWhenRested, restMs) : undefined;
@@ -37,14 +48,8 @@ export const paceRepaints = (map: MapLibre): void => {
     }
   };
   map.on('render', () => {
-    const start = performance.now();
-    // The browser runs this once it has taken the frame.
-    window.setTimeout(() => {
-      const end = performance.now();
-      if (end - start > SLOW_FRAME_MS) {
-        restEnd = end + Math.min(2 * (end - start), LONGEST_REST_MS);
-      }
-    });
+    frameStart = performance.now();
+    window.setTimeout(timeFrame);
   });
   map.on('remove', () => window.clearTimeout(timer));
 };
