@@ -5,11 +5,14 @@ import {useLiveValue} from '../../context/useLiveValue';
 import {findNearestTown} from '../../redux/actions/basemaps';
 import {useAppSelector, useAppStore} from '../../redux/hooks/storeHooks';
 import {selectHasAtlas} from '../../redux/selectors/basemap';
+import {selectMode} from '../../redux/selectors/mode';
 import {closeUpChanged} from '../../redux/slices/atlasSlice';
 import {gridAt} from '../../services/scene/atlas/grid';
 import {coalesce} from '../../utils/coalesce';
 
 const REST_MS = 150;
+/** In less height between the controls, the caption would lie among the points being measured. */
+const CAPTION_ROOM = 280;
 
 /** Keeps the grid under the view, and its caption in the view's lower left corner. */
 export const useAtlasGrid = (): void => {
@@ -25,9 +28,17 @@ export const useAtlasGrid = (): void => {
     const shownGrid = () => store.getState().atlas.grid;
 
     const writeCaption = coalesce(async () => {
-      const {left, bottom} = covered.get();
+      const {left, top, bottom} = covered.get();
+      const {height} = mapSize.get();
+      if (
+        selectMode(store.getState()).editsDraft &&
+        height - top - bottom < CAPTION_ROOM
+      ) {
+        store.dispatch(closeUpChanged({caption: null}));
+        return;
+      }
       const caption = await Promise.all([
-        map.positionAt([left + 4, mapSize.get().height - bottom]),
+        map.positionAt([left + 4, height - bottom]),
         store.dispatch(findNearestTown(centre().position)),
       ]).then(
         ([position, town]) => ({position, town}),

@@ -21,6 +21,9 @@ interface Props {
   onAdd(): void;
 }
 
+/** Left above the sheet for the card of figures, where the window is tall enough. */
+const CARD_ROOM = 190;
+
 /** The sheet stops short of the crosshair: below it when upright, beside it in landscape. */
 const MeasureTool = (props: Props) => {
   const dispatch = useAppDispatch();
@@ -30,7 +33,7 @@ const MeasureTool = (props: Props) => {
   const [isExpanded, setIsExpanded] = useState(false);
   const lowHeight = CONTROLS_HEIGHT + insets.bottom;
   const highHeight = panel
-    ? height - insets.top - GUTTER
+    ? height - insets.top - (height > 3 * CARD_ROOM ? CARD_ROOM : GUTTER)
     : height / 2 - CENTRE_CLEARANCE;
   const sheetHeight = isExpanded ? highHeight : lowHeight;
   const followsWalker = useAppSelector(selectFollowsWalker);

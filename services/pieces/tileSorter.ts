@@ -88,7 +88,16 @@ export const createTileSorter = (
         continue;
       }
       const patch = patchAt(top - own[1]) * PATCHES + patchAt(left - own[0]);
-      ink[patch] += size <= SMALL_PIXELS ? width + height : 0;
+      // Shapes in the margin would count twice in the patches along the edge.
+      if (
+        size <= SMALL_PIXELS &&
+        left >= own[0] &&
+        top >= own[1] &&
+        left <= own[2] &&
+        top <= own[3]
+      ) {
+        ink[patch] += width + height;
+      }
       speckLead += size <= SPECK_PIXELS ? 1 : size <= 2 * SPECK_PIXELS ? -1 : 0;
       if (size <= SPECK_PIXELS / 2) {
         specks.add(records, at, look);

@@ -183,6 +183,25 @@ describe('one huge shape', () => {
   });
 });
 
+test('parcels just large enough to outline are outlined in the corner of a tile too', async () => {
+  // 4.1 points wide at zoom 13, round a place where four tiles meet.
+  const STEP = 0.00035;
+  const {drawnAt} = await store(
+    countTo(1600).map(at => {
+      const [west, south] = [at % 40, Math.floor(at / 40)].map(
+        index => (index - 20.5) * STEP,
+      );
+      return {
+        type: 'Polygon',
+        coordinates: [box(west, south, west + STEP, south + STEP)],
+      };
+    }),
+  );
+  const drawn = await drawnAt([0.001, -0.001], 13);
+  expect(drawn.length).toBeGreaterThan(400);
+  expect(drawn.filter(({properties}) => properties.isSpeck)).toEqual([]);
+});
+
 test('a shape across 180° is drawn on both sides, and not round the world', async () => {
   const {drawnAt} = await store([
     {type: 'Polygon', coordinates: [box(179, -17, 181, -16)]},

@@ -9,6 +9,9 @@ import {runRows} from './runRows.web';
 import {openInBrowserStorage} from './storedDatabase.web';
 import {claimStorage} from './tabLock.web';
 
+// It warns at every start that it lacks a storage back end, which the app does not use.
+Object.assign(globalThis, {sqlite3ApiConfig: {warn: console.debug}});
+
 let sqlite: Sqlite3Static;
 const engine = initSqlite().then(loaded => (sqlite = loaded));
 const blobOpener = engine.then(installBlobVfs);
