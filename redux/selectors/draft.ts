@@ -98,7 +98,7 @@ export const selectWalkFigures = createLatestSelector(
 export const selectEditedLayer = (state: RootState): Layer | undefined =>
   selectLayer(state, selectDraft(state).layerId);
 
-export const selectDraftName = (state: RootState): string =>
+const selectDraftName = (state: RootState): string =>
   selectEditedLayer(state)?.name ??
   unusedName(
     selectDraft(state).type === 'line' ? 'Line' : 'Area',
