@@ -11,7 +11,7 @@ import {drawnPath} from './layerFiles';
 
 // A map engine holds a file many times over, and reads all of it at every start.
 const MOST_FILE_FEATURES = 50_000;
-const MOST_FILE_CHARACTERS = 8_000_000;
+const MOST_FILE_CHARACTERS = 2_000_000;
 const APPEND_CHARACTERS = 500_000;
 
 export type Draw = (features: DrawnFeature[]) => Promise<void>;
