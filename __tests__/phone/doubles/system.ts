@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {jest} from '@jest/globals';
 import type {AppStateStatus} from 'react-native';
 import type {NativeConfig} from 'react-native-config';
-import {version} from 'react-native/package.json';
+import {devDependencies} from '../../../package.json';
 import {emit, emitter} from './runtime';
 
 /** Read once, when the app first imports its configuration. */
@@ -27,7 +27,9 @@ export const setOnline = (online: boolean): void => {
   emit('netInfo.networkStatusDidChange', connectionState());
 };
 
-const [major, minor, patch] = version.split('.').map(Number);
+const [major, minor, patch] = devDependencies['react-native']
+  .split('.')
+  .map(Number);
 const display = {width: 390, height: 844, scale: 3, fontScale: 1};
 const storage = new Map<string, string>();
 
