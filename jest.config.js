@@ -2,6 +2,8 @@ const {esmOnlyPackages} = require('./__tests__/support/esmOnlyPackages');
 
 module.exports = {
   testTimeout: 60000,
+  // The default leaves a core idle, which on two is half the machine.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
