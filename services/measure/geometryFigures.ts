@@ -6,7 +6,7 @@ import {asDrawn, wideRing} from './asDrawn';
 import {WGS84_AREA_M2, ellipsoidArea} from './ellipsoidArea';
 import type {Figures} from './outline';
 import {measureRing, type MeasuredRing} from './ring';
-import {isOnDateLine, seamLength} from './seamLength';
+import {seamLength} from './seamLength';
 import {coincide, vertexAt, withoutRepeats} from './vertices';
 
 interface GeometryFigures extends Figures {
@@ -116,7 +116,7 @@ export const measureGeometry = (
   return {
     lengthM:
       sumOf(parts, ({lengthM}) => lengthM) -
-      seamLength(rings.flatMap(({edges}) => edges.filter(isOnDateLine))),
+      seamLength(rings.map(({edges}) => edges)),
     areaM2: netArea(ring => ring.areaM2 ?? 0),
     get ellipsoidAreaM2() {
       return netArea(({vertices, areaM2}) =>

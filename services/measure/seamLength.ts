@@ -1,21 +1,20 @@
 import {sumOf} from '../../utils/numbers';
 import {createEdge, type Edge} from './edge';
 
-export const isOnDateLine = ({from}: Edge): boolean =>
-  Math.abs(from[0]) === 180;
-
-const spansAlong = (edges: Edge[], lon: number) =>
-  edges
-    .filter(({from, to}) => from[0] === lon && to[0] === lon)
+const spansAlong = (rings: Edge[][], lon: number) =>
+  rings
+    .flatMap(edges =>
+      edges.filter(({from, to}) => from[0] === lon && to[0] === lon),
+    )
     .map(({from, to}) => ({
       south: Math.min(from[1], to[1]),
       north: Math.max(from[1], to[1]),
     }));
 
 /** Files cut a polygon in two at 180°. Neither side of that cut is perimeter. */
-export const seamLength = (edges: Edge[]): number => {
-  const westSpans = spansAlong(edges, -180);
-  return sumOf(spansAlong(edges, 180), east =>
+export const seamLength = (rings: Edge[][]): number => {
+  const westSpans = spansAlong(rings, -180);
+  return sumOf(spansAlong(rings, 180), east =>
     sumOf(westSpans, west => {
       const south = Math.max(east.south, west.south);
       const north = Math.min(east.north, west.north);

@@ -33,9 +33,12 @@ export const paceRepaints = (map: MapLibre): void => {
   const repaintWhenRested = () => {
     timeFrame();
     const restMs = restEnd - performance.now();
-    timer =
-      restMs > 0 ? window.setTimeout(repaintWhenRested, restMs) : undefined;
-    timer ?? repaint();
+    if (restMs > 0) {
+      timer = window.setTimeout(repaintWhenRested, restMs);
+    } else {
+      timer = undefined;
+      repaint();
+    }
   };
   map.triggerRepaint = () => {
     if (map.isMoving() || !isLoading(map)) {

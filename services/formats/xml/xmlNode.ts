@@ -35,20 +35,14 @@ export const forEachLeaf = (
   parent: XmlNode,
   visit: (name: string, text: string) => void,
 ): void => {
-  for (const node of parent.children) {
-    if (typeof node === 'string') {
-      continue;
-    }
-    const {children} = node;
-    const text =
-      children.length === 1 && typeof children[0] === 'string'
-        ? children[0]
-        : children.every(child => typeof child === 'string') &&
-          children.join('');
-    if (text === false) {
+  for (const node of nodesIn(parent)) {
+    if (node.children.some(child => typeof child !== 'string')) {
       forEachLeaf(node, visit);
-    } else if (text.trim()) {
-      visit(node.name, text.trim());
+    } else {
+      const text = node.children.join('').trim();
+      if (text) {
+        visit(node.name, text);
+      }
     }
   }
 };
