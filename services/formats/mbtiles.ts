@@ -100,7 +100,9 @@ export const mbtilesDraft = async (
     notes: isEmpty ? ['The file holds no tiles.'] : [],
   });
   draft.facts.crs = 'EPSG:3857';
-  draft.facts.abstract = htmlToText(metadata.description ?? '') || undefined;
-  draft.facts.credit = htmlToText(metadata.attribution ?? '') || undefined;
+  draft.facts.abstract =
+    htmlToText(metadata.description ?? '', {withAddresses: true}) || undefined;
+  draft.facts.credit =
+    htmlToText(metadata.attribution ?? '', {withAddresses: true}) || undefined;
   return draft;
 };

@@ -121,7 +121,8 @@ const readEntities = async (
     draft.timeRange = [times.min, times.max];
   }
   draft.facts.abstract =
-    htmlToText(stringOf(document.description) ?? '') || undefined;
+    htmlToText(stringOf(document.description) ?? '', {withAddresses: true}) ||
+    undefined;
 };
 
 export const readCzml: FormatReader = async (file, {signal}) => {
