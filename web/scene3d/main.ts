@@ -5,6 +5,7 @@ import type {
   Report3d,
 } from '../../models/scene3d';
 import {isWebAddress} from '../../services/layers/isRemote';
+import {causeOf} from './causeOf';
 import {loadContent} from './content';
 import {retrying, type Content, type OnFault} from './retrying';
 import {createWidget, matchCamera} from './widget';
@@ -18,17 +19,11 @@ const tellApp = (report: Report3d): void =>
     JSON.stringify(report),
   );
 
-/** Cesium's first line may only name the app's own copy of the file. */
-const causeOf = (fault: {message?: string}): string =>
-  String(fault.message ?? fault)
-    .split('\n')
-    .find(line => !/\b(blob|file):/.test(line)) ?? '';
-
 const reportFault = (ids: string[], fault: {message?: string}): void =>
   tellApp({
     type: 'fault',
     ids,
-    message: `The 3D content cannot be drawn. ${causeOf(fault)}`,
+    message: `The 3D content cannot be drawn. ${causeOf(fault, location.origin)}`,
   });
 
 const open = async (
@@ -42,7 +37,9 @@ const open = async (
     tellApp({
       type: 'gap',
       id,
-      message: fault && `Some 3D content did not load. ${causeOf(fault)}`,
+      message:
+        fault &&
+        `Some 3D content did not load. ${causeOf(fault, location.origin)}`,
     });
   const fail: OnFault = fault => reportFault([id], fault);
   return isWebAddress(item.address)
